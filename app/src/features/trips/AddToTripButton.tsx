@@ -1,0 +1,6 @@
+import type { PlaceSnapshot } from '@kinroam/domain/places';
+import type { ReactNode } from 'react';
+
+export function AddToTripButton(_props: { place: PlaceSnapshot }): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function formatRetryTime(_retryAt: number | null): string {
+  return '';
+}

@@ -1,0 +1,3 @@
+export const auth = {} as const;
+
+export const accountErrors = {} as const;

@@ -1,0 +1,3 @@
+export const photos = {} as const;
+
+export const photoErrors = {} as const;

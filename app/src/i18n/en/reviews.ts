@@ -1,0 +1,3 @@
+export const reviews = {} as const;
+
+export const reviewErrors = {} as const;

@@ -1,0 +1,3 @@
+export const trips = {} as const;
+
+export const tripErrors = {} as const;

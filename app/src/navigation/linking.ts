@@ -1,0 +1,19 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { StackParams } from './routes';
+import { STACK_SCREENS } from './stackScreens';
+
+const stackPaths = STACK_SCREENS.flatMap(({ name, path }) => (path === undefined ? [] : [[name, path]]));
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['kinroam://'],
+  config: {
+    // A screen that a link opens has the tabs beneath it, so that Back leads into the app.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: { Map: '', ForYou: 'for-you', Trips: 'trips', Community: 'community', Profile: 'profile' },
+      },
+      ...Object.fromEntries(stackPaths),
+    },
+  },
+};

@@ -1,0 +1,5 @@
+export type MapService = object;
+
+export function createMapService(_mapPageAssetId: number): MapService {
+  return {};
+}

@@ -1,0 +1,3 @@
+export type PhotoService = object;
+
+export const photoService: PhotoService = {};

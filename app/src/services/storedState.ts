@@ -1,0 +1,78 @@
+import { useCallback, useEffect } from 'react';
+import type { z } from 'zod';
+import { create } from 'zustand';
+import { useUserId } from './currentUser';
+import {
+  getDeviceStorageKey,
+  getUserStorageKey,
+  listStorageKeys,
+  readStoredValue,
+  removeStoredValues,
+  writeStoredValue,
+} from './storage';
+
+/** Declare it once, at module level. */
+export interface StoredStateDefinition<Value> {
+  name: string;
+  schema: z.ZodType<Value>;
+  defaultValue: Value;
+  /** A `user` value is separate for each user and the guest, and is deleted at sign-out. */
+  scope: 'user' | 'device';
+}
+
+export interface StoredState<Value> {
+  value: Value;
+  isLoaded: boolean;
+  /** Shows the value at once. Rejects with `storage_full` when it cannot be persisted. */
+  setValue(value: Value): Promise<void>;
+  resetValue(): Promise<void>;
+}
+
+/** The loaded values by storage key. Null stands for the default value. */
+const useLoadedValues = create<Record<string, unknown>>(() => ({}));
+
+async function loadValue(key: string, schema: z.ZodType): Promise<void> {
+  const storedValue = await readStoredValue(key, schema);
+  // A value that was set during the read is newer.
+  useLoadedValues.setState((values) => ({ [key]: storedValue, ...values }));
+}
+
+/** State that survives a restart and is shared by every component that uses `definition`. */
+export function useStoredState<Value>(definition: StoredStateDefinition<Value>): StoredState<Value> {
+  const { name, schema, defaultValue, scope } = definition;
+  const userId = useUserId();
+  const key = scope === 'device' ? getDeviceStorageKey(name) : getUserStorageKey(userId, name);
+  const loadedValue = useLoadedValues((values) => values[key]) as Value | null | undefined;
+  const isLoaded = loadedValue !== undefined;
+
+  useEffect(() => {
+    if (!isLoaded) void loadValue(key, schema);
+  }, [isLoaded, key, schema]);
+
+  const setValue = useCallback(
+    (value: Value) => {
+      useLoadedValues.setState({ [key]: value });
+      return writeStoredValue(key, value);
+    },
+    [key],
+  );
+  const resetValue = useCallback(() => {
+    useLoadedValues.setState({ [key]: null });
+    return removeStoredValues([key]);
+  }, [key]);
+
+  return { value: loadedValue ?? defaultValue, isLoaded, setValue, resetValue };
+}
+
+/** Deletes everything that is stored for `userId`, on disk and in memory. */
+export async function clearUserStorage(userId: string): Promise<void> {
+  const prefix = getUserStorageKey(userId, '');
+  await removeStoredValues(await listStorageKeys(prefix));
+  const otherEntries = Object.entries(useLoadedValues.getState()).filter(([key]) => !key.startsWith(prefix));
+  useLoadedValues.setState(Object.fromEntries(otherEntries), true);
+}
+
+/** Forgets the loaded values, so that the next use reads them from storage as a restart would. */
+export function unloadStoredState(): void {
+  useLoadedValues.setState({}, true);
+}

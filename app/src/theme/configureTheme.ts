@@ -1,0 +1,3 @@
+import { StyleSheet } from 'react-native-unistyles';
+
+StyleSheet.configure({ themes: { light: {}, dark: {} }, settings: { adaptiveThemes: true } });

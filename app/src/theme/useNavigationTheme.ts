@@ -1,0 +1,5 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+
+export function useNavigationTheme(): Theme {
+  return DefaultTheme;
+}

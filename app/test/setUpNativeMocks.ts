@@ -1,0 +1,41 @@
+import 'react-native-gesture-handler/jestSetup';
+import 'react-native-unistyles/mocks';
+import '../src/theme/configureTheme';
+import '../src/i18n';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { setUpTests } from 'react-native-reanimated';
+import { useCurrentUserStore } from '../src/services/currentUser';
+import { unloadStoredState } from '../src/services/storedState';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// FlashList's own jestSetup mocks an export that no longer exists; only the measurements need a stand-in.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+setUpTests();
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  unloadStoredState();
+  useCurrentUserStore.setState({ userId: null });
+  onlineManager.setOnline(true);
+});

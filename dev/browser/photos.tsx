@@ -1,0 +1,3 @@
+import type { PhotoService } from '@kinroam/app/src/services/platform/photos';
+
+export const browserPhotoService: PhotoService = {};

@@ -1,0 +1,15 @@
+import type { SharedFile, SharingService } from '@kinroam/app/src/services/platform/sharing';
+
+async function downloadFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
+  const anchor = document.createElement('a');
+  anchor.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  anchor.download = fileName;
+  anchor.click();
+  URL.revokeObjectURL(anchor.href);
+}
+
+/** Downloads what a phone would pass to its share sheet. */
+export const browserSharingService: SharingService = {
+  shareText: (text) => downloadFile({ fileName: 'shared.txt', mimeType: 'text/plain', content: text }),
+  shareFile: downloadFile,
+};

@@ -1,0 +1,4 @@
+import { createFunctions } from '@kinroam/functions/createFunctions';
+import { createEmulatorDependencies } from '../backend/emulatorDependencies';
+
+module.exports = createFunctions(createEmulatorDependencies());

@@ -1,0 +1,33 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from './test';
+
+const SETTLE_MS = 450;
+
+const VARIANTS = [
+  { suffix: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  { suffix: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  { suffix: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
+];
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ['violations'] })
+    // These rules concern a browser document; the phone's own scroll views take focus by themselves.
+    .disableRules(['scrollable-region-focusable', 'document-title', 'meta-viewport'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`);
+}
+
+/** Writes `screenshots/<name>.<variant>.png` for each variant, and checks the screen with axe. */
+export async function captureScreen(page, name) {
+  for (const { suffix, colorScheme, viewport } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
+  }
+  expect.soft(await listSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
+}

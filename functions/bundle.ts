@@ -1,0 +1,5 @@
+import { buildSync } from 'esbuild';
+import path from 'node:path';
+import { getBundleOptions } from './bundleOptions';
+
+buildSync(getBundleOptions(path.join(__dirname, 'src/index.ts'), path.join(__dirname, 'lib')));

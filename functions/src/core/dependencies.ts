@@ -1,0 +1,28 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  now(): number;
+}
+
+export interface ServerSettings {
+  /** A nodemailer connection URL, with credentials. */
+  smtpUrl: string;
+  mailFrom: string;
+  /** The URL under which the HTTP functions are reachable, without a trailing slash. */
+  functionsBaseUrl: string;
+  contactEmail: string;
+}
+
+/** Everything that an entry point hands to the functions. */
+export interface Dependencies {
+  firestore: Firestore;
+  auth: Auth;
+  clock: Clock;
+  /** A function, because deploy parameters have values only while a request runs. */
+  getSettings(): ServerSettings;
+}
+
+/** The secret that holds `ServerSettings.smtpUrl`. A function that sends mail lists it in `secrets`. */
+export const SMTP_URL_SECRET = 'SMTP_URL';

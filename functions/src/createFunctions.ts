@@ -1,0 +1,29 @@
+import { accountFunctions } from './accounts';
+import { createCallable } from './core/callable';
+import type { Dependencies } from './core/dependencies';
+import type { FunctionGroup } from './core/functionGroup';
+import type { Operation } from './core/operation';
+import { photoFunctions } from './photos';
+import { placeFunctions } from './places';
+import { reviewFunctions } from './reviews';
+import { searchFunctions } from './search';
+import { tripFunctions } from './trips';
+
+const FUNCTION_GROUPS: FunctionGroup[] = [
+  placeFunctions,
+  searchFunctions,
+  accountFunctions,
+  photoFunctions,
+  reviewFunctions,
+  tripFunctions,
+];
+
+export const OPERATIONS: Operation[] = FUNCTION_GROUPS.flatMap((group) => group.operations);
+
+/** Returns every Cloud Function by deployed name. */
+export function createFunctions(dependencies: Dependencies): Record<string, object> {
+  return Object.fromEntries([
+    ...OPERATIONS.map((operation) => [operation.contract.name, createCallable(operation, dependencies)]),
+    ...FUNCTION_GROUPS.flatMap((group) => Object.entries(group.createEventFunctions?.(dependencies) ?? {})),
+  ]);
+}

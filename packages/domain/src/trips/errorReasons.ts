@@ -1,0 +1,1 @@
+export const TRIP_ERROR_REASONS = [] as const;
