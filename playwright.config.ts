@@ -13,6 +13,7 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   workers: 1,
   forbidOnly: true,
+  globalTeardown: './e2e/support/checkIndexUsage.ts',
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
