@@ -1,0 +1,4 @@
+export * from './contracts';
+export * from './nearestCity';
+export * from './placeSearchFields';
+export * from './searchText';

@@ -1,0 +1,101 @@
+import type { Category, PlaceListing } from '../places';
+import { getPrefix, getSearchWords } from './searchText';
+
+const MIN_PREFIX_LENGTH = 3;
+const MAX_PREFIX_LENGTH = 8;
+/** In a key of several words, each word is cut to this length. */
+export const KEY_STEM_LENGTH = 4;
+const MAX_INDEXED_NAME_WORDS = 6;
+export const MAX_PLACE_SEARCH_KEYS = 200;
+
+/** How far families travel for a category, which decides between places of the same name. */
+const CATEGORY_PROMINENCE: Record<Category, number> = {
+  theme_park: 3,
+  zoo: 3,
+  aquarium: 3,
+  museum: 2,
+  attraction: 2,
+  beach: 2,
+  park: 1,
+  swimming: 1,
+  indoor_play: 1,
+  library: 1,
+  playground: 1,
+  restaurant: 0,
+  toilets: 0,
+};
+
+export type SearchablePlace = Pick<
+  PlaceListing,
+  'sourceId' | 'name' | 'isNameGenerated' | 'alternateNames' | 'category' | 'locality' | 'description'
+>;
+
+/** The fields of `places/{id}` that `searchPlaces` queries. */
+export interface PlaceSearchFields {
+  searchKeys: string[];
+  searchRank: number;
+}
+
+function listWordPrefixes(word: string): string[] {
+  const prefixes = [];
+  for (let length = MIN_PREFIX_LENGTH; length <= MAX_PREFIX_LENGTH; length++) {
+    prefixes.push(getPrefix(word, length));
+  }
+  return prefixes;
+}
+
+function getSortedStems(words: string[]): string[] {
+  return words.map((word) => getPrefix(word, KEY_STEM_LENGTH)).sort();
+}
+
+/** Every pair and triple of `words`, in the order that `getQuerySearchKey` uses. */
+function listCombinationKeys(words: string[]): string[] {
+  const stems = getSortedStems([...new Set(words)]);
+  return stems.flatMap((first, firstIndex) => {
+    const laterStems = stems.slice(firstIndex + 1);
+    return laterStems.flatMap((second, secondIndex) => [
+      `${first} ${second}`,
+      ...laterStems.slice(secondIndex + 1).map((third) => `${first} ${second} ${third}`),
+    ]);
+  });
+}
+
+function listNameKeys(name: string, contextWords: string[]): string[] {
+  const words = getSearchWords(name).slice(0, MAX_INDEXED_NAME_WORDS);
+  return [...words.flatMap(listWordPrefixes), ...listCombinationKeys([...words, ...contextWords])];
+}
+
+/** Words that a query may add to the name, as in "prado museum madrid". */
+export function getPlaceContextWords(place: Pick<SearchablePlace, 'category' | 'locality'>): string[] {
+  return getSearchWords(`${place.category} ${place.locality}`);
+}
+
+/** From 0 to 10. A Wikidata id, a description and translated names indicate a well-known place. */
+export function getPlaceProminence(place: SearchablePlace): number {
+  const wikidataBonus = /^Q\d+$/.test(place.sourceId) ? 2 : 0;
+  const descriptionBonus = place.description === '' ? 0 : 1;
+  const translationBonus = Math.min(4, Math.log2(1 + place.alternateNames.length));
+  return CATEGORY_PROMINENCE[place.category] + wikidataBonus + descriptionBonus + translationBonus;
+}
+
+/**
+ * Write these with every place, and again when its name or category changes. Among the places that share
+ * a key, a short name ranks higher, because the query covers more of it.
+ */
+export function getPlaceSearchFields(place: SearchablePlace): PlaceSearchFields {
+  if (place.isNameGenerated || place.category === 'toilets') return { searchKeys: [], searchRank: 0 };
+  const keys = new Set([
+    ...listNameKeys(place.name, getPlaceContextWords(place)),
+    ...place.alternateNames.flatMap((name) => listNameKeys(name, [])),
+  ]);
+  return {
+    searchKeys: [...keys].slice(0, MAX_PLACE_SEARCH_KEYS),
+    searchRank: getPlaceProminence(place) - getSearchWords(place.name).length,
+  };
+}
+
+/** The key of the places that match `queryWords`. Of a long query, the last word often names the city. */
+export function getQuerySearchKey(queryWords: string[]): string {
+  if (queryWords.length === 1) return getPrefix(queryWords.join(''), MAX_PREFIX_LENGTH);
+  return getSortedStems([...queryWords.slice(0, 2), ...queryWords.slice(2).slice(-1)]).join(' ');
+}
