@@ -13,6 +13,7 @@ export function createEmulatorDependencies(projectId: string = PROJECT_ID): Depe
     firestore: getFirestore(app),
     auth: getAuth(app),
     clock: Date,
+    pushSender: null,
     getSettings: () => ({
       smtpUrl: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
       mailFrom: 'Kinroam <hello@kinroam.test>',

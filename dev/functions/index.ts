@@ -1,4 +1,5 @@
 import { createFunctions } from '@kinroam/functions/createFunctions';
 import { createEmulatorDependencies } from '../backend/emulatorDependencies';
+import { loggingPushSender } from './loggingPushSender';
 
-module.exports = createFunctions(createEmulatorDependencies());
+module.exports = createFunctions({ ...createEmulatorDependencies(), pushSender: loggingPushSender });

@@ -3,9 +3,11 @@ import { createCallable } from './core/callable';
 import type { Dependencies } from './core/dependencies';
 import type { FunctionGroup } from './core/functionGroup';
 import type { Operation } from './core/operation';
+import { notificationFunctions } from './notifications';
 import { photoFunctions } from './photos';
 import { placeFunctions } from './places';
 import { reviewFunctions } from './reviews';
+import { safetyFunctions } from './safety';
 import { searchFunctions } from './search';
 import { tripFunctions } from './trips';
 
@@ -16,6 +18,8 @@ const FUNCTION_GROUPS: FunctionGroup[] = [
   photoFunctions,
   reviewFunctions,
   tripFunctions,
+  safetyFunctions,
+  notificationFunctions,
 ];
 
 export const OPERATIONS: Operation[] = FUNCTION_GROUPS.flatMap((group) => group.operations);

@@ -18,6 +18,7 @@ module.exports = createFunctions({
   firestore: getFirestore(app),
   auth: getAuth(app),
   clock: Date,
+  pushSender: null,
   getSettings: () => ({
     // Only the functions that send mail are granted the secret, so it is read on access.
     get smtpUrl() {

@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { PushSender } from './pushSender';
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
@@ -20,6 +21,8 @@ export interface Dependencies {
   firestore: Firestore;
   auth: Auth;
   clock: Clock;
+  /** Null delivers notifications to the in-app inbox only. */
+  pushSender: PushSender | null;
   /** A function, because deploy parameters have values only while a request runs. */
   getSettings(): ServerSettings;
 }

@@ -2,6 +2,7 @@ import type { ErrorReason } from '@kinroam/domain/callable';
 import { accountErrors } from './auth';
 import { photoErrors } from './photos';
 import { reviewErrors } from './reviews';
+import { safetyErrors } from './safety';
 import { tripErrors } from './trips';
 
 /** `{{retryTime}}` is the time at which a limit resets. */
@@ -25,5 +26,6 @@ export const errors = {
   ...accountErrors,
   ...photoErrors,
   ...reviewErrors,
+  ...safetyErrors,
   ...tripErrors,
 } as const satisfies Record<ErrorReason, string>;

@@ -3,6 +3,7 @@ import { ACCOUNT_ERROR_REASONS } from '../accounts/errorReasons';
 import { ACCESS_ERROR_REASONS } from '../membership';
 import { PHOTO_ERROR_REASONS } from '../photos/errorReasons';
 import { REVIEW_ERROR_REASONS } from '../reviews/errorReasons';
+import { SAFETY_ERROR_REASONS } from '../safety/errorReasons';
 import { timestampSchema } from '../time';
 import { TRIP_ERROR_REASONS } from '../trips/errorReasons';
 
@@ -25,6 +26,7 @@ export const errorDetailsSchema = z.object({
     ...ACCOUNT_ERROR_REASONS,
     ...PHOTO_ERROR_REASONS,
     ...REVIEW_ERROR_REASONS,
+    ...SAFETY_ERROR_REASONS,
     ...TRIP_ERROR_REASONS,
   ]),
   /** When the limit that refused the request resets. */

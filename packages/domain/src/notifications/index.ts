@@ -1,0 +1,3 @@
+export * from './contracts';
+export * from './notification';
+export * from './settings';

@@ -1,0 +1,5 @@
+export * from './blocks';
+export * from './contentStatus';
+export * from './newAccounts';
+export * from './personalDetails';
+export * from './reports';
