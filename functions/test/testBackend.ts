@@ -33,7 +33,11 @@ export function setUpTestBackend() {
     firestore: getFirestore(app),
     auth: getAuth(app),
     clock: createTestClock(),
-    pushSender: { registerToken: jest.fn(async () => {}), deleteTokens: jest.fn(async () => {}), sendToUser: jest.fn(async () => {}) },
+    pushSender: {
+      registerToken: jest.fn(async () => {}),
+      deleteTokens: jest.fn(async () => {}),
+      sendToUser: jest.fn(async () => {}),
+    },
     getSettings: () => settings,
   };
 

@@ -33,7 +33,11 @@ export function getInboxCollection(
   return getCollection<InboxEntry>(getUserReference(firestore, userId), 'inbox');
 }
 
-async function isDeliverable(firestore: Firestore, recipientId: string, event: NotificationEvent): Promise<boolean> {
+async function isDeliverable(
+  firestore: Firestore,
+  recipientId: string,
+  event: NotificationEvent,
+): Promise<boolean> {
   const userReference = getUserReference(firestore, recipientId);
   const [recipient, settings, hiddenUserIds] = await Promise.all([
     userReference.get(),

@@ -3,7 +3,10 @@ import type { CollectionReference, DocumentReference, Firestore } from 'firebase
 import { getCollection } from '../core/collections';
 import { getUserReference } from '../core/users';
 
-export function getBlocksCollection(firestore: Firestore, blockerId: string): CollectionReference<Block, Block> {
+export function getBlocksCollection(
+  firestore: Firestore,
+  blockerId: string,
+): CollectionReference<Block, Block> {
   return getCollection<Block>(getUserReference(firestore, blockerId), 'blocks');
 }
 

@@ -35,7 +35,9 @@ export async function screenContent(
   const hash = createHash('sha256').update(text).digest('base64');
 
   const userReference = getUserReference(firestore, user.id);
-  const reference = getCollection<{ recentTexts: RecentText[] }>(userReference, 'screening').doc('recentTexts');
+  const reference = getCollection<{ recentTexts: RecentText[] }>(userReference, 'screening').doc(
+    'recentTexts',
+  );
   const storedTexts = (await transaction.get(reference)).data()?.recentTexts ?? [];
   const otherTexts = storedTexts.filter(
     ({ contentId, writtenAt }) => contentId !== content.id && writtenAt > now - DAY_MS,
@@ -44,7 +46,8 @@ export async function screenContent(
   function getHoldReason(): HoldReason | null {
     if (isNewAccount(user, now) && containsLink(text)) return 'link';
     if (containsListedWord(text)) return 'word_list';
-    const isRepeated = text.length >= MIN_REPEATED_TEXT_LENGTH && otherTexts.some((other) => other.hash === hash);
+    const isRepeated =
+      text.length >= MIN_REPEATED_TEXT_LENGTH && otherTexts.some((other) => other.hash === hash);
     return isRepeated ? 'repeated_text' : null;
   }
 

@@ -11,9 +11,12 @@ test.each([
   expect(containsLink(normalizeText(text))).toBe(true);
 });
 
-test.each(['Open 9.30 to 17.00, e.g. on Sundays.', 'St. Mary’s is 2.5 km away.'])('"%s" contains no link', (text) => {
-  expect(containsLink(normalizeText(text))).toBe(false);
-});
+test.each(['Open 9.30 to 17.00, e.g. on Sundays.', 'St. Mary’s is 2.5 km away.'])(
+  '"%s" contains no link',
+  (text) => {
+    expect(containsLink(normalizeText(text))).toBe(false);
+  },
+);
 
 test.each(['what a sh1t post', 'Earn  money from HOME'])('"%s" contains a listed word', (text) => {
   expect(containsListedWord(normalizeText(text))).toBe(true);

@@ -16,7 +16,12 @@ function createSpatialIndex(cities: City[]): Flatbush {
   for (const { lat, lng, population } of cities) {
     const latitudeRadius = estimateCityRadiusMeters(population) / EARTH_RADIUS_METERS / RADIANS_PER_DEGREE;
     const longitudeRadius = latitudeRadius / Math.cos(lat * RADIANS_PER_DEGREE);
-    spatialIndex.add(lng - longitudeRadius, lat - latitudeRadius, lng + longitudeRadius, lat + latitudeRadius);
+    spatialIndex.add(
+      lng - longitudeRadius,
+      lat - latitudeRadius,
+      lng + longitudeRadius,
+      lat + latitudeRadius,
+    );
   }
   spatialIndex.finish();
   return spatialIndex;

@@ -16,7 +16,10 @@ export const DEFAULT_NOTIFICATION_SETTINGS: NotificationSettings = {
 };
 
 /** Decisions about a member's account or content cannot be switched off. */
-export function isNotificationEnabled(settings: NotificationSettings, type: NotificationEvent['type']): boolean {
+export function isNotificationEnabled(
+  settings: NotificationSettings,
+  type: NotificationEvent['type'],
+): boolean {
   switch (type) {
     case 'comment':
       return settings.comments;

@@ -5,7 +5,11 @@ import { timestampSchema } from '../time';
 export const MAX_BLOCK_COUNT = 500;
 
 /** The document `users/{blockerId}/blocks/{blockedId}`. */
-export const blockSchema = z.object({ blockerId: z.string(), blockedId: z.string(), createdAt: timestampSchema });
+export const blockSchema = z.object({
+  blockerId: z.string(),
+  blockedId: z.string(),
+  createdAt: timestampSchema,
+});
 export type Block = z.infer<typeof blockSchema>;
 
 /** The document `users/{id}/visibility/hiddenUsers`: blocks in either direction, without saying which. */

@@ -9,9 +9,11 @@ const DIGIT_GROUPS_PATTERN = /\d(?:[ ()./-]{0,2}\d)+/g;
 const DATE_OR_TIME_PATTERN =
   /^((19|20)\d\d[./-]\d\d?[./-]\d\d?|\d\d?[./-]\d\d?[./-](19|20)\d\d|(19|20)\d\d[/-](19|20)\d\d|\d\d?\.\d\d-\d\d?\.\d\d)$/;
 
-const STREET_TYPES = 'street|st|road|rd|avenue|ave|lane|drive|boulevard|blvd|terrace|crescent|court|close|way';
+const STREET_TYPES =
+  'street|st|road|rd|avenue|ave|lane|drive|boulevard|blvd|terrace|crescent|court|close|way';
 /** A number before one of these words is a quantity: "a 10 minute drive", "2 kids on the way". */
-const QUANTITY_WORDS = 'min|hour|hr|mile|km|kilomet|met(er|re)|block|kid|child|year|month|am\\b|pm\\b|of\\b|and\\b';
+const QUANTITY_WORDS =
+  'min|hour|hr|mile|km|kilomet|met(er|re)|block|kid|child|year|month|am\\b|pm\\b|of\\b|and\\b';
 const ADDRESS_PATTERNS = [
   new RegExp(`\\b\\d{1,5}[a-z]?,? (?!${QUANTITY_WORDS})([\\w'’.]+ ){1,2}(${STREET_TYPES})\\b`, 'i'),
   /(straße|strasse|straat|gatan|weg|gasse) \d{1,4}\b/i,

@@ -7,7 +7,15 @@ export const REPORT_REASONS = ['child_privacy', 'spam', 'harassment', 'other'] a
 export const reportReasonSchema = z.enum(REPORT_REASONS);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
-export const reportTargetTypeSchema = z.enum(['post', 'comment', 'review', 'photo', 'message', 'place', 'user']);
+export const reportTargetTypeSchema = z.enum([
+  'post',
+  'comment',
+  'review',
+  'photo',
+  'message',
+  'place',
+  'user',
+]);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 
 export const reportTargetSchema = z.object({
