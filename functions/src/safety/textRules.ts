@@ -1,9 +1,14 @@
-import LinkifyIt from 'linkify-it';
+import { LinkifyIt } from 'linkify-it';
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 import topLevelDomains from 'tlds';
 import wordList from './wordList.json';
 
-const linkMatcher = new LinkifyIt().tlds(topLevelDomains).set({ fuzzyIP: true, fuzzyEmail: false });
+const linkMatcher = new LinkifyIt({
+  tlds: topLevelDomains,
+  fuzzyLink: true,
+  fuzzyIP: true,
+  fuzzyEmail: false,
+});
 
 const profanityList = englishDataset.build();
 const profanityMatcher = new RegExpMatcher({
