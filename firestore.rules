@@ -12,12 +12,155 @@ service cloud.firestore {
       return request.auth != null && request.auth.token.auth_time * 1000 >= getCaller().sessionsValidAfter;
     }
 
+    function isCaller(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
     function isOwner(userId) {
-      return request.auth != null && request.auth.uid == userId && hasValidSession();
+      return isCaller(userId) && hasValidSession();
+    }
+
+    function isUnsuspendedOwner(userId) {
+      return isOwner(userId) && getCaller().memberStatus != 'suspended';
+    }
+
+    // The `reader` access level: has accepted the community rules.
+    function isMember() {
+      return hasValidSession() && getCaller().memberStatus != null;
+    }
+
+    // The validators below mirror the schemas of packages/domain. A request may evaluate 1,000 expressions.
+
+    // A missing field fails where it is read, so the count rules out any other field.
+    function hasFieldCount(data, fieldCount) {
+      return data is map && data.size() == fieldCount;
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isNumberBetween(value, minimum, maximum) {
+      return value is number && value >= minimum && value <= maximum;
+    }
+
+    function isListOf(values, allowedValues) {
+      return values is list && values.size() <= allowedValues.size() && values.hasOnly(allowedValues);
+    }
+
+    function hasCoordinates(data) {
+      return isNumberBetween(data.lat, -90, 90) && isNumberBetween(data.lng, -180, 180);
+    }
+
+    function getVocabulary() {
+      let needs = [
+        'step_free', 'changing_table', 'stroller_friendly', 'quiet_space', 'sensory_friendly', 'allergy_aware'
+      ];
+      return {
+        'ageBands': ['0-2', '3-5', '6-9', '10-12', '13+'],
+        'needs': needs,
+        'amenities': needs.concat(['toilets', 'cafe', 'indoor', 'free_entry', 'fenced']),
+        'interests': [
+          'animals', 'nature', 'water', 'science', 'art', 'history', 'vehicles', 'sport', 'books', 'rides'
+        ],
+        'categories': [
+          'playground', 'park', 'museum', 'zoo', 'aquarium', 'theme_park', 'swimming', 'beach', 'library',
+          'indoor_play', 'restaurant', 'attraction', 'toilets'
+        ]
+      };
+    }
+
+    function isChild(child, vocabulary) {
+      return child.size() == 3
+        && child.ageBand in vocabulary.ageBands
+        && isListOf(child.interests, vocabulary.interests)
+        && isListOf(child.needs, vocabulary.needs);
+    }
+
+    // Rules have no loops.
+    function isChildList(children, vocabulary) {
+      let count = children.size();
+      return children is list && count <= 8
+        && (count < 1 || isChild(children[0], vocabulary))
+        && (count < 2 || isChild(children[1], vocabulary))
+        && (count < 3 || isChild(children[2], vocabulary))
+        && (count < 4 || isChild(children[3], vocabulary))
+        && (count < 5 || isChild(children[4], vocabulary))
+        && (count < 6 || isChild(children[5], vocabulary))
+        && (count < 7 || isChild(children[6], vocabulary))
+        && (count < 8 || isChild(children[7], vocabulary));
+    }
+
+    function isOnHomeGrid(degrees) {
+      return math.abs(degrees * 100.0 - math.round(degrees * 100.0)) < 0.000001;
+    }
+
+    function isHomeArea(home) {
+      return hasFieldCount(home, 3)
+        && hasCoordinates(home) && isOnHomeGrid(home.lat) && isOnHomeGrid(home.lng)
+        && (home.name == null || isText(home.name, 120));
+    }
+
+    function isPlaceFilters(filters, vocabulary) {
+      return hasFieldCount(filters, 8)
+        && isListOf(filters.categories, vocabulary.categories)
+        && isListOf(filters.ageBands, vocabulary.ageBands)
+        && isListOf(filters.needs, vocabulary.needs)
+        && isListOf(filters.interests, vocabulary.interests)
+        && (filters.minScore == null || isNumberBetween(filters.minScore, 1, 5))
+        && filters.isOpenNow is bool && filters.isIndoor is bool && filters.isFree is bool;
+    }
+
+    function isFamilyProfile(family, vocabulary) {
+      return hasFieldCount(family, 3)
+        && (family.home == null || isHomeArea(family.home))
+        && isChildList(family.children, vocabulary)
+        && (family.savedFilters == null || isPlaceFilters(family.savedFilters, vocabulary));
+    }
+
+    function isPlaceCover(cover) {
+      return hasFieldCount(cover, 2)
+        && ((cover.source == 'member' && isText(cover.photoId, 128))
+          || (cover.source == 'directory' && isText(cover.url, 500)));
+    }
+
+    function isPlaceSnapshot(place, vocabulary) {
+      return hasFieldCount(place, 14)
+        && isText(place.id, 128) && isText(place.name, 120) && isText(place.locality, 120)
+        && place.isNameGenerated is bool
+        && hasCoordinates(place)
+        && place.category in vocabulary.categories
+        && (place.score == null || isNumberBetween(place.score, 1, 5))
+        && place.reviewCount is int && place.reviewCount >= 0
+        && isListOf(place.ageBands, vocabulary.ageBands)
+        && isListOf(place.interests, vocabulary.interests)
+        && isListOf(place.amenities, vocabulary.amenities)
+        && isListOf(place.absentAmenities, vocabulary.amenities)
+        && (place.cover == null || isPlaceCover(place.cover));
+    }
+
+    function isSavedPlace(savedPlace, placeId) {
+      return hasFieldCount(savedPlace, 2)
+        && savedPlace.savedAt is int && savedPlace.savedAt >= 0
+        && savedPlace.place.id == placeId
+        && isPlaceSnapshot(savedPlace.place, getVocabulary());
     }
 
     match /users/{userId} {
-      allow get: if isOwner(userId);
+      // A new account listens to its document before the ensureUser function has created it.
+      allow get: if isCaller(userId) && (resource == null || hasValidSession());
+
+      match /profiles/family {
+        allow get: if isOwner(userId);
+        allow create, update: if isUnsuspendedOwner(userId)
+          && isFamilyProfile(request.resource.data, getVocabulary());
+      }
+
+      match /savedPlaces/{placeId} {
+        allow read: if isOwner(userId);
+        allow create, update: if isUnsuspendedOwner(userId) && isSavedPlace(request.resource.data, placeId);
+        allow delete: if isUnsuspendedOwner(userId);
+      }
 
       match /trips/{document=**} {
         allow read: if isOwner(userId);
@@ -26,6 +169,10 @@ service cloud.firestore {
       match /amenityVotes/{placeId} {
         allow read: if isOwner(userId);
       }
+    }
+
+    match /publicProfiles/{userId} {
+      allow get: if isMember();
     }
   }
 }

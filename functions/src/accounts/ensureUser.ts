@@ -1,0 +1,40 @@
+import { ensureUserContract } from '@kinroam/domain/accounts';
+import { OperationError } from '@kinroam/domain/callable';
+import type { User } from '@kinroam/domain/membership';
+import type { Dependencies } from '../core/dependencies';
+import { authorizeUser } from '../core/guard';
+import { defineAuthenticatedOperation } from '../core/operation';
+import { getUserReference } from '../core/users';
+import { findAuthAccount } from './authAccounts';
+
+export async function createUserIfMissing(
+  { firestore, clock }: Dependencies,
+  userId: string,
+  email: string,
+): Promise<void> {
+  const reference = getUserReference(firestore, userId);
+  const user: User = {
+    id: userId,
+    email,
+    displayName: null,
+    role: 'member',
+    memberStatus: null,
+    rulesAcceptedAt: null,
+    createdAt: clock.now(),
+    sessionsValidAfter: 0,
+  };
+  await firestore.runTransaction(async (transaction) => {
+    if (!(await transaction.get(reference)).exists) transaction.create(reference, user);
+  });
+}
+
+export const ensureUser = defineAuthenticatedOperation(ensureUserContract, async (context) => {
+  const { auth, firestore, identity } = context;
+  // An ID token outlives a deleted account by up to an hour.
+  const account = await findAuthAccount(auth, { uid: identity.userId });
+  if (account?.email === undefined) {
+    throw new OperationError('session_expired', `User ${identity.userId} has no Auth account with an email.`);
+  }
+  await createUserIfMissing(context, account.uid, account.email);
+  return authorizeUser(firestore, identity, 'account');
+});

@@ -1,0 +1,39 @@
+import { redeemSignInLinkContract } from '@kinroam/domain/accounts';
+import { SECOND_MS } from '@kinroam/domain/time';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Dependencies } from '../core/dependencies';
+import { definePublicOperation } from '../core/operation';
+import { getUserReference } from '../core/users';
+import { findAuthAccount } from './authAccounts';
+import { createUserIfMissing } from './ensureUser';
+import { consumeSignInLink, generateSecret } from './signInLinks';
+
+/** Locks out whoever registered an address without proving that it is theirs. */
+async function revokePasswordAndSessions({ auth, firestore, clock }: Dependencies, userId: string): Promise<void> {
+  await auth.updateUser(userId, { password: generateSecret() });
+
+  // auth_time counts whole seconds. The cut-off is the next second, so that it also covers a password
+  // sign-in during this one, and the caller's new session must not start before it.
+  const sessionsValidAfter = (Math.floor(clock.now() / SECOND_MS) + 1) * SECOND_MS;
+  await getUserReference(firestore, userId).update({ sessionsValidAfter });
+  await sleep(Math.max(0, sessionsValidAfter - clock.now()));
+  await auth.revokeRefreshTokens(userId);
+}
+
+export const redeemSignInLink = definePublicOperation(
+  redeemSignInLinkContract,
+  async (context, { token, email }) => {
+    const { auth, identity } = context;
+    const purpose = await consumeSignInLink(context, token, email);
+    const account =
+      (await findAuthAccount(auth, { email })) ?? (await auth.createUser({ email, emailVerified: true }));
+    await createUserIfMissing(context, account.uid, email);
+
+    const wasPasswordRevoked = !account.emailVerified && identity?.userId !== account.uid;
+    if (wasPasswordRevoked) await revokePasswordAndSessions(context, account.uid);
+    // Last, so that the next link repeats a revocation that was interrupted.
+    if (!account.emailVerified) await auth.updateUser(account.uid, { emailVerified: true });
+
+    return { customToken: await auth.createCustomToken(account.uid), purpose, wasPasswordRevoked };
+  },
+);

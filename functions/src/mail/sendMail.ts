@@ -1,0 +1,22 @@
+import { OperationError } from '@kinroam/domain/callable';
+import { logger } from 'firebase-functions';
+import type { ServerSettings } from '../core/dependencies';
+import { renderMailHtml, renderMailText, type LinkMail } from './linkMail';
+
+/** The calling function must list `SMTP_URL_SECRET` in its `secrets`. */
+export async function sendMail(settings: ServerSettings, recipient: string, mail: LinkMail): Promise<void> {
+  const { createTransport } = await import('nodemailer');
+  try {
+    await createTransport(settings.smtpUrl).sendMail({
+      from: settings.mailFrom,
+      replyTo: settings.contactEmail,
+      to: recipient,
+      subject: mail.subject,
+      text: renderMailText(mail),
+      html: renderMailHtml(mail),
+    });
+  } catch (error) {
+    logger.error('SMTP delivery failed.', error);
+    throw new OperationError('mail_not_sent', 'The SMTP server did not accept the message.');
+  }
+}

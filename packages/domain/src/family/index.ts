@@ -1,0 +1,3 @@
+export * from './familyPreferences';
+export * from './familyProfile';
+export * from './setupSteps';
