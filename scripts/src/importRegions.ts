@@ -1,0 +1,14 @@
+import { Command } from 'commander';
+import { writeRegions } from './regions/writeRegions';
+import { runCommand } from './support/runCommand';
+import { connectToProject, createProjectOption } from './support/targetProject';
+
+const program = new Command('import:regions')
+  .description('Load the GeoNames cities, divisions and countries that search uses. Safe to repeat.')
+  .addOption(createProjectOption())
+  .action(async ({ project }: { project?: string }) => {
+    const { firestore } = await connectToProject(project);
+    await writeRegions(firestore, 0, console.error);
+  });
+
+runCommand(() => program.parseAsync());
