@@ -23,7 +23,9 @@ function listQualifierWords({ divisionName, divisionCode, countryCode }: RegionR
 function isQualifiedName(row: RegionRow, searchName: string, query: string): boolean {
   if (!query.startsWith(`${searchName} `)) return false;
   const qualifierWords = listQualifierWords(row);
-  return getSearchWords(query.slice(searchName.length)).every((word) => hasWordWithPrefix(qualifierWords, word));
+  return getSearchWords(query.slice(searchName.length)).every((word) =>
+    hasWordWithPrefix(qualifierWords, word),
+  );
 }
 
 function scoreName(row: RegionRow, searchName: string, query: string): number {

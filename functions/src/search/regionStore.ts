@@ -57,5 +57,15 @@ export async function readRegionRows(collection: RegionCollection, documentId: s
 }
 
 export function toRegion({ id, kind, name, divisionName, countryCode, lat, lng, zoom }: RegionRow): Region {
-  return { id, kind, name, divisionName, countryCode, countryName: getCountryName(countryCode), lat, lng, zoom };
+  return {
+    id,
+    kind,
+    name,
+    divisionName,
+    countryCode,
+    countryName: getCountryName(countryCode),
+    lat,
+    lng,
+    zoom,
+  };
 }

@@ -40,7 +40,8 @@ async function replaceDocuments(
 }
 
 function formatSummary(entries: GazetteerEntry[]): string {
-  const countKind = (kind: string): string => formatCount(entries.filter(({ row }) => row.kind === kind).length);
+  const countKind = (kind: string): string =>
+    formatCount(entries.filter(({ row }) => row.kind === kind).length);
   return `${countKind('city')} cities, ${countKind('division')} divisions and ${countKind('country')} countries`;
 }
 
