@@ -1,1 +1,6 @@
-export const PHOTO_ERROR_REASONS = [] as const;
+export const PHOTO_ERROR_REASONS = [
+  'photo_unreadable',
+  'photo_too_large',
+  'photo_unconfirmed',
+  'photo_unavailable',
+] as const;

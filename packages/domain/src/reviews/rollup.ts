@@ -1,0 +1,28 @@
+import type { AgeBand, ReviewTotals } from '../places';
+import type { Review } from './review';
+
+const MIN_ENDORSING_SCORE = 4;
+
+/** What one review adds to its place. */
+export interface ReviewContribution {
+  totals: ReviewTotals;
+  endorsedAgeBands: AgeBand[];
+}
+
+/** Only a visible review contributes. Null stands for a review that does not exist. */
+export function getReviewContribution(review: Review | null): ReviewContribution {
+  if (review?.status !== 'visible') {
+    const totals = { reviewCount: 0, scoreSum: 0, safetySum: 0, cleanlinessSum: 0, kidFunSum: 0 };
+    return { totals, endorsedAgeBands: [] };
+  }
+  return {
+    totals: {
+      reviewCount: 1,
+      scoreSum: review.score,
+      safetySum: review.safety,
+      cleanlinessSum: review.cleanliness,
+      kidFunSum: review.kidFun,
+    },
+    endorsedAgeBands: review.score >= MIN_ENDORSING_SCORE ? review.childAgeBands : [],
+  };
+}
