@@ -1,0 +1,31 @@
+/** In order of priority: the selected pin, other markers, the basemap's labels. */
+const CAPTION_SELECTORS = [
+  '.marker[aria-pressed=true] .caption',
+  '.marker:not([aria-pressed=true]) .caption',
+  '.caption:not(.marker *)',
+];
+
+function doRectanglesOverlap(first: DOMRect, second: DOMRect): boolean {
+  return (
+    first.left < second.right &&
+    second.left < first.right &&
+    first.top < second.bottom &&
+    second.top < first.bottom
+  );
+}
+
+/** Shows each caption that overlaps neither a marker nor a caption of higher priority. */
+export function hideOverlappingCaptions(): void {
+  const occupiedRectangles = [...document.querySelectorAll('.disc')].map((disc) =>
+    disc.getBoundingClientRect(),
+  );
+  const captions = CAPTION_SELECTORS.flatMap((selector) => [...document.querySelectorAll(selector)]).map(
+    (element) => ({ element, rectangle: element.getBoundingClientRect() }),
+  );
+
+  for (const { element, rectangle } of captions) {
+    const hasRoom = !occupiedRectangles.some((other) => doRectanglesOverlap(rectangle, other));
+    element.classList.toggle('visible', hasRoom);
+    if (hasRoom) occupiedRectangles.push(rectangle);
+  }
+}
