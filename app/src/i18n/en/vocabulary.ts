@@ -1,1 +1,54 @@
-export const vocabulary = {} as const;
+import type { AgeBand, Amenity, Category, Interest } from '@kinroam/domain/places';
+
+export const vocabulary = {
+  categories: {
+    playground: 'Playground',
+    park: 'Park',
+    museum: 'Museum',
+    zoo: 'Zoo or farm',
+    aquarium: 'Aquarium',
+    theme_park: 'Theme park',
+    swimming: 'Swimming',
+    beach: 'Beach',
+    library: 'Library',
+    indoor_play: 'Indoor play',
+    restaurant: 'Food and drink',
+    attraction: 'Attraction',
+    toilets: 'Toilets',
+  } satisfies Record<Category, string>,
+  ageBands: {
+    '0-2': '0–2',
+    '3-5': '3–5',
+    '6-9': '6–9',
+    '10-12': '10–12',
+    '13+': '13+',
+  } satisfies Record<AgeBand, string>,
+  ages: 'Ages {{ages}}',
+  allAges: 'All ages',
+  /** Includes the needs. */
+  amenities: {
+    step_free: 'Step-free access',
+    changing_table: 'Changing table',
+    stroller_friendly: 'Stroller friendly',
+    quiet_space: 'Quiet space',
+    sensory_friendly: 'Sensory friendly',
+    allergy_aware: 'Allergy-aware food',
+    toilets: 'Toilets',
+    cafe: 'Café',
+    indoor: 'Indoor',
+    free_entry: 'Free entry',
+    fenced: 'Fenced',
+  } satisfies Record<Amenity, string>,
+  interests: {
+    animals: 'Animals',
+    nature: 'Nature',
+    water: 'Water',
+    science: 'Science',
+    art: 'Art',
+    history: 'History',
+    vehicles: 'Vehicles',
+    sport: 'Sport',
+    books: 'Books',
+    rides: 'Rides',
+  } satisfies Record<Interest, string>,
+} as const;

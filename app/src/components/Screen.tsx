@@ -1,0 +1,102 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { SPACING } from '../theme/tokens';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+// Unistyles does not process the styles of third-party components.
+const FILL_STYLE = { flex: 1 };
+const GROW_STYLE = { flexGrow: 1 };
+
+interface ScreenBodyProps {
+  children: ReactNode;
+  /** Stays above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?(): void;
+  isRefreshing?: boolean;
+}
+
+interface ScreenProps extends ScreenHeaderProps, ScreenBodyProps {
+  /** When false, `children` fill the screen without padding, for a list that scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+function ScrollableBody({
+  children,
+  footer,
+  onRefresh,
+  isRefreshing = false,
+}: ScreenBodyProps): ReactElement {
+  const { theme, rt: runtime } = useUnistyles();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        style={FILL_STYLE}
+        contentContainerStyle={GROW_STYLE}
+        bottomOffset={footerHeight + SPACING.xxl}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={onRefresh}
+              tintColor={theme.colors.secondary}
+            />
+          )
+        }
+      >
+        <View style={styles.content}>{children}</View>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: runtime.insets.bottom }}>
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </ScreenFooter>
+        </KeyboardStickyView>
+      ) : null}
+    </>
+  );
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { children, footer, onRefresh, isRefreshing, isScrollable = true, ...headerProps } = props;
+  return (
+    <KeyboardAvoidingView behavior="padding" enabled={!isScrollable} style={FILL_STYLE}>
+      <View style={styles.screen}>
+        <ScreenHeader {...headerProps} />
+        {isScrollable ? (
+          <ScrollableBody footer={footer} onRefresh={onRefresh} isRefreshing={isRefreshing}>
+            {children}
+          </ScrollableBody>
+        ) : (
+          <>
+            <View style={[styles.fixedContent, !footer && !headerProps.isTab && styles.bottomInset]}>
+              {children}
+            </View>
+            {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+          </>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, spacing }, runtime) => ({
+  screen: { flex: 1, paddingTop: runtime.insets.top, backgroundColor: colors.canvas },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: runtime.insets.bottom + spacing.xl,
+  },
+  fixedContent: { flex: 1 },
+  bottomInset: { paddingBottom: runtime.insets.bottom },
+}));
