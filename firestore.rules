@@ -25,7 +25,7 @@ service cloud.firestore {
     }
 
     // The `reader` access level: has accepted the community rules.
-    function isMember() {
+    function isReader() {
       return hasValidSession() && getCaller().memberStatus != null;
     }
 
@@ -146,6 +146,15 @@ service cloud.firestore {
         && isPlaceSnapshot(savedPlace.place, getVocabulary());
     }
 
+    function isNotificationSettings(settings) {
+      return hasFieldCount(settings, 3)
+        && settings.comments is bool && settings.messages is bool && settings.messageRequests is bool;
+    }
+
+    function isReadMarker(marker, markerId) {
+      return hasFieldCount(marker, 1) && marker.readAt is int && isText(markerId, 128);
+    }
+
     match /users/{userId} {
       // A new account listens to its document before the ensureUser function has created it.
       allow get: if isCaller(userId) && (resource == null || hasValidSession());
@@ -169,10 +178,32 @@ service cloud.firestore {
       match /amenityVotes/{placeId} {
         allow read: if isOwner(userId);
       }
+
+      match /blocks/{blockedId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /visibility/{documentId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /inbox/{notificationId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /settings/notifications {
+        allow get: if isOwner(userId);
+        allow create, update: if isUnsuspendedOwner(userId) && isNotificationSettings(request.resource.data);
+      }
+
+      match /readMarkers/{markerId} {
+        allow read: if isOwner(userId);
+        allow create, update: if isUnsuspendedOwner(userId) && isReadMarker(request.resource.data, markerId);
+      }
     }
 
     match /publicProfiles/{userId} {
-      allow get: if isMember();
+      allow get: if isReader();
     }
   }
 }

@@ -1,12 +1,14 @@
 import { approveMemberContract } from '@kinroam/domain/accounts';
 import { OperationError } from '@kinroam/domain/callable';
 import { defineMemberOperation } from '../core/operation';
+import { notifyUser } from '../notifications/notifyUser';
 import { findAuthAccount } from './authAccounts';
 import { updateUser } from './updateUser';
 
 export const approveMember = defineMemberOperation(
   approveMemberContract,
-  async ({ auth, firestore }, { userId }) => {
+  async (context, { userId }) => {
+const { auth, firestore } = context;
     const account = await findAuthAccount(auth, { uid: userId });
     await updateUser(firestore, userId, async ({ memberStatus }) => {
       // A retry, or a second moderator's approval.
@@ -19,6 +21,7 @@ export const approveMember = defineMemberOperation(
       }
       return { memberStatus: 'active' };
     });
+    await notifyUser(context, userId, { id: 'approval', event: { type: 'approval' } });
     return {};
   },
 );

@@ -1,5 +1,33 @@
-import type { ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { onAuthStateChanged } from 'firebase/auth';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useCurrentUserStore } from '../../services/currentUser';
+import { useServices } from '../../services/services';
+import { changeSessionUser, restoreSession } from './sessionStore';
+import { useUserDocumentSync } from './useUserDocumentSync';
 
+/** Renders `children` as soon as the stored session is read, then follows Firebase Auth. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const { auth } = useServices();
+  const queryClient = useQueryClient();
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    void restoreSession()
+      .catch(console.warn)
+      .then(() => setIsRestored(true));
+  }, []);
+
+  useEffect(() => {
+    if (!isRestored) return;
+    return onAuthStateChanged(auth, (account) => {
+      const userId = account?.uid ?? null;
+      if (userId === useCurrentUserStore.getState().userId) return;
+      changeSessionUser(userId).catch(console.warn);
+      void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'device' });
+    });
+  }, [auth, isRestored, queryClient]);
+
+  useUserDocumentSync();
+  return isRestored ? children : null;
 }
