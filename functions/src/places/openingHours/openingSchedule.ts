@@ -1,0 +1,62 @@
+import {
+  getOpenStateAt,
+  UNKNOWN_OPEN_STATE,
+  type OpeningSchedule,
+  type OpenInterval,
+  type OpenState,
+  type Place,
+} from '@kinroam/domain/places';
+import { addDays, MINUTE_MS } from '@kinroam/domain/time';
+import { expandOpeningHours } from './expandOpeningHours';
+import { toLocalDateTime } from './localTime';
+import { getOpeningRule, type OpeningRule } from './openingRule';
+import { getDaylightIntervals, replaceSunEvents } from './sunEvents';
+
+function getIntervals(rule: OpeningRule, localDate: string): OpenInterval[] | null {
+  if (rule.openingHours === null) return getDaylightIntervals(rule, localDate);
+  return expandOpeningHours(
+    replaceSunEvents(rule.openingHours, rule, localDate),
+    rule.countryCode,
+    localDate,
+  );
+}
+
+/** The schedule of `dayCount` local dates from `startDate`, or null when none of them is known. */
+export function expandOpeningRule(
+  rule: OpeningRule | null,
+  startDate: string,
+  dayCount: number,
+): OpeningSchedule | null {
+  if (rule === null) return null;
+  const intervalsByDate: OpeningSchedule['intervalsByDate'] = {};
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
+    const localDate = addDays(startDate, dayIndex);
+    const intervals = getIntervals(rule, localDate);
+    if (intervals !== null) intervalsByDate[localDate] = intervals;
+  }
+  if (Object.keys(intervalsByDate).length === 0) return null;
+  return { source: rule.openingHours === null ? 'daylight' : 'hours', intervalsByDate };
+}
+
+export function getOpeningSchedule(
+  place: Place,
+  startDate: string,
+  dayCount: number,
+): OpeningSchedule | null {
+  return expandOpeningRule(getOpeningRule(place), startDate, dayCount);
+}
+
+// The rows of a cached leaf share rule objects, so each rule is evaluated once a minute.
+const latestOpenStates = new WeakMap<OpeningRule, { epochMinute: number; openState: OpenState }>();
+
+export function getOpenState(rule: OpeningRule | null, timestamp: number): OpenState {
+  if (rule === null) return UNKNOWN_OPEN_STATE;
+  const epochMinute = Math.floor(timestamp / MINUTE_MS);
+  const latest = latestOpenStates.get(rule);
+  if (latest?.epochMinute === epochMinute) return latest.openState;
+
+  const { localDate, minuteOfDay } = toLocalDateTime(rule.timeZone, timestamp);
+  const openState = getOpenStateAt(expandOpeningRule(rule, localDate, 2), localDate, minuteOfDay);
+  latestOpenStates.set(rule, { epochMinute, openState });
+  return openState;
+}
