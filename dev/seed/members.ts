@@ -59,7 +59,9 @@ export const ESTABLISHED_MEMBERS: MemberDescription[] = [
     describeChild('0-2', ['water'], ['stroller_friendly', 'changing_table']),
     describeChild('0-2', ['books'], ['stroller_friendly', 'changing_table']),
   ]),
-  describeMember('ramps', 'Ramps and Rainbows', 440, MARINA, [describeChild('10-12', ['art'], ['step_free'])]),
+  describeMember('ramps', 'Ramps and Rainbows', 440, MARINA, [
+    describeChild('10-12', ['art'], ['step_free']),
+  ]),
   describeMember('abuela', 'Abuela on Duty', 410, MISSION, [
     describeChild('3-5', ['art', 'books']),
     describeChild('10-12', ['sport']),

@@ -48,7 +48,7 @@ export function toOperationError(error: unknown): OperationError {
 }
 
 /** The SDK's own timeout starts only after the token refresh, which can hang on a poor connection. */
-function withTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
+export function withTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
   return new Promise((resolve, reject) => {
     const error = new FunctionsError('deadline-exceeded', `No response within ${timeoutMs} ms.`);
     const timer = setTimeout(() => reject(error), timeoutMs);

@@ -12,7 +12,10 @@ export async function grantModeratorRole(
   const account = await findAuthAccount(auth, { email });
   if (account === null) throw new OperationError('not_found', `No account has the email ${email}.`);
   if (!account.emailVerified) {
-    throw new OperationError('email_unverified', `${email} is unverified. Open a sign-in link sent to it first.`);
+    throw new OperationError(
+      'email_unverified',
+      `${email} is unverified. Open a sign-in link sent to it first.`,
+    );
   }
   return updateUser(firestore, account.uid, async ({ memberStatus }) => {
     if (memberStatus === null) {

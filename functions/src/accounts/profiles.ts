@@ -23,9 +23,14 @@ export function getPublicProfileReference(
 }
 
 /** The current display names by user id, in one round trip. A deleted account has no entry. */
-export async function readDisplayNames(firestore: Firestore, userIds: string[]): Promise<Map<string, string>> {
+export async function readDisplayNames(
+  firestore: Firestore,
+  userIds: string[],
+): Promise<Map<string, string>> {
   if (userIds.length === 0) return new Map();
   const references = [...new Set(userIds)].map((userId) => getPublicProfileReference(firestore, userId));
   const snapshots = await firestore.getAll(...references);
-  return new Map(snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.id, snapshot.get('displayName')]));
+  return new Map(
+    snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.id, snapshot.get('displayName')]),
+  );
 }

@@ -9,7 +9,10 @@ import { createUserIfMissing } from './ensureUser';
 import { consumeSignInLink, generateSecret } from './signInLinks';
 
 /** Locks out whoever registered an address without proving that it is theirs. */
-async function revokePasswordAndSessions({ auth, firestore, clock }: Dependencies, userId: string): Promise<void> {
+async function revokePasswordAndSessions(
+  { auth, firestore, clock }: Dependencies,
+  userId: string,
+): Promise<void> {
   await auth.updateUser(userId, { password: generateSecret() });
 
   // auth_time counts whole seconds. The cut-off is the next second, so that it also covers a password

@@ -24,7 +24,8 @@ const MAIL_TEXT: Record<SignInLinkPurpose, Omit<LinkMail, 'url' | 'footnote'>> =
   },
   reset_password: {
     subject: 'Choose a new Kinroam password',
-    introduction: 'Open this on the phone where you use Kinroam. We’ll sign you in and ask for a new password.',
+    introduction:
+      'Open this on the phone where you use Kinroam. We’ll sign you in and ask for a new password.',
     buttonLabel: 'Choose a new password',
   },
   reauthenticate: {

@@ -1,4 +1,8 @@
-import { SIGN_IN_LINK_LIFETIME_MINUTES, SIGN_IN_LINK_PATH, signInTokenSchema } from '@kinroam/domain/accounts';
+import {
+  SIGN_IN_LINK_LIFETIME_MINUTES,
+  SIGN_IN_LINK_PATH,
+  signInTokenSchema,
+} from '@kinroam/domain/accounts';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 import { html } from '../html/html';

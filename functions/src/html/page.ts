@@ -18,20 +18,79 @@ const PAGE_HEADERS = {
 };
 
 const STYLES = html`<style>
-  :root { color-scheme: light dark; --canvas: #f1f0eb; --card: #fbfaf7; --divider: #dedcd4; --foreground: #141412; --secondary: #5e5d58; }
-  @media (prefers-color-scheme: dark) {
-    :root { --canvas: #0b0b0a; --card: #191917; --divider: #2d2c29; --foreground: #f4f3ef; --secondary: #a8a69f; }
+  :root {
+    color-scheme: light dark;
+    --canvas: #f1f0eb;
+    --card: #fbfaf7;
+    --divider: #dedcd4;
+    --foreground: #141412;
+    --secondary: #5e5d58;
   }
-  body { max-width: 36rem; margin: 0 auto; padding: 24px 16px; background: var(--canvas); color: var(--foreground); font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
-  header, h1, h2 { font-family: Georgia, serif; font-weight: 600; line-height: 1.2; }
-  header { margin-bottom: 16px; font-size: 1.5rem; }
-  main { overflow: hidden; border: 1px solid var(--divider); border-radius: 20px; background: var(--card); }
-  article { padding: 8px 24px 16px; }
-  svg { display: block; }
-  h2 { margin: 24px 0 -8px; font-size: 1.25rem; }
-  a { color: inherit; }
-  .button { display: block; margin: 24px 0; padding: 14px; border-radius: 14px; background: var(--foreground); color: var(--card); font-weight: 600; text-align: center; text-decoration: none; }
-  .note { color: var(--secondary); font-size: 0.875rem; }
+  @media (prefers-color-scheme: dark) {
+    :root {
+      --canvas: #0b0b0a;
+      --card: #191917;
+      --divider: #2d2c29;
+      --foreground: #f4f3ef;
+      --secondary: #a8a69f;
+    }
+  }
+  body {
+    max-width: 36rem;
+    margin: 0 auto;
+    padding: 24px 16px;
+    background: var(--canvas);
+    color: var(--foreground);
+    font:
+      1rem/1.5 system-ui,
+      sans-serif;
+    overflow-wrap: anywhere;
+  }
+  header,
+  h1,
+  h2 {
+    font-family: Georgia, serif;
+    font-weight: 600;
+    line-height: 1.2;
+  }
+  header {
+    margin-bottom: 16px;
+    font-size: 1.5rem;
+  }
+  main {
+    overflow: hidden;
+    border: 1px solid var(--divider);
+    border-radius: 20px;
+    background: var(--card);
+  }
+  article {
+    padding: 8px 24px 16px;
+  }
+  svg {
+    display: block;
+  }
+  h2 {
+    margin: 24px 0 -8px;
+    font-size: 1.25rem;
+  }
+  a {
+    color: inherit;
+  }
+  .button {
+    display: block;
+    margin: 24px 0;
+    padding: 14px;
+    border-radius: 14px;
+    background: var(--foreground);
+    color: var(--card);
+    font-weight: 600;
+    text-align: center;
+    text-decoration: none;
+  }
+  .note {
+    color: var(--secondary);
+    font-size: 0.875rem;
+  }
 </style>`;
 
 const BANNER = html`<svg viewBox="0 0 360 110" aria-hidden="true">

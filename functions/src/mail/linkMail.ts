@@ -23,9 +23,17 @@ export function renderMailHtml({ subject, introduction, buttonLabel, url, footno
         <title>${subject}</title>
       </head>
       <body style="margin: 0; padding: 24px 16px; background: #f1f0eb">
-        <table role="presentation" align="center" width="100%" cellspacing="0" style="max-width: 480px; color: #141412; font: 16px/1.5 Helvetica, Arial, sans-serif">
+        <table
+          role="presentation"
+          align="center"
+          width="100%"
+          cellspacing="0"
+          style="max-width: 480px; color: #141412; font: 16px/1.5 Helvetica, Arial, sans-serif"
+        >
           <tr>
-            <td style="padding: 28px 24px; border-bottom: 10px solid #b5c48a; border-radius: 20px 20px 0 0; background: #fae3b8">
+            <td
+              style="padding: 28px 24px; border-bottom: 10px solid #b5c48a; border-radius: 20px 20px 0 0; background: #fae3b8"
+            >
               <div style="font: 600 32px Georgia, serif">Kinroam</div>
               Places your children will love
             </td>
@@ -34,7 +42,11 @@ export function renderMailHtml({ subject, introduction, buttonLabel, url, footno
             <td style="padding: 24px; border-radius: 0 0 20px 20px; background: #fbfaf7">
               <h1 style="margin: 0; font: 600 24px Georgia, serif">${subject}</h1>
               <p>${introduction}</p>
-              <a href="${url}" style="display: block; margin: 24px 0; padding: 14px; border-radius: 14px; background: #141412; color: #fbfaf7; font-weight: 600; text-align: center; text-decoration: none">${buttonLabel}</a>
+              <a
+                href="${url}"
+                style="display: block; margin: 24px 0; padding: 14px; border-radius: 14px; background: #141412; color: #fbfaf7; font-weight: 600; text-align: center; text-decoration: none"
+                >${buttonLabel}</a
+              >
               <p style="margin: 0; color: #5e5d58; font-size: 14px">${footnote}</p>
             </td>
           </tr>

@@ -2,7 +2,8 @@ export const auth = {} as const;
 
 export const accountErrors = {
   wrong_credentials: 'That e-mail and password don’t match. Try again, or sign in with an e-mail link.',
-  email_in_use: 'There’s already an account with this address. Sign in instead, with your password or a link.',
+  email_in_use:
+    'There’s already an account with this address. Sign in instead, with your password or a link.',
   password_too_weak: 'That password is too easy to guess. Try a longer one.',
   too_many_attempts: 'Too many tries. Wait a few minutes, or sign in with an e-mail link.',
   recent_sign_in_required: 'To keep your account safe, confirm that it’s you first.',

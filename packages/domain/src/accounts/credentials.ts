@@ -31,7 +31,12 @@ export const newPasswordSchema = z
 export const signInTokenSchema = z.string().regex(/^[\w-]{43}$/);
 
 /** Every link signs in. The purpose selects the e-mail's wording and the screen that follows. */
-export const signInLinkPurposeSchema = z.enum(['sign_in', 'verify_email', 'reset_password', 'reauthenticate']);
+export const signInLinkPurposeSchema = z.enum([
+  'sign_in',
+  'verify_email',
+  'reset_password',
+  'reauthenticate',
+]);
 export type SignInLinkPurpose = z.infer<typeof signInLinkPurposeSchema>;
 
 export function isRecentSignIn(signedInAt: number, now: number): boolean {
