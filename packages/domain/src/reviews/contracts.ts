@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { defineContract, documentIdSchema, emptyPayloadSchema } from '../callable';
 import { photoIdListSchema } from '../photos';
 import { ageBandListSchema, placeSnapshotSchema } from '../places';
+import { contentStatusSchema } from '../safety';
 import { timestampSchema } from '../time';
 import { amenityAnswersSchema } from './amenityVotes';
-import { reviewContentSchema, reviewStatusSchema, reviewViewSchema } from './review';
+import { reviewContentSchema, reviewViewSchema } from './review';
 
 export const REVIEW_PREVIEW_COUNT = 3;
 export const REVIEW_PAGE_SIZE = 10;
@@ -88,7 +89,7 @@ export const saveReviewContract = defineContract({
     photoIds: photoIdListSchema,
     amenityAnswers: amenityAnswersSchema,
   }),
-  response: z.object({ status: reviewStatusSchema }),
+  response: z.object({ status: contentStatusSchema }),
 });
 
 export const deleteReviewContract = defineContract({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { documentIdSchema } from '../callable';
 import { photoIdListSchema, type PhotoAttachments } from '../photos';
 import { AGE_BANDS, ageBandListSchema } from '../places';
+import { contentStatusSchema, type ContentStatus, type HoldReason } from '../safety';
 import { timestampSchema } from '../time';
 
 export const MIN_REVIEW_TEXT_LENGTH = 20;
@@ -22,16 +23,15 @@ export const reviewContentSchema = z.object({
 });
 export type ReviewContent = z.infer<typeof reviewContentSchema>;
 
-export const reviewStatusSchema = z.enum(['visible', 'hidden', 'pending_review']);
-export type ReviewStatus = z.infer<typeof reviewStatusSchema>;
-
 /** The document `reviews/{id}`. */
 export interface Review extends ReviewContent, PhotoAttachments {
   id: string;
   placeId: string;
   /** Null once the author has deleted their account. */
   authorId: string | null;
-  status: ReviewStatus;
+  status: ContentStatus;
+  /** Why screening set `pending_review`. */
+  holdReason: HoldReason | null;
   createdAt: number;
   editedAt: number | null;
 }
@@ -50,7 +50,7 @@ export const reviewViewSchema = reviewContentSchema.extend({
   placeId: documentIdSchema,
   author: reviewAuthorSchema,
   photoIds: photoIdListSchema,
-  status: reviewStatusSchema,
+  status: contentStatusSchema,
   createdAt: timestampSchema,
   editedAt: timestampSchema.nullable(),
 });

@@ -1,0 +1,71 @@
+import { documentIdSchema, OperationError } from '@kinroam/domain/callable';
+import { getAccessErrorReason } from '@kinroam/domain/membership';
+import { photoVariantSchema, type PhotoVariant } from '@kinroam/domain/photos';
+import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
+import { z } from 'zod';
+import { DEFAULT_RUNTIME_OPTIONS, toIdentity } from '../core/callable';
+import type { Dependencies } from '../core/dependencies';
+import { authorizeUser, type Identity } from '../core/guard';
+import { createRequestThrottle } from '../core/requestThrottle';
+import { getHiddenUserIds } from '../safety/blocks';
+import { getPhotosCollection, isPhotoVisible, type Photo } from './photoDocuments';
+import { createPhotoStore } from './photoStore';
+
+const pathSegmentsSchema = z.tuple([documentIdSchema, photoVariantSchema]);
+
+const RESPONSE_HEADERS = { 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' };
+
+async function canViewPhoto(
+  { firestore }: Dependencies,
+  identity: Identity | null,
+  photo: Photo,
+): Promise<boolean> {
+  if (photo.status !== 'published') return false;
+  if (isPhotoVisible(photo) && photo.parent?.collection === 'reviews') return true;
+  if (identity === null) return false;
+
+  const user = await authorizeUser(firestore, identity, 'reader');
+  if (photo.ownerId === user.id) return !photo.isHidden;
+  if (getAccessErrorReason(user, 'moderator') === null) return true;
+  return isPhotoVisible(photo) && !(await getHiddenUserIds(firestore, user.id)).includes(photo.ownerId);
+}
+
+/** Returns the redacted bytes, or null when the photo does not exist or `identity` may not see it. */
+export async function readServedPhoto(
+  dependencies: Dependencies,
+  identity: Identity | null,
+  photoId: string,
+  variant: PhotoVariant,
+): Promise<Buffer | null> {
+  const photo = (await getPhotosCollection(dependencies.firestore).doc(photoId).get()).data();
+  if (photo === undefined || !(await canViewPhoto(dependencies, identity, photo))) return null;
+  return createPhotoStore(dependencies.firestore).readBytes(photoId, variant);
+}
+
+/** An invalid or expired token counts as none, so that public photos still load. */
+async function readIdentity({ auth }: Dependencies, request: Request): Promise<Identity | null> {
+  const token = request.headers.authorization?.match(/^Bearer (.+)$/)?.[1];
+  return token === undefined ? null : auth.verifyIdToken(token).then(toIdentity, () => null);
+}
+
+/** `GET …/servePhoto/{photoId}/{thumbnail|full}`. A refusal looks the same as a photo that does not exist. */
+export function createServePhoto(dependencies: Dependencies): HttpsFunction {
+  const throttleRequest = createRequestThrottle(dependencies.clock);
+
+  return onRequest({ ...DEFAULT_RUNTIME_OPTIONS, cors: true }, async (request, response) => {
+    response.set(RESPONSE_HEADERS);
+    const segments = pathSegmentsSchema.safeParse(request.path.split('/').slice(-2));
+    if (!segments.success) return void response.sendStatus(404);
+
+    try {
+      const identity = await readIdentity(dependencies, request);
+      await throttleRequest(identity, request);
+      const bytes = await readServedPhoto(dependencies, identity, ...segments.data);
+      if (bytes === null) response.sendStatus(404);
+      else response.type('image/jpeg').send(bytes);
+    } catch (error) {
+      if (!(error instanceof OperationError)) throw error;
+      response.sendStatus(error.reason === 'rate_limited' ? 429 : 404);
+    }
+  });
+}
