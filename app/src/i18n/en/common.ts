@@ -11,6 +11,7 @@ export const common = {
   save: 'Save',
   undo: 'Undo',
   openSettings: 'Open Settings',
+  openUrlFailed: 'We couldn’t open that link on this phone.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   offline: 'Offline – showing saved data',
