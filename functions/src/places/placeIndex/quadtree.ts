@@ -1,6 +1,6 @@
 import type { Coordinates } from '@kinroam/domain/geo';
+import { createEmptyExtent, growExtent } from '@kinroam/domain/spatial';
 import { randomBytes } from 'node:crypto';
-import { createEmptyExtent, growExtent } from './boundsGeometry';
 import type { LeafEntry } from './indexDocuments';
 import { encodeLeaf, getLeafByteLength, type LeafDocument } from './leafCodec';
 import type { PlaceRow } from './placeRow';

@@ -1,5 +1,5 @@
 import { getDistanceMeters, isWithinBounds, type Bounds, type Coordinates } from '@kinroam/domain/geo';
-import { getDistanceToExtent, intersectsExtent, WORLD_BOUNDS } from './boundsGeometry';
+import { getDistanceToExtent, intersectsExtent, WORLD_BOUNDS } from '@kinroam/domain/spatial';
 import type { LeafEntry } from './indexDocuments';
 import type { PlaceIndex } from './openPlaceIndex';
 import type { PlacePoint, PlaceRow } from './placeRow';

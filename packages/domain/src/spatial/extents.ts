@@ -1,4 +1,4 @@
-import { getDistanceMeters, RADIANS_PER_DEGREE, type Bounds, type Coordinates } from '@kinroam/domain/geo';
+import { getDistanceMeters, RADIANS_PER_DEGREE, type Bounds, type Coordinates } from '../geo';
 
 // An extent is bounds that do not cross the antimeridian.
 

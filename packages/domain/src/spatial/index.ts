@@ -1,0 +1,4 @@
+export * from './extents';
+export * from './grid';
+export * from './markers';
+export * from './mercator';
