@@ -6,7 +6,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { getCollection } from '../core/collections';
 import { getCountryName } from './countryNames';
 
-export const REGION_PREFIX_LENGTH = 3;
+const REGION_PREFIX_LENGTH = 3;
 const PREFIX_BUCKET_COUNT = 512;
 const CELL_SIZE_DEGREES = 5;
 

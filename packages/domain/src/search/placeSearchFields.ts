@@ -4,7 +4,7 @@ import { getPrefix, getSearchWords } from './searchText';
 const MIN_PREFIX_LENGTH = 3;
 const MAX_PREFIX_LENGTH = 8;
 /** In a key of several words, each word is cut to this length. */
-export const KEY_STEM_LENGTH = 4;
+const KEY_STEM_LENGTH = 4;
 const MAX_INDEXED_NAME_WORDS = 6;
 export const MAX_PLACE_SEARCH_KEYS = 200;
 
@@ -66,7 +66,7 @@ function listNameKeys(name: string, contextWords: string[]): string[] {
 }
 
 /** Words that a query may add to the name, as in "prado museum madrid". */
-export function getPlaceContextWords(place: Pick<SearchablePlace, 'category' | 'locality'>): string[] {
+function getPlaceContextWords(place: SearchablePlace): string[] {
   return getSearchWords(`${place.category} ${place.locality}`);
 }
 
