@@ -1,0 +1,18 @@
+import { OperationError } from '@kinroam/domain/callable';
+import { deleteReviewContract } from '@kinroam/domain/reviews';
+import { defineMemberOperation } from '../core/operation';
+import { removeReview } from './reviewChanges';
+import { getReviewsCollection } from './reviewDocuments';
+
+export const deleteReview = defineMemberOperation(deleteReviewContract, async (context, { reviewId }) => {
+  const { firestore, user } = context;
+  await firestore.runTransaction(async (transaction) => {
+    const review = (await transaction.get(getReviewsCollection(firestore).doc(reviewId))).data();
+    if (review === undefined) return;
+    if (review.authorId !== user.id) {
+      throw new OperationError('not_owner', `Review ${reviewId} belongs to another user.`);
+    }
+    removeReview(context, transaction, review);
+  });
+  return {};
+});
