@@ -1,4 +1,6 @@
 import { accountFunctions } from './accounts';
+import { chatFunctions } from './chat';
+import { communityFunctions } from './community';
 import { createCallable } from './core/callable';
 import type { Dependencies } from './core/dependencies';
 import type { FunctionGroup } from './core/functionGroup';
@@ -20,6 +22,8 @@ const FUNCTION_GROUPS: FunctionGroup[] = [
   tripFunctions,
   safetyFunctions,
   notificationFunctions,
+  communityFunctions,
+  chatFunctions,
 ];
 
 export const OPERATIONS: Operation[] = FUNCTION_GROUPS.flatMap((group) => group.operations);

@@ -1,5 +1,6 @@
 import type { ErrorReason } from '@kinroam/domain/callable';
 import { accountErrors } from './auth';
+import { chatErrors } from './chat';
 import { photoErrors } from './photos';
 import { reviewErrors } from './reviews';
 import { safetyErrors } from './safety';
@@ -24,6 +25,7 @@ export const errors = {
   warning_unacknowledged: 'Read the message from the moderators before you post again.',
   moderator_required: 'Only moderators can do this.',
   ...accountErrors,
+  ...chatErrors,
   ...photoErrors,
   ...reviewErrors,
   ...safetyErrors,

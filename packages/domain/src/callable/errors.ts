@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ACCOUNT_ERROR_REASONS } from '../accounts/errorReasons';
+import { CHAT_ERROR_REASONS } from '../chat/errorReasons';
 import { ACCESS_ERROR_REASONS } from '../membership';
 import { PHOTO_ERROR_REASONS } from '../photos/errorReasons';
 import { REVIEW_ERROR_REASONS } from '../reviews/errorReasons';
@@ -24,6 +25,7 @@ export const errorDetailsSchema = z.object({
     ...GENERAL_ERROR_REASONS,
     ...ACCESS_ERROR_REASONS,
     ...ACCOUNT_ERROR_REASONS,
+    ...CHAT_ERROR_REASONS,
     ...PHOTO_ERROR_REASONS,
     ...REVIEW_ERROR_REASONS,
     ...SAFETY_ERROR_REASONS,

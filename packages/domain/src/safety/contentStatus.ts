@@ -7,3 +7,17 @@ export type ContentStatus = z.infer<typeof contentStatusSchema>;
 /** Why screening held content for a moderator. */
 export const holdReasonSchema = z.enum(['link', 'word_list', 'repeated_text']);
 export type HoldReason = z.infer<typeof holdReasonSchema>;
+
+export interface ScreenedStatus {
+  status: ContentStatus;
+  holdReason: HoldReason | null;
+}
+
+/** The status of content after it is saved. An edit releases held content that is now clean, but never hidden content. */
+export function getScreenedStatus(
+  previousStatus: ContentStatus | undefined,
+  holdReason: HoldReason | null,
+): ScreenedStatus {
+  if (previousStatus === 'hidden') return { status: 'hidden', holdReason };
+  return { status: holdReason === null ? 'visible' : 'pending_review', holdReason };
+}

@@ -1,5 +1,6 @@
 export * from './blocks';
 export * from './contentStatus';
+export * from './dailyLimits';
 export * from './newAccounts';
 export * from './personalDetails';
 export * from './reports';

@@ -1,0 +1,46 @@
+import { OperationError } from '@kinroam/domain/callable';
+import type { Conversation, ConversationSummary, Message } from '@kinroam/domain/chat';
+import type { CollectionReference, DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { getCollection } from '../core/collections';
+import type { MemberContext } from '../core/operation';
+import { getUserReference } from '../core/users';
+
+export function getConversationsCollection(firestore: Firestore): CollectionReference<Conversation, Conversation> {
+  return getCollection<Conversation>(firestore, 'conversations');
+}
+
+export function getMessagesCollection(
+  firestore: Firestore,
+  conversationId: string,
+): CollectionReference<Message, Message> {
+  return getCollection<Message>(getConversationsCollection(firestore).doc(conversationId), 'messages');
+}
+
+export function getSummaryReference(
+  firestore: Firestore,
+  userId: string,
+  conversationId: string,
+): DocumentReference<ConversationSummary, ConversationSummary> {
+  const userReference = getUserReference(firestore, userId);
+  return getCollection<ConversationSummary>(userReference, 'conversationSummaries').doc(conversationId);
+}
+
+/** The row that `userId` sees for `conversation` before any message. */
+export function createSummary(conversation: Conversation, userId: string, updatedAt: number): ConversationSummary {
+  const { id, kind, title, memberIds, pendingMemberIds } = conversation;
+  const peerId = kind === 'direct' ? (memberIds.find((memberId) => memberId !== userId) ?? null) : null;
+  const isRequest = pendingMemberIds.includes(userId);
+  return { id, kind, title, peerId, isRequest, unreadCount: 0, lastMessage: null, updatedAt };
+}
+
+export async function requireOwnConversation(
+  { firestore, user }: MemberContext,
+  transaction: Transaction,
+  conversationId: string,
+): Promise<Conversation> {
+  const conversation = (await transaction.get(getConversationsCollection(firestore).doc(conversationId))).data();
+  if (!conversation?.memberIds.includes(user.id)) {
+    throw new OperationError('not_found', `User ${user.id} is not in conversation ${conversationId}.`);
+  }
+  return conversation;
+}
