@@ -1,9 +1,8 @@
-import type { RequestOf } from '@kinroam/domain/callable';
 import {
   isRegionInScope,
   MAX_SEARCH_RESULTS,
   normalizeSearchText,
-  type searchPlacesContract,
+  type SearchRequest,
   type SearchResult,
 } from '@kinroam/domain/search';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -19,7 +18,7 @@ import {
 
 export async function findRegions(
   firestore: Firestore,
-  { query, origin, scope }: RequestOf<typeof searchPlacesContract>,
+  { query, origin, scope }: SearchRequest,
 ): Promise<Scored<SearchResult>[]> {
   const normalizedQuery = normalizeSearchText(query);
   const documentId = getPrefixDocumentId(getRegionPrefix(normalizedQuery));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineContract } from '../callable';
+import { defineContract, type RequestOf } from '../callable';
 import { coordinatesSchema } from '../geo';
 import { placeSnapshotSchema } from '../places';
 
@@ -26,7 +26,12 @@ export type Region = z.infer<typeof regionSchema>;
 
 export const searchResultSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('region'), region: regionSchema }),
-  z.object({ type: z.literal('place'), place: placeSnapshotSchema, countryName: regionTextSchema }),
+  z.object({
+    type: z.literal('place'),
+    place: placeSnapshotSchema,
+    /** Null for a place that was found near the origin. */
+    countryName: regionTextSchema.nullable(),
+  }),
 ]);
 export type SearchResult = z.infer<typeof searchResultSchema>;
 
@@ -46,6 +51,8 @@ export const searchPlacesContract = defineContract({
   /** The best match is first. */
   response: z.object({ results: z.array(searchResultSchema).max(MAX_SEARCH_RESULTS) }),
 });
+
+export type SearchRequest = RequestOf<typeof searchPlacesContract>;
 
 export const getNearestCityContract = defineContract({
   name: 'getNearestCity',

@@ -9,7 +9,7 @@ const MAX_INDEXED_NAME_WORDS = 6;
 export const MAX_PLACE_SEARCH_KEYS = 200;
 
 /** How far families travel for a category, which decides between places of the same name. */
-const CATEGORY_PROMINENCE: Record<Category, number> = {
+export const CATEGORY_PROMINENCE: Record<Category, number> = {
   theme_park: 3,
   zoo: 3,
   aquarium: 3,
