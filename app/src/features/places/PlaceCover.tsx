@@ -1,3 +1,4 @@
+import { getPhotoUrl, type PhotoVariant } from '@kinroam/domain/photos';
 import type { PlaceSnapshot } from '@kinroam/domain/places';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
@@ -6,13 +7,12 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Scene } from '../../illustrations/Scene';
 import { useServices } from '../../services/services';
 import { ANIMATION_DURATION_MS } from '../../theme/tokens';
-import { getPhotoUrl, type PhotoSize } from './photoUrls';
 
 const PHOTO_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 interface PlaceCoverProps {
   place: Pick<PlaceSnapshot, 'id' | 'category'> & Partial<Pick<PlaceSnapshot, 'cover'>>;
-  size?: PhotoSize;
+  size?: PhotoVariant;
   /** Sets the dimensions and the corner radius. */
   style?: StyleProp<ViewStyle>;
 }
