@@ -24,10 +24,13 @@ export async function acceptRequest(
   transaction.set(summaryReference, { ...summary, isRequest: false });
 }
 
-export const acceptConversation = defineMemberOperation(acceptConversationContract, async (context, request) => {
-  await context.firestore.runTransaction(async (transaction) => {
-    const conversation = await requireOwnConversation(context, transaction, request.conversationId);
-    await acceptRequest(context, transaction, conversation);
-  });
-  return {};
-});
+export const acceptConversation = defineMemberOperation(
+  acceptConversationContract,
+  async (context, request) => {
+    await context.firestore.runTransaction(async (transaction) => {
+      const conversation = await requireOwnConversation(context, transaction, request.conversationId);
+      await acceptRequest(context, transaction, conversation);
+    });
+    return {};
+  },
+);

@@ -3,7 +3,11 @@ import { setUpTestBackend } from '../../test/testBackend';
 import { getInboxCollection } from '../notifications/notifyUser';
 import { setBlock } from '../safety/setBlock';
 import { acceptConversation } from './acceptConversation';
-import { getConversationsCollection, getMessagesCollection, getSummaryReference } from './conversationDocuments';
+import {
+  getConversationsCollection,
+  getMessagesCollection,
+  getSummaryReference,
+} from './conversationDocuments';
 import { createGroupConversation } from './createGroupConversation';
 import { leaveConversation } from './leaveConversation';
 import { openDirectConversation } from './openDirectConversation';
@@ -29,7 +33,11 @@ async function openAcceptedDirect() {
 
 async function createAcceptedGroup() {
   const conversationId = randomUUID();
-  await callOperation(sender, createGroupConversation, { conversationId, title: 'Picnic', invitedIds: [recipient.id] });
+  await callOperation(sender, createGroupConversation, {
+    conversationId,
+    title: 'Picnic',
+    invitedIds: [recipient.id],
+  });
   await callOperation(recipient, acceptConversation, { conversationId });
   return conversationId;
 }
@@ -53,7 +61,9 @@ function blockSender() {
 describe('starting a conversation', () => {
   test('two members who start one with each other at once get one accepted conversation', async () => {
     await Promise.all([openDirect(sender, recipient), openDirect(recipient, sender)]);
-    const { docs } = await getConversationsCollection(firestore).where('memberIds', 'array-contains', sender.id).get();
+    const { docs } = await getConversationsCollection(firestore)
+      .where('memberIds', 'array-contains', sender.id)
+      .get();
     expect(docs.map((document) => document.data().pendingMemberIds)).toEqual([[]]);
   });
 
@@ -73,7 +83,11 @@ describe('requests', () => {
   test('a message from a stranger arrives as a request', async () => {
     const conversationId = await openDirect();
     await sendText(conversationId);
-    expect(await readSummary(conversationId)).toMatchObject({ isRequest: true, unreadCount: 1, peerId: sender.id });
+    expect(await readSummary(conversationId)).toMatchObject({
+      isRequest: true,
+      unreadCount: 1,
+      peerId: sender.id,
+    });
   });
 
   test('the fourth message is refused until the request is accepted', async () => {
@@ -100,12 +114,16 @@ describe('sending', () => {
     const messageId = randomUUID();
     await sendText(conversationId, { messageId });
     await sendText(conversationId, { messageId });
-    expect([await countMessages(conversationId), (await readSummary(conversationId)).unreadCount]).toEqual([1, 1]);
+    expect([await countMessages(conversationId), (await readSummary(conversationId)).unreadCount]).toEqual([
+      1, 1,
+    ]);
   });
 
   test('a member outside the conversation cannot send', async () => {
     const conversationId = await openAcceptedDirect();
-    await expect(sendText(conversationId, { user: await createUser() })).rejects.toMatchObject({ reason: 'not_found' });
+    await expect(sendText(conversationId, { user: await createUser() })).rejects.toMatchObject({
+      reason: 'not_found',
+    });
   });
 
   test('a blocked member cannot write in an existing direct conversation', async () => {

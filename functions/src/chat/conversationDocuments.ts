@@ -1,11 +1,18 @@
 import { OperationError } from '@kinroam/domain/callable';
 import type { Conversation, ConversationSummary, Message } from '@kinroam/domain/chat';
-import type { CollectionReference, DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 import type { MemberContext } from '../core/operation';
 import { getUserReference } from '../core/users';
 
-export function getConversationsCollection(firestore: Firestore): CollectionReference<Conversation, Conversation> {
+export function getConversationsCollection(
+  firestore: Firestore,
+): CollectionReference<Conversation, Conversation> {
   return getCollection<Conversation>(firestore, 'conversations');
 }
 
@@ -26,7 +33,11 @@ export function getSummaryReference(
 }
 
 /** The row that `userId` sees for `conversation` before any message. */
-export function createSummary(conversation: Conversation, userId: string, updatedAt: number): ConversationSummary {
+export function createSummary(
+  conversation: Conversation,
+  userId: string,
+  updatedAt: number,
+): ConversationSummary {
   const { id, kind, title, memberIds, pendingMemberIds } = conversation;
   const peerId = kind === 'direct' ? (memberIds.find((memberId) => memberId !== userId) ?? null) : null;
   const isRequest = pendingMemberIds.includes(userId);
@@ -38,7 +49,9 @@ export async function requireOwnConversation(
   transaction: Transaction,
   conversationId: string,
 ): Promise<Conversation> {
-  const conversation = (await transaction.get(getConversationsCollection(firestore).doc(conversationId))).data();
+  const conversation = (
+    await transaction.get(getConversationsCollection(firestore).doc(conversationId))
+  ).data();
   if (!conversation?.memberIds.includes(user.id)) {
     throw new OperationError('not_found', `User ${user.id} is not in conversation ${conversationId}.`);
   }

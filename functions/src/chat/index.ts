@@ -5,4 +5,12 @@ import { leaveConversation } from './leaveConversation';
 import { openDirectConversation } from './openDirectConversation';
 import { sendMessage } from './sendMessage';
 
-export const chatFunctions: FunctionGroup = { operations: [openDirectConversation, createGroupConversation, sendMessage, acceptConversation, leaveConversation] };
+export const chatFunctions: FunctionGroup = {
+  operations: [
+    openDirectConversation,
+    createGroupConversation,
+    sendMessage,
+    acceptConversation,
+    leaveConversation,
+  ],
+};

@@ -1,4 +1,8 @@
-import { leaveConversationContract, MAX_REQUEST_MESSAGE_COUNT, type Conversation } from '@kinroam/domain/chat';
+import {
+  leaveConversationContract,
+  MAX_REQUEST_MESSAGE_COUNT,
+  type Conversation,
+} from '@kinroam/domain/chat';
 import { defineMemberOperation } from '../core/operation';
 import { getConversationsCollection, getSummaryReference } from './conversationDocuments';
 

@@ -72,7 +72,14 @@ export const sendMessage = defineMemberOperation(sendMessageContract, async (con
     const recordMessage = await checkRateLimit(context, transaction, MESSAGE_RATE_LIMIT, user.id);
 
     const sentAt = clock.now();
-    const message: Message = { id: messageId, conversationId, senderId: user.id, text, status: 'sent', sentAt };
+    const message: Message = {
+      id: messageId,
+      conversationId,
+      senderId: user.id,
+      text,
+      status: 'sent',
+      sentAt,
+    };
     const recipientIds = listRecipientIds(conversation, user.id, hiddenUserIds);
     transaction.set(messageReference, message);
     writeSummaries(firestore, transaction, conversation, message, recipientIds);

@@ -23,7 +23,14 @@ function createNewUser() {
 }
 
 async function writePost(user, overrides = {}) {
-  const request = { postId: randomUUID(), text: 'Any tips?', groupId: null, photoIds: [], placeId: null, ...overrides };
+  const request = {
+    postId: randomUUID(),
+    text: 'Any tips?',
+    groupId: null,
+    photoIds: [],
+    placeId: null,
+    ...overrides,
+  };
   await callOperation(user, savePost, request);
   return request.postId;
 }
@@ -81,7 +88,9 @@ describe('posts', () => {
 
   test('another member cannot delete a post', async () => {
     const postId = await writePost(author);
-    await expect(callOperation(reader, deletePost, { postId })).rejects.toMatchObject({ reason: 'not_owner' });
+    await expect(callOperation(reader, deletePost, { postId })).rejects.toMatchObject({
+      reason: 'not_owner',
+    });
   });
 
   test('deleting a post deletes its comments', async () => {
@@ -107,7 +116,9 @@ describe('comments', () => {
     const postId = await writePost(author);
     await writeComment(reader, postId);
     const { docs } = await getInboxCollection(firestore, author.id).get();
-    expect(docs.map((document) => document.data().event)).toEqual([{ type: 'comment', actorId: reader.id, postId }]);
+    expect(docs.map((document) => document.data().event)).toEqual([
+      { type: 'comment', actorId: reader.id, postId },
+    ]);
   });
 
   test('a held comment is not counted', async () => {
@@ -131,6 +142,7 @@ describe('comments', () => {
 
 test('a member reacts once however often the request repeats', async () => {
   const postId = await writePost(author);
-  for (const user of [reader, reader, author]) await callOperation(user, setReaction, { postId, hasReacted: true });
+  for (const user of [reader, reader, author])
+    await callOperation(user, setReaction, { postId, hasReacted: true });
   expect((await readPost(postId)).reactionCount).toBe(2);
 });

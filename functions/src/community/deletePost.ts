@@ -5,7 +5,11 @@ import { deletePhotos } from '../photos/attachments';
 import { getPostsCollection, requireAuthor } from './postDocuments';
 
 /** Deletes a post of `authorId` with its photos, comments and reactions. Safe to repeat after an interruption. */
-export async function deletePostOfAuthor(firestore: Firestore, postId: string, authorId: string): Promise<void> {
+export async function deletePostOfAuthor(
+  firestore: Firestore,
+  postId: string,
+  authorId: string,
+): Promise<void> {
   const reference = getPostsCollection(firestore).doc(postId);
   // The post is hidden first and deleted last, so that nothing is added meanwhile and a repeat still finds it.
   await firestore.runTransaction(async (transaction) => {
@@ -18,7 +22,10 @@ export async function deletePostOfAuthor(firestore: Firestore, postId: string, a
   await firestore.recursiveDelete(reference);
 }
 
-export const deletePost = defineMemberOperation(deletePostContract, async ({ firestore, user }, { postId }) => {
-  await deletePostOfAuthor(firestore, postId, user.id);
-  return {};
-});
+export const deletePost = defineMemberOperation(
+  deletePostContract,
+  async ({ firestore, user }, { postId }) => {
+    await deletePostOfAuthor(firestore, postId, user.id);
+    return {};
+  },
+);

@@ -6,4 +6,6 @@ import { savePost } from './savePost';
 import { setGroupMembership } from './setGroupMembership';
 import { setReaction } from './setReaction';
 
-export const communityFunctions: FunctionGroup = { operations: [savePost, deletePost, saveComment, deleteComment, setReaction, setGroupMembership] };
+export const communityFunctions: FunctionGroup = {
+  operations: [savePost, deletePost, saveComment, deleteComment, setReaction, setGroupMembership],
+};

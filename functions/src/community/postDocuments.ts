@@ -9,7 +9,10 @@ export function getPostsCollection(firestore: Firestore): CollectionReference<Po
   return getCollection<Post>(firestore, 'posts');
 }
 
-export function getCommentsCollection(firestore: Firestore, postId: string): CollectionReference<Comment, Comment> {
+export function getCommentsCollection(
+  firestore: Firestore,
+  postId: string,
+): CollectionReference<Comment, Comment> {
   return getCollection<Comment>(getPostsCollection(firestore).doc(postId), 'comments');
 }
 

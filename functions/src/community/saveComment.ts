@@ -13,7 +13,9 @@ export const saveComment = defineMemberOperation(saveCommentContract, async (con
   const post = await requireVisiblePost(context, postId);
 
   const { status, isCreated } = await firestore.runTransaction(async (transaction) => {
-    const storedComment = (await transaction.get(getCommentsCollection(firestore, postId).doc(commentId))).data();
+    const storedComment = (
+      await transaction.get(getCommentsCollection(firestore, postId).doc(commentId))
+    ).data();
     requireAuthor(storedComment, user.id);
     // A retried request repeats the stored text and is no edit.
     if (storedComment?.text === text) return { status: storedComment.status, isCreated: false };

@@ -28,7 +28,14 @@ export const savePost = defineMemberOperation(savePostContract, async (context, 
     });
 
     const now = clock.now();
-    const newPost = { id: postId, authorId: user.id, createdAt: now, editedAt: null, reactionCount: 0, commentCount: 0 };
+    const newPost = {
+      id: postId,
+      authorId: user.id,
+      createdAt: now,
+      editedAt: null,
+      reactionCount: 0,
+      commentCount: 0,
+    };
     const post: Post = {
       ...(storedPost ?? newPost),
       ...getScreenedStatus(storedPost?.status, holdReason),
@@ -38,7 +45,8 @@ export const savePost = defineMemberOperation(savePostContract, async (context, 
       place,
     };
     // A retried request repeats the stored content and is no edit.
-    const isEdited = storedPost && (storedPost.text !== text || `${storedPost.photoIds}` !== `${post.photoIds}`);
+    const isEdited =
+      storedPost && (storedPost.text !== text || `${storedPost.photoIds}` !== `${post.photoIds}`);
 
     transaction.set(reference, isEdited ? { ...post, editedAt: now } : post);
     writePhotos(post.status === 'visible');

@@ -4,7 +4,11 @@ import { defineMemberOperation } from '../core/operation';
 import { getPostsCollection, getReactionsCollection, requireVisiblePost } from './postDocuments';
 
 /** Adds or removes `reaction` and keeps the post's count in step. Idempotent. */
-export async function writeReaction(firestore: Firestore, reaction: Reaction, hasReacted: boolean): Promise<void> {
+export async function writeReaction(
+  firestore: Firestore,
+  reaction: Reaction,
+  hasReacted: boolean,
+): Promise<void> {
   const reference = getReactionsCollection(firestore, reaction.postId).doc(reaction.userId);
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).exists === hasReacted) return;
@@ -15,8 +19,11 @@ export async function writeReaction(firestore: Firestore, reaction: Reaction, ha
   });
 }
 
-export const setReaction = defineMemberOperation(setReactionContract, async (context, { postId, hasReacted }) => {
-  await requireVisiblePost(context, postId);
-  await writeReaction(context.firestore, { postId, userId: context.user.id }, hasReacted);
-  return {};
-});
+export const setReaction = defineMemberOperation(
+  setReactionContract,
+  async (context, { postId, hasReacted }) => {
+    await requireVisiblePost(context, postId);
+    await writeReaction(context.firestore, { postId, userId: context.user.id }, hasReacted);
+    return {};
+  },
+);

@@ -2,9 +2,16 @@ import type { Comment } from '@kinroam/domain/community';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { getCommentsCollection, getPostsCollection } from './postDocuments';
 
-function adjustCommentCount(firestore: Firestore, transaction: Transaction, postId: string, delta: number): void {
+function adjustCommentCount(
+  firestore: Firestore,
+  transaction: Transaction,
+  postId: string,
+  delta: number,
+): void {
   if (delta === 0) return;
-  transaction.update(getPostsCollection(firestore).doc(postId), { commentCount: FieldValue.increment(delta) });
+  transaction.update(getPostsCollection(firestore).doc(postId), {
+    commentCount: FieldValue.increment(delta),
+  });
 }
 
 function countVisible(comment: Comment | undefined): number {
@@ -19,7 +26,12 @@ export function writeComment(
   comment: Comment,
 ): void {
   transaction.set(getCommentsCollection(firestore, comment.postId).doc(comment.id), comment);
-  adjustCommentCount(firestore, transaction, comment.postId, countVisible(comment) - countVisible(storedComment));
+  adjustCommentCount(
+    firestore,
+    transaction,
+    comment.postId,
+    countVisible(comment) - countVisible(storedComment),
+  );
 }
 
 /** Deletes `storedComment` and keeps the post's count in step. Read it in `transaction`. */

@@ -36,15 +36,17 @@ export const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 
 /** The document `users/{userId}/conversationSummaries/{id}`: one row of that member's conversation list. */
-export const conversationSummarySchema = conversationSchema.pick({ id: true, kind: true, title: true }).extend({
-  /** The other member of a direct conversation. */
-  peerId: z.string().nullable(),
-  isRequest: z.boolean(),
-  /** The owner may set it to 0, and write nothing else. */
-  unreadCount: z.int(),
-  lastMessage: messageSchema.pick({ id: true, senderId: true, text: true }).nullable(),
-  updatedAt: timestampSchema,
-});
+export const conversationSummarySchema = conversationSchema
+  .pick({ id: true, kind: true, title: true })
+  .extend({
+    /** The other member of a direct conversation. */
+    peerId: z.string().nullable(),
+    isRequest: z.boolean(),
+    /** The owner may set it to 0, and write nothing else. */
+    unreadCount: z.int(),
+    lastMessage: messageSchema.pick({ id: true, senderId: true, text: true }).nullable(),
+    updatedAt: timestampSchema,
+  });
 export type ConversationSummary = z.infer<typeof conversationSummarySchema>;
 
 /** How many more messages can be sent while nobody else has accepted; null when there is no such limit. */
