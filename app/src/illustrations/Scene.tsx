@@ -61,7 +61,7 @@ interface SceneProps {
 const SceneSvg = memo(function SceneSvg({ category, seed = '' }: Omit<SceneProps, 'style'>): ReactElement {
   const { Drawing, defaultPalette } = SCENES[category];
   const palette = seed === '' ? defaultPalette : selectBySeed(PALETTES, seed);
-  const { isAlternateLayout, isMirrored } = selectBySeed(LAYOUTS, seed);
+  const { isAlternateLayout, isMirrored } = selectBySeed<(typeof LAYOUTS)[number]>(LAYOUTS, seed);
   // The toilets have lettering, which must not be reversed.
   const transform =
     isMirrored && category !== 'toilets' ? `translate(${SCENE_WIDTH} 0) scale(-1 1)` : undefined;
