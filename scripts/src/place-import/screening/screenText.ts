@@ -1,0 +1,50 @@
+import { categorySchema } from '@kinroam/domain/places';
+import { normalizeSearchText } from '@kinroam/domain/search';
+import { z } from 'zod';
+import type { SkipReason } from '../importSummary';
+import type { PlaceCandidate } from '../placeCandidate';
+import { compileTermPattern } from '../termPattern';
+import screeningRules from './screeningRules.json';
+
+const termListSchema = z.array(z.string().min(1)).default([]);
+
+/** `terms` apply to names and descriptions alike. Without `categories`, a rule applies to all. */
+const ruleSchema = z.strictObject({
+  reason: z.enum(['adult', 'closed', 'distressing', 'not_an_outing', 'private']),
+  categories: z.array(categorySchema).optional(),
+  terms: termListSchema,
+  nameTerms: termListSchema,
+  descriptionTerms: termListSchema,
+});
+
+const RULES = z
+  .array(ruleSchema)
+  .parse(screeningRules.rules)
+  .map(({ reason, categories, terms, nameTerms, descriptionTerms }) => ({
+    reason,
+    categories,
+    namePattern: compileTermPattern([...terms, ...nameTerms]),
+    descriptionPattern: compileTermPattern([...terms, ...descriptionTerms]),
+  }));
+const ALLOWED_NAME_PATTERN = compileTermPattern(screeningRules.allowedNames);
+const GENERIC_NAMES = new Set(screeningRules.genericNames.map(normalizeSearchText));
+
+/** True for a name that identifies nothing, such as "Playground", "WC" or "12". */
+export function isGenericName(name: string): boolean {
+  return !/\p{L}/u.test(name) || GENERIC_NAMES.has(normalizeSearchText(name));
+}
+
+export function getTextSkipReason(
+  place: Pick<PlaceCandidate, 'name' | 'alternateNames' | 'description' | 'category'>,
+): SkipReason | null {
+  const names = [place.name, ...place.alternateNames].map(normalizeSearchText);
+  if (names.some((name) => ALLOWED_NAME_PATTERN.test(name))) return null;
+
+  const description = normalizeSearchText(place.description);
+  const matchedRule = RULES.find(
+    ({ categories, namePattern, descriptionPattern }) =>
+      (categories?.includes(place.category) ?? true) &&
+      (names.some((name) => namePattern.test(name)) || descriptionPattern.test(description)),
+  );
+  return matchedRule?.reason ?? null;
+}
