@@ -1,33 +1,33 @@
 import type { Category } from '@kinroam/domain/places';
 import {
-  Blocks,
   BookOpen,
+  Castle,
   FerrisWheel,
   Fish,
   Landmark,
   PawPrint,
-  RollerCoaster,
-  Star,
+  Shapes,
   Toilet,
+  ToyBrick,
+  TreePalm,
   Trees,
-  Umbrella,
   Utensils,
   WavesLadder,
 } from 'lucide-static';
 
-/** SVG markup. The native screens draw the same icons with lucide-react-native. */
+/** The icons of `CATEGORY_ICONS` in src/components/vocabularyIcons.ts, as SVG markup. */
 export const CATEGORY_ICON_MARKUP: Record<Category, string> = {
-  playground: FerrisWheel,
+  playground: Shapes,
   park: Trees,
   museum: Landmark,
   zoo: PawPrint,
   aquarium: Fish,
-  theme_park: RollerCoaster,
+  theme_park: FerrisWheel,
   swimming: WavesLadder,
-  beach: Umbrella,
+  beach: TreePalm,
   library: BookOpen,
-  indoor_play: Blocks,
+  indoor_play: ToyBrick,
   restaurant: Utensils,
-  attraction: Star,
+  attraction: Castle,
   toilets: Toilet,
 };

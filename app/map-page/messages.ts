@@ -57,10 +57,14 @@ export const mapCommandSchema = z.discriminatedUnion('type', [
 ]);
 export type MapCommand = z.infer<typeof mapCommandSchema>;
 
+/** With `tiles_failed` the markers are still drawn. With `failed` nothing is. */
+const mapStatusSchema = z.enum(['ready', 'tiles_failed', 'failed']);
+export type MapStatus = z.infer<typeof mapStatusSchema>;
+
 /** From the page to the app. */
 export const mapEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
-  z.object({ type: z.literal('statusChange'), status: z.enum(['ready', 'tiles_failed', 'failed']) }),
+  z.object({ type: z.literal('statusChange'), status: mapStatusSchema }),
   z.object({ type: z.literal('cameraChange'), camera: mapCameraSchema }),
   z.object({ type: z.literal('markerPress'), markerId: z.string() }),
   z.object({ type: z.literal('mapPress'), coordinates: coordinatesSchema }),
