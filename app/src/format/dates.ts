@@ -10,6 +10,8 @@ const DATE_STYLES = {
   weekdayAndDay: { weekday: 'short', day: 'numeric' },
   /** "Monday" */
   weekday: { weekday: 'long' },
+  /** "M" */
+  weekdayNarrow: { weekday: 'narrow' },
   /** "14 Jun" */
   short: { day: 'numeric', month: 'short' },
   /** "14 Jun 2027" */
@@ -49,6 +51,12 @@ export function formatLocalDate(localDate: string, style: DateStyle = 'medium'):
 /** Formats `HH:mm` without converting it between time zones. */
 export function formatLocalTime(localTime: string): string {
   return formatClockTime(toMinuteOfDay(localTime) * MINUTE_MS, 'UTC');
+}
+
+/** "9 am" or "09". */
+export function formatLocalHour(hour: number): string {
+  const options = { hour: 'numeric', hourCycle: getHourCycle(), timeZone: 'UTC' } as const;
+  return new Intl.DateTimeFormat(getLanguageTag(), options).format(hour * HOUR_MS);
 }
 
 /** "14 Jun – 18 Jun", with the year where it is not the current one. */
