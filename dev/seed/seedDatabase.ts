@@ -1,7 +1,10 @@
 import type { Dependencies } from '@kinroam/functions/core/dependencies';
+import { seedConversations } from './seedConversations';
 import { seedMembers } from './seedMembers';
 import { seedPlaces } from './seedPlaces';
+import { seedPosts } from './seedPosts';
 import { seedRegions } from './seedRegions';
+import { seedReports } from './seedReports';
 import { seedReviews } from './seedReviews';
 import { seedTrips } from './seedTrips';
 
@@ -19,6 +22,9 @@ export async function seedDatabase(
     members: () => seedMembers(dependencies),
     reviews: () => seedReviews(dependencies, placeDataDirectory),
     trips: () => seedTrips(dependencies),
+    posts: () => seedPosts(dependencies, placeDataDirectory),
+    conversations: () => seedConversations(dependencies, placeDataDirectory),
+    reports: () => seedReports(dependencies, placeDataDirectory),
   };
 
   for (const [name, runStep] of Object.entries(steps)) {

@@ -1,3 +1,4 @@
+import { accountDataFunctions } from './account-data';
 import { accountFunctions } from './accounts';
 import { chatFunctions } from './chat';
 import { communityFunctions } from './community';
@@ -5,12 +6,16 @@ import { createCallable } from './core/callable';
 import type { Dependencies } from './core/dependencies';
 import type { FunctionGroup } from './core/functionGroup';
 import type { Operation } from './core/operation';
+import { moderationFunctions } from './moderation';
 import { notificationFunctions } from './notifications';
 import { photoFunctions } from './photos';
 import { placeFunctions } from './places';
+import { plannerFunctions } from './planner';
+import { publicPageFunctions } from './public-pages';
 import { reviewFunctions } from './reviews';
 import { safetyFunctions } from './safety';
 import { searchFunctions } from './search';
+import { suggestionFunctions } from './suggestions';
 import { tripFunctions } from './trips';
 
 const FUNCTION_GROUPS: FunctionGroup[] = [
@@ -24,6 +29,11 @@ const FUNCTION_GROUPS: FunctionGroup[] = [
   notificationFunctions,
   communityFunctions,
   chatFunctions,
+  suggestionFunctions,
+  plannerFunctions,
+  moderationFunctions,
+  accountDataFunctions,
+  publicPageFunctions,
 ];
 
 export const OPERATIONS: Operation[] = FUNCTION_GROUPS.flatMap((group) => group.operations);

@@ -1,5 +1,8 @@
 import { useFamilySync } from '../features/family/useFamily';
+import { useInboxMarkerSync } from '../features/notifications/useInbox';
+import { useHiddenUsersSync } from '../features/safety/useHiddenUserIds';
 import { useSavedPlaceSync } from '../features/saved-places/useSavedPlaceSync';
+import { useFacilityCacheSync } from '../features/suggestions/useFacilityCacheSync';
 import { useTripSync } from '../features/trips/useTripSync';
 
 /** Work that continues on every screen. */
@@ -7,5 +10,8 @@ export function BackgroundTasks(): null {
   useFamilySync();
   useSavedPlaceSync();
   useTripSync();
+  useFacilityCacheSync();
+  useHiddenUsersSync();
+  useInboxMarkerSync();
   return null;
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { SheetProvider } from '../components/SheetProvider';
+import { StandingNotice } from '../features/moderation/StandingNotice';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
 import { linking } from './linking';
 import type { StackParams } from './routes';
@@ -21,6 +22,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}
         </Stack.Navigator>
+        <StandingNotice />
       </SheetProvider>
     </NavigationContainer>
   );

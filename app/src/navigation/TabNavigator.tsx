@@ -22,7 +22,12 @@ function TabScene({ isActive, children }: { isActive: boolean; children: ReactNo
   );
 }
 
-function TabNavigator({ children }: { children: ReactNode }): ReactElement {
+interface TabNavigatorProps {
+  badgeCounts: Partial<Record<TabName, number>>;
+  children: ReactNode;
+}
+
+function TabNavigator({ badgeCounts, children }: TabNavigatorProps): ReactElement {
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, {
     children,
     backBehavior: 'firstRoute',
@@ -40,6 +45,7 @@ function TabNavigator({ children }: { children: ReactNode }): ReactElement {
       </View>
       <BottomBar
         tabNames={tabNames}
+        badgeCounts={badgeCounts}
         activeIndex={state.index}
         onSelect={(name) => navigation.dispatch(TabActions.jumpTo(name))}
       />

@@ -14,6 +14,8 @@ export type TabParams = Record<TabName, undefined>;
 export interface StackRoutes {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   PlaceDetail: { placeId: string };
+  Post: { postId: string };
+  ChatThread: { conversationId: string };
 }
 
 export type StackParams = { [Name in keyof StackRoutes]: StackRoutes[Name] };

@@ -1,6 +1,7 @@
 import type { ErrorReason } from '@kinroam/domain/callable';
 import { accountErrors } from './auth';
 import { chatErrors } from './chat';
+import { moderationErrors } from './moderation';
 import { photoErrors } from './photos';
 import { reviewErrors } from './reviews';
 import { safetyErrors } from './safety';
@@ -26,6 +27,7 @@ export const errors = {
   moderator_required: 'Only moderators can do this.',
   ...accountErrors,
   ...chatErrors,
+  ...moderationErrors,
   ...photoErrors,
   ...reviewErrors,
   ...safetyErrors,

@@ -1,5 +1,69 @@
 import { DAILY_LIMITS } from '@kinroam/domain/safety';
 
+export const safety = {
+  formerMember: 'Former member',
+  unknownMember: 'A member',
+  signInToReport: 'Sign in to report this',
+  reasons: {
+    child_privacy: 'A child’s privacy',
+    spam: 'Spam',
+    harassment: 'Trolling or harassment',
+    other: 'Something else',
+  },
+  report: {
+    titles: {
+      post: 'Report post',
+      comment: 'Report comment',
+      review: 'Report review',
+      photo: 'Report photo',
+      message: 'Report message',
+      place: 'Report place',
+      user: 'Report member',
+    },
+    introduction: 'A moderator reads every report. The person you report is never told who sent it.',
+    reasonHints: {
+      child_privacy: 'A child can be recognised, named or found. Photos are hidden straight away.',
+      spam: 'Adverts, scams or the same thing again and again.',
+      harassment: 'Insults, threats or unwanted contact.',
+      other: 'Wrong, unsuitable or against the community rules.',
+    },
+    detailLabel: 'Anything else we should know? (optional)',
+    emergency: 'If a child is in danger, call your local emergency number now.',
+    send: 'Send report',
+    done: 'Thank you. A moderator will take a look.',
+  },
+  block: {
+    action: 'Block {{displayName}}',
+    title: 'Block {{displayName}}?',
+    message: 'You won’t see each other’s posts, comments, reviews or messages. You can undo this in Profile.',
+    confirm: 'Block',
+    done: '{{displayName}} is blocked.',
+  },
+  unblock: {
+    title: 'Unblock {{displayName}}?',
+    message: 'You’ll be able to see and message each other again.',
+    confirm: 'Unblock',
+    done: '{{displayName}} is unblocked.',
+  },
+  blockedMembers: {
+    title: 'Blocked members',
+    blockedOn: 'Blocked on {{date}}',
+    emptyTitle: 'You haven’t blocked anyone',
+    emptyMessage: 'To block a member, open the menu on something they’ve written.',
+  },
+  personalDetails: {
+    title: 'Share personal details?',
+    message: 'This seems to include {{details}}. Other members will be able to read it.',
+    kinds: { phone: 'a phone number', email: 'an e-mail address', address: 'a street address' },
+    confirm: 'Share anyway',
+    cancel: 'Keep editing',
+  },
+  contentStatus: {
+    pending_review: 'Held for a moderator. Only you can see it for now.',
+    hidden: 'Hidden after a report. Only you can see it.',
+  },
+} as const;
+
 export const safetyErrors = {
   block_limit_reached: 'You’ve blocked as many members as we can keep. Unblock someone in Profile first.',
   report_limit_reached: 'You’ve sent a lot of reports today. You can report again {{retryTime}}.',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ACCOUNT_ERROR_REASONS } from '../accounts/errorReasons';
 import { CHAT_ERROR_REASONS } from '../chat/errorReasons';
 import { ACCESS_ERROR_REASONS } from '../membership';
+import { MODERATION_ERROR_REASONS } from '../moderation/errorReasons';
 import { PHOTO_ERROR_REASONS } from '../photos/errorReasons';
 import { REVIEW_ERROR_REASONS } from '../reviews/errorReasons';
 import { SAFETY_ERROR_REASONS } from '../safety/errorReasons';
@@ -26,6 +27,7 @@ export const errorDetailsSchema = z.object({
     ...ACCESS_ERROR_REASONS,
     ...ACCOUNT_ERROR_REASONS,
     ...CHAT_ERROR_REASONS,
+    ...MODERATION_ERROR_REASONS,
     ...PHOTO_ERROR_REASONS,
     ...REVIEW_ERROR_REASONS,
     ...SAFETY_ERROR_REASONS,

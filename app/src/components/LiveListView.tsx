@@ -1,0 +1,76 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { LiveListResult } from '../services/useLiveList';
+import { SPACING } from '../theme/tokens';
+import { Banner } from './Banner';
+import { ErrorState } from './ErrorState';
+import { Skeleton, SkeletonGroup } from './Skeleton';
+import { Spinner } from './Spinner';
+
+// Unistyles does not process the styles of third-party components.
+const CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl };
+const SKELETON_ROW_KEYS = [1, 2, 3, 4];
+
+interface LiveListViewProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  list: LiveListResult<Item>;
+  emptyState: ReactElement;
+  /** The height of a placeholder row while the list loads. */
+  skeletonHeight: number;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A paged list with its loading, empty, error and offline states. */
+export function LiveListView<Item>(props: LiveListViewProps<Item>): ReactElement {
+  const { list, emptyState, skeletonHeight, ...listProps } = props;
+  const { t } = useTranslation();
+
+  function renderBody(): ReactElement {
+    if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
+    if (list.items === undefined) {
+      return (
+        <SkeletonGroup style={styles.inset}>
+          {SKELETON_ROW_KEYS.map((key) => (
+            <Skeleton key={key} height={skeletonHeight} radius={20} />
+          ))}
+        </SkeletonGroup>
+      );
+    }
+    if (list.items.length === 0 && !list.hasMore) return emptyState;
+    return (
+      <FlashList
+        data={list.items}
+        contentContainerStyle={CONTENT_STYLE}
+        onEndReached={list.loadMore}
+        ListFooterComponent={list.hasMore && !list.isDisconnected ? <LoadingFooter /> : null}
+        {...listProps}
+      />
+    );
+  }
+
+  return (
+    <>
+      {list.isDisconnected && list.items !== undefined && (
+        <Banner icon={CloudOff} message={t('common.offline')} style={styles.banner} />
+      )}
+      {renderBody()}
+    </>
+  );
+}
+
+function LoadingFooter(): ReactElement {
+  return (
+    <View style={styles.footer}>
+      <Spinner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  inset: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  footer: { padding: spacing.lg },
+}));

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../navigation/routes';
+
+export const chatScreens: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+export function useUnreadConversationCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useOpenCaseCount(): number {
+  return 0;
+}

@@ -1,0 +1,66 @@
+import { blockSchema, type Block } from '@kinroam/domain/safety';
+import { collection, orderBy, query } from 'firebase/firestore';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Divider, ListRow } from '../../components/ListRow';
+import { LiveListView } from '../../components/LiveListView';
+import { Screen } from '../../components/Screen';
+import { formatDate } from '../../format/dates';
+import { useLiveList } from '../../services/useLiveList';
+import { useAccess } from '../auth/useAccess';
+import { useDisplayName } from './useDisplayName';
+import { useSetBlock } from './useSetBlock';
+
+function BlockedMemberRow({ block }: { block: Block }): ReactElement {
+  const { t } = useTranslation();
+  const displayName = useDisplayName(block.blockedId) ?? '';
+  const setBlock = useSetBlock();
+  return (
+    <ListRow
+      title={displayName}
+      subtitle={t('safety.blockedMembers.blockedOn', { date: formatDate(block.createdAt) })}
+      leading={<Avatar name={displayName} />}
+      trailing={
+        <Button
+          label={t('safety.unblock.confirm')}
+          variant="secondary"
+          isPill
+          onPress={() => void setBlock({ id: block.blockedId, displayName }, false)}
+        />
+      }
+    />
+  );
+}
+
+export function BlockedMembersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const list = useLiveList({
+    name: 'blocks',
+    createQuery: (firestore, userId) =>
+      query(collection(firestore, 'users', userId, 'blocks'), orderBy('createdAt', 'desc')),
+    schema: blockSchema,
+    pageSize: 30,
+    isEnabled: useAccess('account').isAllowed,
+  });
+
+  return (
+    <Screen title={t('safety.blockedMembers.title')} isScrollable={false}>
+      <LiveListView
+        list={list}
+        keyExtractor={(block) => block.blockedId}
+        renderItem={({ item }) => <BlockedMemberRow block={item} />}
+        ItemSeparatorComponent={Divider}
+        skeletonHeight={56}
+        emptyState={
+          <EmptyState
+            title={t('safety.blockedMembers.emptyTitle')}
+            message={t('safety.blockedMembers.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

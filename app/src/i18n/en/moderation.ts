@@ -1,0 +1,3 @@
+export const moderation = {} as const;
+
+export const moderationErrors = {} as const;

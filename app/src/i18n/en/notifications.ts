@@ -1,0 +1,43 @@
+export const notifications = {
+  title: 'Notifications',
+  unread: 'New',
+  emptyTitle: 'You’re all caught up',
+  emptyMessage: 'Comments on your posts, messages and news from the moderators appear here.',
+  guestTitle: 'Sign in to see your notifications',
+  events: {
+    comment: '{{displayName}} commented on your post',
+    message: '{{displayName}} sent you a message',
+    message_request: '{{displayName}} would like to chat',
+    approval: 'Your membership is approved. Welcome!',
+  },
+  content: {
+    post: 'post',
+    comment: 'comment',
+    review: 'review',
+    photo: 'photo',
+    message: 'message',
+    place: 'place',
+    user: 'profile',
+  },
+  outcomes: {
+    content_hidden: 'Your {{content}} was hidden',
+    content_restored: 'Your {{content}} is visible again',
+    content_released: 'Your {{content}} was checked and is now visible',
+    place_approved: 'The place you added is on the map',
+    place_declined: 'The place you added won’t go on the map',
+    member_warned: 'The moderators sent you a warning',
+    member_suspended: 'Your account is suspended',
+    member_reinstated: 'Your account is active again',
+    member_declined: 'Your membership wasn’t approved',
+  },
+  settings: {
+    title: 'Notification settings',
+    comments: { title: 'Comments', description: 'When a parent comments on your post' },
+    messages: { title: 'Messages', description: 'New messages in your conversations' },
+    messageRequests: {
+      title: 'Message requests',
+      description: 'When someone new writes to you or invites you',
+    },
+    footnote: 'We always tell you about decisions on your account and on what you’ve shared.',
+  },
+} as const;

@@ -1,0 +1,3 @@
+import type { FunctionGroup } from '../core/functionGroup';
+
+export const accountDataFunctions: FunctionGroup = { operations: [] };
