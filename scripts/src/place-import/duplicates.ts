@@ -2,7 +2,7 @@ import { getDistanceMeters } from '@kinroam/domain/geo';
 import type { Category } from '@kinroam/domain/places';
 import { getSearchWords } from '@kinroam/domain/search';
 import { containsPoint, type Outline } from './outline';
-import type { PlaceCandidate } from './placeCandidate';
+import { isOsmSourceId, type PlaceCandidate } from './placeCandidate';
 import { listAlternateNames } from './placeText';
 import { getPlaceBounds, SpatialIndex } from './spatialIndex';
 
@@ -23,6 +23,8 @@ const DUPLICATE_RADIUS_METERS: Record<Category, { named: number; unnamed: number
   toilets: { named: 30, unnamed: 30 },
 };
 
+const NAME_VARIANT_RADIUS_METERS = 100;
+
 /** Sources disagree on which of these one venue is. The rest are facilities that share a venue's name. */
 const VENUE_CATEGORIES: Category[] = ['attraction', 'museum', 'zoo', 'aquarium', 'theme_park'];
 
@@ -30,6 +32,11 @@ export type ComparablePlace = Pick<
   PlaceCandidate,
   'name' | 'isNameGenerated' | 'alternateNames' | 'category' | 'lat' | 'lng' | 'sourceIds' | 'wikidataId'
 > & { outline?: Outline | null };
+
+interface NamedPlace<Place = ComparablePlace> {
+  place: Place;
+  nameKeys: string[];
+}
 
 type MergeablePlace = Omit<PlaceCandidate, 'outline' | 'requiresNearbyPlayground'>;
 
@@ -64,9 +71,35 @@ export function hasSameName(first: ComparablePlace, second: ComparablePlace): bo
   return listNameKeys(first)[0] === listNameKeys(second)[0];
 }
 
+function containsAllWords(nameKey: string, shorterNameKey: string): boolean {
+  const words = shorterNameKey.split(' ');
+  return words.length > 1 && words.every((word) => nameKey.split(' ').includes(word));
+}
+
+/** A map and a list often give one venue a short and a long name: "Museo (Nacional) del Prado". */
+function isVenueNameVariant(first: NamedPlace, second: NamedPlace): boolean {
+  if (first.place.category !== second.place.category || !VENUE_CATEGORIES.includes(first.place.category)) return false;
+  if (first.place.sourceIds.some(isOsmSourceId) === second.place.sourceIds.some(isOsmSourceId)) return false;
+  return (
+    isWithinRadius(first.place, second.place, NAME_VARIANT_RADIUS_METERS) &&
+    first.nameKeys.some((firstKey) =>
+      second.nameKeys.some((secondKey) => containsAllWords(firstKey, secondKey) || containsAllWords(secondKey, firstKey)),
+    )
+  );
+}
+
+function isSamePlace(first: NamedPlace, second: NamedPlace): boolean {
+  const radius = DUPLICATE_RADIUS_METERS[first.place.category];
+  if (!hasOwnName(first.place) || !hasOwnName(second.place)) {
+    return first.place.category === second.place.category && isWithinRadius(first.place, second.place, radius.unnamed);
+  }
+  if (!first.nameKeys.some((key) => second.nameKeys.includes(key))) return isVenueNameVariant(first, second);
+  return hasCompatibleCategory(first.place, second.place) && isWithinRadius(first.place, second.place, radius.named);
+}
+
 /** Finds, among `places`, the other records of a place. */
 export class DuplicateFinder<Place extends ComparablePlace> {
-  private readonly spatialIndex: SpatialIndex<{ place: Place; nameKeys: string[] }>;
+  private readonly spatialIndex: SpatialIndex<NamedPlace<Place>>;
   private readonly placesByWikidataId = new Map<string, Place[]>();
 
   constructor(places: Place[]) {
@@ -98,20 +131,10 @@ export class DuplicateFinder<Place extends ComparablePlace> {
   }
 
   private listByLocation(place: ComparablePlace): Place[] {
-    const radius = DUPLICATE_RADIUS_METERS[place.category];
-    const nameKeys = listNameKeys(place);
+    const namedPlace = { place, nameKeys: listNameKeys(place) };
     return this.spatialIndex
-      .search(place, radius.named, ({ place: other, nameKeys: otherNameKeys }) => {
-        if (!hasOwnName(place) || !hasOwnName(other)) {
-          return place.category === other.category && isWithinRadius(place, other, radius.unnamed);
-        }
-        return (
-          otherNameKeys.some((key) => nameKeys.includes(key)) &&
-          hasCompatibleCategory(place, other) &&
-          isWithinRadius(place, other, radius.named)
-        );
-      })
-      .map((entry) => entry.place);
+      .search(place, DUPLICATE_RADIUS_METERS[place.category].named, (other) => isSamePlace(namedPlace, other))
+      .map((other) => other.place);
   }
 }
 

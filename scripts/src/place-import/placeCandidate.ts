@@ -26,6 +26,8 @@ export interface SourceData {
   neighborhoods: Neighborhood[];
   /** School grounds and private areas, whose playgrounds and toilets are not public. */
   restrictedAreas: Outline[];
+  /** Named features that are tagged private, which a CSV may list without knowing. */
+  privatePlaces: PlaceCandidate[];
 }
 
 export function isOsmSourceId(sourceId: string): boolean {

@@ -1,4 +1,3 @@
-import { getCategoryDefaults } from '@kinroam/domain/places';
 import { findCountryCode } from '@kinroam/functions/places/countryCode';
 import { getTimeZone } from '@kinroam/functions/places/timeZone';
 import { v5 as createUuidV5 } from 'uuid';
@@ -6,6 +5,7 @@ import { loadCityLocator } from '../regions/cityLocator';
 import { createProgressReporter } from '../support/progress';
 import { CommandError } from '../support/runCommand';
 import { readCsvFile } from './csv/readCsvFile';
+import { addDefaultAmenities } from './defaultAmenities';
 import { createNameGenerator } from './generatedNames';
 import type { ImportContext } from './importContext';
 import { mergeCandidates } from './mergeCandidates';
@@ -37,6 +37,7 @@ async function readSourceFiles(filePaths: string[], context: ImportContext): Pro
     candidates: files.flatMap(({ candidates }) => candidates),
     neighborhoods: files.flatMap(({ neighborhoods }) => neighborhoods),
     restrictedAreas: files.flatMap(({ restrictedAreas }) => restrictedAreas),
+    privatePlaces: files.flatMap(({ privatePlaces }) => privatePlaces),
   };
 }
 
@@ -62,10 +63,7 @@ function* generateListings(
       source: 'directory',
       name: candidate.name || generateName(candidate, city.name),
       isNameGenerated: candidate.name === '',
-      sourceAmenities: {
-        ...getCategoryDefaults(candidate.category).sourceAmenities,
-        ...candidate.sourceAmenities,
-      },
+      sourceAmenities: addDefaultAmenities(candidate),
       locality: city.name,
       countryCode,
       timeZone: getTimeZone(candidate),

@@ -54,5 +54,5 @@ export async function readCsvFile(filePath: string, context: ImportContext): Pro
   });
 
   if (candidates.length === 0) throw new CommandError('it has no valid row');
-  return { candidates, neighborhoods: [], restrictedAreas: [] };
+  return { candidates, neighborhoods: [], restrictedAreas: [], privatePlaces: [] };
 }

@@ -33,13 +33,25 @@ const NON_OUTING_TAGS: Partial<Record<Category, TagMatcher>> = {
     'garden:type': ['landscaping', 'flowerbed', 'bioswale', 'street_side', 'green_wall'],
     landuse: ['allotments', 'cemetery'],
     amenity: ['grave_yard'],
+    historic: ['memorial'],
   },
   library: { library: ['academic', 'university', 'research', 'school'] },
   attraction: {
+    sport: ['scuba_diving'],
+    natural: ['reef'],
     historic: ['memorial', 'boundary_stone', 'tomb', 'milestone', 'wayside_cross'],
     landuse: ['cemetery'],
     amenity: ['grave_yard', 'parking', 'bank', 'fast_food', 'school', 'university', 'college', 'prison'],
   },
+};
+
+/** Anything can be tagged as an attraction, so one needs evidence that it is a known or managed sight. */
+const SIGHT_KEYS = ['wikidata', 'wikipedia', 'website', 'opening_hours', 'fee', 'attraction', 'natural'];
+const SIGHT_TAGS: TagMatcher = {
+  leisure: ['miniature_golf', 'maze'],
+  waterway: ['waterfall'],
+  historic: ['castle', 'fort', 'ruins', 'archaeological_site', 'ship', 'locomotive'],
+  man_made: ['lighthouse', 'windmill', 'watermill', 'tower', 'observatory'],
 };
 
 /** A customer of a zoo is any visitor, but these belong to a hotel or a shop. */
@@ -68,6 +80,11 @@ function isAdultOnly(tags: OsmTags): boolean {
   return matchesAnyTag(tags, ADULT_TAGS) || (parseAge(tags.min_age) ?? 0) >= MIN_ADULT_ONLY_AGE;
 }
 
+function isSight(tags: OsmTags): boolean {
+  if (tags.shop ?? tags.office) return false;
+  return SIGHT_KEYS.some((key) => key in tags) || matchesAnyTag(tags, SIGHT_TAGS);
+}
+
 export function getOsmSkipReason(tags: OsmTags, category: Category): SkipReason | null {
   if (hasRestrictedAccess(tags)) return 'private';
   if (isClosed(tags)) return 'closed';
@@ -75,6 +92,6 @@ export function getOsmSkipReason(tags: OsmTags, category: Category): SkipReason 
   if (matchesAnyTag(tags, ENCLOSURE_TAGS)) return 'part_of_larger_place';
   if (tags.access?.startsWith('customer') && CUSTOMER_FACILITIES.includes(category)) return 'customers_only';
   if (matchesAnyTag(tags, NON_OUTING_TAGS[category] ?? {})) return 'not_an_outing';
-  if (category === 'attraction' && (tags.shop ?? tags.office)) return 'not_an_outing';
+  if (category === 'attraction' && !isSight(tags)) return 'not_an_outing';
   return null;
 }

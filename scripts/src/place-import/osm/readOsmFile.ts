@@ -23,12 +23,12 @@ function isRelevant(tags: OsmTags): boolean {
 
 /** A closed nature reserve can surround public places, so it restricts nothing but itself. */
 function isRestrictedArea(tags: OsmTags): boolean {
-  const isPrivatePark = matchesAnyTag(tags, { leisure: ['park', 'garden'] }) && hasRestrictedAccess(tags);
+  const isPrivatePark = matchesAnyTag(tags, { leisure: ['park', 'garden', 'playground'] }) && hasRestrictedAccess(tags);
   return isPrivatePark || matchesAnyTag(tags, SCHOOL_TAGS);
 }
 
 export function convertOsmFeatures(features: OsmFeature[], summary: ImportSummary): SourceData {
-  const data: SourceData = { candidates: [], neighborhoods: [], restrictedAreas: [] };
+  const data: SourceData = { candidates: [], neighborhoods: [], restrictedAreas: [], privatePlaces: [] };
   for (const { sourceId, tags, geometry } of features) {
     if (geometry?.outline && isRestrictedArea(tags)) data.restrictedAreas.push(geometry.outline);
     if (geometry && matchesAnyTag(tags, NEIGHBORHOOD_TAGS) && getOsmName(tags) !== '') {
@@ -38,6 +38,9 @@ export function convertOsmFeatures(features: OsmFeature[], summary: ImportSummar
     const category = getOsmCategory(tags);
     if (category === null) continue;
     const skipReason = getOsmSkipReason(tags, category);
+    if (skipReason === 'private' && geometry && getOsmName(tags) !== '') {
+      data.privatePlaces.push(createOsmCandidate(sourceId, tags, category, geometry));
+    }
     if (skipReason !== null) summary.recordSkip(skipReason, sourceId);
     else if (geometry === null) summary.recordSkip('missing_geometry');
     else data.candidates.push(createOsmCandidate(sourceId, tags, category, geometry));

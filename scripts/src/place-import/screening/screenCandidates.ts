@@ -1,7 +1,8 @@
 import type { Category } from '@kinroam/domain/places';
+import { DuplicateFinder } from '../duplicates';
 import { isNameableCategory } from '../generatedNames';
 import type { ImportSummary, SkipReason } from '../importSummary';
-import { containsPoint, getExtent, type Outline } from '../outline';
+import { containsPoint, getExtent } from '../outline';
 import { isOsmSourceId, type PlaceCandidate, type SourceData } from '../placeCandidate';
 import { findNearest, getPlaceBounds, SpatialIndex } from '../spatialIndex';
 import { getTextSkipReason } from './screenText';
@@ -31,11 +32,12 @@ function isComponentOf(candidate: PlaceCandidate, container: PlaceCandidate): bo
   );
 }
 
-/** Judges OpenStreetMap features by their surroundings. A CSV row is the operator's own choice. */
+/** Judges an OpenStreetMap feature by what encloses it, and a CSV row by its private duplicates. */
 function createSurroundingsRule(
   candidates: PlaceCandidate[],
-  restrictedAreas: Outline[],
+  { restrictedAreas, privatePlaces }: SourceData,
 ): (candidate: PlaceCandidate) => SkipReason | null {
+  const privatePlaceFinder = new DuplicateFinder(privatePlaces);
   const restrictedIndex = new SpatialIndex(restrictedAreas, ({ bounds }) => bounds);
   const containerIndex = new SpatialIndex(
     candidates.filter(({ outline, category }) => outline !== null && category in COMPONENT_CATEGORIES),
@@ -43,7 +45,9 @@ function createSurroundingsRule(
   );
 
   return (candidate) => {
-    if (!isOsmSourceId(candidate.sourceId)) return null;
+    if (!isOsmSourceId(candidate.sourceId)) {
+      return privatePlaceFinder.listDuplicates(candidate).length > 0 ? 'private' : null;
+    }
     const enclosingAreas = restrictedIndex.search(candidate, 0, (area) => containsPoint(area, candidate));
     if (candidate.name === '' && enclosingAreas.length > 0) return 'private';
     const containers = containerIndex.search(candidate, 0, (other) => isComponentOf(candidate, other));
@@ -56,7 +60,7 @@ export function screenCandidates(data: SourceData, summary: ImportSummary): Plac
   const suitableCandidates = summary.filterRecords(data.candidates, getOwnSkipReason);
   const publicCandidates = summary.filterRecords(
     suitableCandidates,
-    createSurroundingsRule(suitableCandidates, data.restrictedAreas),
+    createSurroundingsRule(suitableCandidates, data),
   );
 
   const playgrounds = publicCandidates.filter(({ category }) => category === 'playground');

@@ -1,7 +1,7 @@
 import { categorySchema } from '@kinroam/domain/places';
 import { normalizeSearchText } from '@kinroam/domain/search';
 import { z } from 'zod';
-import type { SkipReason } from '../importSummary';
+import { SKIP_REASONS, type SkipReason } from '../importSummary';
 import type { PlaceCandidate } from '../placeCandidate';
 import { compileTermPattern } from '../termPattern';
 import screeningRules from './screeningRules.json';
@@ -10,7 +10,7 @@ const termListSchema = z.array(z.string().min(1)).default([]);
 
 /** `terms` apply to names and descriptions alike. Without `categories`, a rule applies to all. */
 const ruleSchema = z.strictObject({
-  reason: z.enum(['adult', 'closed', 'distressing', 'not_an_outing', 'private']),
+  reason: z.enum(SKIP_REASONS),
   categories: z.array(categorySchema).optional(),
   terms: termListSchema,
   nameTerms: termListSchema,
