@@ -10,8 +10,8 @@ import { loadCities } from './cities';
 import { createGazetteer, type GazetteerEntry } from './gazetteer';
 import { groupByCellDocument, groupByPrefixDocument, type RowsByDocumentId } from './regionDocuments';
 
-/** A commit may carry 10 MiB. */
-const MAX_BATCH_BYTES = 4 * 1024 * 1024;
+/** A batch ends with the document that passes this size, which keeps each commit well below 4 MiB. */
+const MAX_BATCH_BYTES = 1024 * 1024;
 
 /** Each document is complete in itself, so that searches keep working during an import. */
 async function replaceDocuments(
