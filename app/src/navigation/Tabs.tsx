@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AccessSheet } from '../features/auth/AccessSheet';
 import { useEntryRedirect } from '../features/auth/useEntryRedirect';
 import { useUnreadConversationCount } from '../features/chat/useUnreadConversationCount';
 import { CommunityScreen } from '../features/community/CommunityScreen';
@@ -21,12 +22,15 @@ export function Tabs(): ReactElement {
   };
 
   return (
-    <Tab.Navigator badgeCounts={badgeCounts}>
-      <Tab.Screen name="Map" component={MapTabScreen} />
-      <Tab.Screen name="ForYou" component={ForYouScreen} />
-      <Tab.Screen name="Trips" component={TripsScreen} />
-      <Tab.Screen name="Community" component={CommunityScreen} />
-      <Tab.Screen name="Profile" component={ProfileTabScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator badgeCounts={badgeCounts}>
+        <Tab.Screen name="Map" component={MapTabScreen} />
+        <Tab.Screen name="ForYou" component={ForYouScreen} />
+        <Tab.Screen name="Trips" component={TripsScreen} />
+        <Tab.Screen name="Community" component={CommunityScreen} />
+        <Tab.Screen name="Profile" component={ProfileTabScreen} />
+      </Tab.Navigator>
+      <AccessSheet />
+    </>
   );
 }

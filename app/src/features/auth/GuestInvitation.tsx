@@ -1,5 +1,19 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import type { SceneName } from '../../illustrations/Scene';
+import { OnboardingButtons } from './OnboardingButtons';
 
-export function GuestInvitation(_props: { title: string; message: string }): ReactNode {
-  return null;
+interface GuestInvitationProps {
+  title: string;
+  message: string;
+  scene?: SceneName;
+}
+
+/** The body of a members' tab for a guest, or for a user who has not finished Family setup. */
+export function GuestInvitation(props: GuestInvitationProps): ReactElement {
+  return (
+    <EmptyState {...props}>
+      <OnboardingButtons />
+    </EmptyState>
+  );
 }

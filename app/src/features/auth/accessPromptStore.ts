@@ -8,15 +8,12 @@ export interface AccessPrompt {
 }
 
 interface AccessPromptState {
-  /** Outlives `isVisible`, so that the sheet keeps its text while it closes. */
   prompt: AccessPrompt | null;
-  isVisible: boolean;
   /** The action to resume after onboarding. It is kept here because signing in can remount its component. */
   interruptedActionKey: string | null;
 }
 
 export const useAccessPromptStore = create<AccessPromptState>(() => ({
   prompt: null,
-  isVisible: false,
   interruptedActionKey: null,
 }));

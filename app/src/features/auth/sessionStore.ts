@@ -1,4 +1,5 @@
 import { userSchema, type User } from '@kinroam/domain/membership';
+import { signOut, type Auth } from 'firebase/auth';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { useCurrentUserStore } from '../../services/currentUser';
@@ -27,9 +28,15 @@ const USER_STORAGE_NAME = 'user';
 interface SessionState {
   storedSession: StoredSession | null;
   user: User | null;
+  /** Tells a deliberate sign-out from an expired session. */
+  isSignOutRequested: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ storedSession: null, user: null }));
+export const useSessionStore = create<SessionState>(() => ({
+  storedSession: null,
+  user: null,
+  isSignOutRequested: false,
+}));
 
 function storeSession(storedSession: StoredSession): Promise<void> {
   useSessionStore.setState({ storedSession });
@@ -48,12 +55,20 @@ export async function restoreSession(): Promise<void> {
 
 /** A session that merely expired keeps its data, unsynced edits included, until another user signs in. */
 export async function changeSessionUser(userId: string | null): Promise<void> {
-  const lastUserId = useSessionStore.getState().storedSession?.lastUserId ?? null;
-  useSessionStore.setState({ user: null });
+  const { storedSession, isSignOutRequested } = useSessionStore.getState();
+  const lastUserId = storedSession?.lastUserId ?? null;
+  useSessionStore.setState({ user: null, isSignOutRequested: false });
   useCurrentUserStore.setState({ userId });
 
-  if (userId !== null && lastUserId !== null && lastUserId !== userId) await clearUserStorage(lastUserId);
-  await storeSession({ lastUserId: userId ?? lastUserId, isSignedIn: userId !== null });
+  const retainedUserId = isSignOutRequested ? userId : (userId ?? lastUserId);
+  if (lastUserId !== null && lastUserId !== retainedUserId) await clearUserStorage(lastUserId);
+  await storeSession({ lastUserId: retainedUserId, isSignedIn: userId !== null });
+}
+
+/** Signs out and deletes the user's data from this device. */
+export function signOutUser(auth: Auth): Promise<void> {
+  useSessionStore.setState({ isSignOutRequested: true });
+  return signOut(auth);
 }
 
 /** Ignores a document that arrives after its user has signed out. */

@@ -23,7 +23,7 @@ export function useGatedAction(
 
   function attemptAction(): void {
     if (reason === null) action();
-    else useAccessPromptStore.setState({ prompt: { reason, purposeText, actionKey }, isVisible: true });
+    else useAccessPromptStore.setState({ prompt: { reason, purposeText, actionKey } });
   }
 
   const resumeAction = useEffectEvent(() => {

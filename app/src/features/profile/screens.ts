@@ -1,3 +1,10 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { AboutScreen } from './AboutScreen';
 
-export const profileScreens: ScreenDefinition[] = [];
+declare module '../../navigation/routes' {
+  interface StackRoutes {
+    About: undefined;
+  }
+}
+
+export const profileScreens: ScreenDefinition[] = [{ name: 'About', component: AboutScreen }];

@@ -1,3 +1,12 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { SavedPlacesScreen } from './SavedPlacesScreen';
 
-export const savedPlaceScreens: ScreenDefinition[] = [];
+declare module '../../navigation/routes' {
+  interface StackRoutes {
+    SavedPlaces: undefined;
+  }
+}
+
+export const savedPlaceScreens: ScreenDefinition[] = [
+  { name: 'SavedPlaces', component: SavedPlacesScreen, path: 'saved' },
+];

@@ -1,7 +1,115 @@
-export const auth = {} as const;
+export const auth = {
+  signIn: 'Sign in',
+  signUp: 'Create an account',
+  continue: 'Continue',
+  welcome: {
+    name: 'Kinroam',
+    tagline: 'Places your children will love',
+    places: 'Playgrounds, museums and days out that suit your family',
+    trips: 'Trip plans that work offline',
+    community: 'A private community where children stay unnamed',
+    guest: 'Look around as a guest',
+  },
+  fields: {
+    email: 'E-mail',
+    emailInvalid: 'Enter an address like name@example.com.',
+    password: 'Password',
+    passwordMissing: 'Enter your password.',
+    newPassword: 'New password',
+    passwordHint: 'At least {{minLength}} characters.',
+    passwordInvalid: 'Use between {{minLength}} and {{maxLength}} characters.',
+  },
+  form: {
+    signIn: {
+      title: 'Welcome back',
+      introduction: 'Your trips and saved places are waiting.',
+      submit: 'Sign in',
+      switchMode: 'New here? Create an account',
+    },
+    signUp: {
+      title: 'Join Kinroam',
+      introduction: 'It’s free, and other members never see your e-mail address.',
+      submit: 'Create account',
+      switchMode: 'Already a member? Sign in',
+    },
+    forgotPassword: 'Forgot password?',
+    or: 'or, without a password',
+    sendLink: 'E-mail me a link',
+  },
+  checkMail: {
+    title: 'Check your mail',
+    message: 'We’ve sent a link to {{email}}. Open it on this phone within {{minutes}} minutes.',
+    hint: 'Nothing yet? Look in your spam folder.',
+    resend: 'Send it again',
+    sent: 'Link sent to {{email}}',
+  },
+  link: {
+    redeeming: 'Signing you in…',
+    addressTitle: 'One more step',
+    addressIntroduction: 'So that only you can use this link, enter the address it was sent to.',
+    failedTitle: 'That link didn’t work',
+    incomplete: 'Part of this link is missing. Tap the button in the e-mail again.',
+    otherAccount:
+      'It was sent to a different address. You’re signed in as {{email}}: sign out first to use it.',
+    sendNew: 'Send a new link',
+    confirmed: 'Your e-mail address is confirmed',
+    reauthenticated: 'Thanks, it’s you. You can carry on.',
+  },
+  recovered: {
+    title: 'We’ve secured your account',
+    message:
+      'This address was registered with a password but never confirmed. In case that wasn’t you, we’ve removed the password and signed out every other phone.',
+    newPassword: 'Choose a new password',
+    freshProfile: 'That wasn’t me: start afresh',
+    skip: 'Carry on without a password',
+    confirmTitle: 'Start with a fresh profile?',
+    confirmMessage: 'The display name, family, saved places and trips on this account will be deleted.',
+    confirmLabel: 'Start afresh',
+  },
+  newPassword: {
+    title: 'Choose a new password',
+    introduction: 'Your other phones will be signed out within the hour.',
+    submit: 'Save password',
+    saved: 'Password saved',
+  },
+  reauthentication: {
+    title: 'Confirm that it’s you',
+    message: 'You signed in a while ago. Enter your current password, or use an e-mail link.',
+    submit: 'Confirm',
+  },
+  access: {
+    guestMessage: 'Joining is free and needs no real name. We’ll bring you straight back here.',
+    setupMessage: 'Tell us a little about your family first. We’ll bring you straight back here.',
+    finishSetup: 'Finish setting up',
+    understood: 'OK',
+    titles: {
+      setup_incomplete: 'Nearly there',
+      session_expired: 'Signed out',
+      awaiting_approval: 'Awaiting approval',
+      member_suspended: 'Account suspended',
+      membership_declined: 'Membership not approved',
+      warning_unacknowledged: 'A message from the moderators',
+      moderator_required: 'For moderators',
+    },
+  },
+  verification: {
+    title: 'Confirm your e-mail address',
+    message: 'A moderator can approve you once you’ve opened the link we sent to {{email}}.',
+    resend: 'Resend',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your trips and saved places stay in your account and are removed from this phone.',
+    unsyncedTitle: 'Some changes aren’t saved yet',
+    unsyncedMessage_one: '{{count}} change is only on this phone. Go online first, or it will be lost.',
+    unsyncedMessage_other: '{{count}} changes are only on this phone. Go online first, or they will be lost.',
+    unsyncedLabel: 'Sign out anyway',
+  },
+} as const;
 
 export const accountErrors = {
-  wrong_credentials: 'That e-mail and password don’t match. Try again, or sign in with an e-mail link.',
+  wrong_credentials: 'That e-mail and password don’t match. Try again, or use an e-mail link.',
   email_in_use:
     'There’s already an account with this address. Sign in instead, with your password or a link.',
   password_too_weak: 'That password is too easy to guess. Try a longer one.',

@@ -1,1 +1,81 @@
-export const family = {} as const;
+import { COMMUNITY_RULES } from '@kinroam/domain/accounts';
+
+export const family = {
+  title: 'Your family',
+  edit: 'Edit your family',
+  privacy: 'Only you can see this. We never ask for children’s names or birthdays.',
+  setup: {
+    title: 'Family setup',
+    progress: 'Step {{step}} of {{stepCount}}',
+    skip: 'Skip for now',
+    name: {
+      title: 'What should we call you?',
+      message: 'A nickname is perfect. It’s all that other members see of your profile.',
+    },
+    home: {
+      title: 'Where’s home?',
+      message: 'Optional. It’s where the map and your suggestions start when location is off.',
+    },
+    children: {
+      title: 'Who’s coming along?',
+      message: 'Add each child’s age group, and we’ll find places that suit them all.',
+    },
+    rules: {
+      title: 'Community rules',
+      message: 'They keep Kinroam safe for children and pleasant for parents.',
+    },
+  },
+  name: {
+    label: 'Display name',
+    hint: 'No real name needed, and please leave your children’s out.',
+    invalidLength: 'Use between {{minLength}} and {{maxLength}} characters.',
+    invalidContent: 'Leave out contact details, and words that make you look like our staff.',
+  },
+  home: {
+    title: 'Home area',
+    none: 'No home area',
+    near: 'Near {{city}}',
+    unnamed: 'Your chosen area',
+    precision: 'Rounded to about 1 km',
+    search: 'Search for a town or city',
+    useLocation: 'Use my current location',
+    remove: 'Remove home area',
+    privacy: 'Only you can see this. Your exact location is never saved.',
+  },
+  children: {
+    title: 'Children',
+    add: 'Add a child',
+    addAnother: 'Add another child',
+    edit: 'Edit child',
+    age: 'Aged {{ageBand}}',
+    noDetails: 'No interests or needs added',
+    ageLabel: 'Age',
+    ageMissing: 'Choose an age group.',
+    interestsLabel: 'What do they love?',
+    needsLabel: 'What makes a visit easier?',
+    remove: 'Remove this child',
+    removeTitle: 'Remove this child?',
+    removeMessage: 'Their age group, interests and needs will no longer shape your suggestions.',
+    removeLabel: 'Remove',
+  },
+  rules: {
+    items: COMMUNITY_RULES,
+    approval: 'A moderator approves every new member. Until then you can do everything except post.',
+    accept: 'Accept and join',
+    joined: 'Welcome to Kinroam!',
+  },
+  fit: {
+    title: 'For your family',
+    suits: 'Suits {{ages}}',
+    suitsAll_one: 'Right for your child',
+    suitsAll_other: 'All your children',
+    suitsBoth: 'Both of your children',
+    suitsSome: '{{suitedCount}} of your {{childCount}} children',
+    suitsNone: 'Best for {{ages}}',
+    suitsNoneDetail: 'Aimed at other ages than yours',
+    interestsDetail: 'Matches what they love',
+    invitationTitle: 'Will it suit your children?',
+    invitationDetail: 'Add their ages and needs to see',
+    purpose: 'See what suits your family',
+  },
+} as const;

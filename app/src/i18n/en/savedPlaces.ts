@@ -1,1 +1,17 @@
-export const savedPlaces = {} as const;
+export const savedPlaces = {
+  title: 'Saved places',
+  count_zero: 'None yet',
+  count_one: '{{count}} place',
+  count_other: '{{count}} places',
+  save: 'Save {{name}}',
+  remove: 'Remove {{name}} from saved places',
+  saved: 'Saved for later',
+  removed: 'Removed from saved places',
+  refused: 'A change to your saved places couldn’t be made.',
+  purpose: 'Sign in to save places',
+  emptyTitle: 'Nothing saved yet',
+  emptyMessage: 'Tap the bookmark on any place to keep it here, even without a connection.',
+  explore: 'Explore the map',
+  notDownloadedTitle: 'Not on this phone yet',
+  notDownloadedMessage: 'Your saved places will appear as soon as you’re back online.',
+} as const;

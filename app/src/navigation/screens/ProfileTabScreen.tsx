@@ -1,5 +1,93 @@
-import type { ReactNode } from 'react';
+import type { User } from '@kinroam/domain/membership';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '../../components/Banner';
+import { ListGroup, ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/SectionHeader';
+import { EmailVerificationBanner } from '../../features/auth/EmailVerificationBanner';
+import { GuestInvitation } from '../../features/auth/GuestInvitation';
+import { SignOutRow } from '../../features/auth/SignOutRow';
+import { useSession } from '../../features/auth/useSession';
+import { FamilySummary } from '../../features/family/FamilySummary';
+import { AppearanceSection } from '../../features/profile/AppearanceSection';
+import { MemberStatusBanner } from '../../features/profile/MemberStatusBanner';
+import { ProfileHeader } from '../../features/profile/ProfileHeader';
+import { SavedPlacesRow } from '../../features/saved-places/SavedPlacesRow';
+import { useAppNavigation } from '../routes';
 
-export function ProfileTabScreen(): ReactNode {
-  return null;
+function MemberSections({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <OfflineBanner />
+      <ProfileHeader user={user} />
+      <MemberStatusBanner status={user.memberStatus} />
+      <EmailVerificationBanner />
+      <FamilySummary />
+      <Section title={t('profile.sections.places')}>
+        <ListGroup>
+          <SavedPlacesRow />
+        </ListGroup>
+      </Section>
+    </>
+  );
+}
+
+function AccountSection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Section title={t('profile.sections.account')}>
+      <ListGroup>
+        <ListRow
+          icon={KeyRound}
+          title={t('profile.changePassword')}
+          onPress={() => navigation.navigate('NewPassword')}
+        />
+        <SignOutRow />
+      </ListGroup>
+    </Section>
+  );
+}
+
+function AboutSection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Section title={t('profile.sections.about')}>
+      <ListGroup>
+        <ListRow
+          icon={BookOpen}
+          title={t('family.setup.rules.title')}
+          onPress={() => navigation.navigate('CommunityRules')}
+        />
+        <ListRow icon={Info} title={t('profile.about.title')} onPress={() => navigation.navigate('About')} />
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function ProfileTabScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { userId, user } = useSession();
+  return (
+    <Screen isTab title={t('common.tabs.Profile')}>
+      {user?.memberStatus ? (
+        <MemberSections user={user} />
+      ) : (
+        <GuestInvitation
+          scene="playground"
+          title={t('profile.guestTitle')}
+          message={t('profile.guestMessage')}
+        />
+      )}
+      <AppearanceSection />
+      {userId !== null && <AccountSection />}
+      <AboutSection />
+    </Screen>
+  );
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { MINUTE_MS } from '../time';
 
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 
@@ -9,23 +8,11 @@ export const SIGN_IN_LINK_LIFETIME_MINUTES = 15;
 /** The deep link after `kinroam://` that redeems a link. */
 export const SIGN_IN_LINK_PATH = 'sign-in-link';
 
-/** How long after signing in a member may change the password or delete data. Firebase Auth uses the same. */
-export const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
+export const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(MAX_EMAIL_LENGTH));
 
-// The messages of these schemas are keys of the app's `auth.validation` text.
+export const currentPasswordSchema = z.string().min(1);
 
-export const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .pipe(z.email('email_invalid').max(MAX_EMAIL_LENGTH, 'email_invalid'));
-
-export const currentPasswordSchema = z.string().min(1, 'password_missing');
-
-export const newPasswordSchema = z
-  .string()
-  .min(MIN_PASSWORD_LENGTH, 'password_too_short')
-  .max(MAX_PASSWORD_LENGTH, 'password_too_long');
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 /** 32 random bytes in base64url. */
 export const signInTokenSchema = z.string().regex(/^[\w-]{43}$/);
@@ -38,7 +25,3 @@ export const signInLinkPurposeSchema = z.enum([
   'reauthenticate',
 ]);
 export type SignInLinkPurpose = z.infer<typeof signInLinkPurposeSchema>;
-
-export function isRecentSignIn(signedInAt: number, now: number): boolean {
-  return now - signedInAt <= RECENT_SIGN_IN_MS;
-}

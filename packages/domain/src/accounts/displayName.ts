@@ -13,14 +13,13 @@ function normalizeDisplayName(name: string): string {
   return name.replace(/\s/g, ' ').replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/ +/g, ' ').trim();
 }
 
-/** The messages are keys of the app's `auth.validation` text. */
 export const displayNameSchema = z
   .string()
   .overwrite(normalizeDisplayName)
-  .min(MIN_DISPLAY_NAME_LENGTH, 'name_too_short')
-  .max(MAX_DISPLAY_NAME_LENGTH, 'name_too_long')
-  .refine((name) => !CONTACT_DETAILS_PATTERN.test(name), 'name_has_contact_details')
-  .refine((name) => !RESERVED_NAME_PATTERN.test(name.normalize('NFKC')), 'name_reserved');
+  .min(MIN_DISPLAY_NAME_LENGTH)
+  .max(MAX_DISPLAY_NAME_LENGTH)
+  .refine((name) => !CONTACT_DETAILS_PATTERN.test(name), 'must not contain contact details')
+  .refine((name) => !RESERVED_NAME_PATTERN.test(name.normalize('NFKC')), 'is reserved');
 
 /** The document `publicProfiles/{userId}`: all that one member can read about another. */
 export const publicProfileSchema = z.object({ displayName: z.string() });

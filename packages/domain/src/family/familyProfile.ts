@@ -6,9 +6,6 @@ import { ageBandSchema, interestListSchema, needListSchema, placeFiltersSchema }
 export const MAX_CHILD_COUNT = 8;
 export const MAX_HOME_NAME_LENGTH = 120;
 
-/** A grid of 0.01 degrees, which is 1.1 km of latitude. */
-const HOME_GRID_CELLS_PER_DEGREE = 100;
-
 /** A child has no name and no birthdate. */
 export const childSchema = z.object({
   ageBand: ageBandSchema,
@@ -34,15 +31,12 @@ export type FamilyProfile = z.infer<typeof familyProfileSchema>;
 
 export const EMPTY_FAMILY_PROFILE: FamilyProfile = { home: null, children: [], savedFilters: null };
 
-function roundToHomeGrid(degrees: number): number {
-  return Math.round(degrees * HOME_GRID_CELLS_PER_DEGREE) / HOME_GRID_CELLS_PER_DEGREE;
+/** Rounds to 0.01 degrees, which is 1.1 km of latitude. */
+export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
+  return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
 }
 
 /** Rounds `position` on the device, so that the exact location of a home is never stored. */
-export function createHomeArea({ lat, lng }: Coordinates, name: string | null): HomeArea {
-  return {
-    lat: roundToHomeGrid(lat),
-    lng: roundToHomeGrid(lng),
-    name: name?.slice(0, MAX_HOME_NAME_LENGTH) ?? null,
-  };
+export function createHomeArea(position: Coordinates, name: string | null): HomeArea {
+  return { ...roundCoordinates(position), name: name?.slice(0, MAX_HOME_NAME_LENGTH) ?? null };
 }

@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../../services/services';
+import { useSession } from './useSession';
+
+export const EMAIL_VERIFICATION_QUERY_KEY = ['emailVerification'];
+
+/** True only when Firebase Auth has said so. Approved members are not checked: approval needs verification. */
+export function useIsEmailUnverified(): boolean {
+  const { auth } = useServices();
+  const { user } = useSession();
+  const isPending = user?.memberStatus === 'pending';
+  const { data: isVerified } = useQuery({
+    queryKey: [...EMAIL_VERIFICATION_QUERY_KEY, user?.id],
+    enabled: isPending,
+    queryFn: async () => {
+      await auth.authStateReady();
+      await auth.currentUser?.reload();
+      return auth.currentUser?.emailVerified ?? null;
+    },
+  });
+  return isPending && isVerified === false;
+}
