@@ -3,14 +3,17 @@ import {
   fromMercatorX,
   fromMercatorY,
   getWorldSize,
+  MIN_MARKER_SPACING,
   toMercatorX,
   toMercatorY,
   WORLD_BOUNDS,
 } from '@kinroam/domain/spatial';
+import { MAX_MAP_ZOOM, type PlaceCluster } from '@kinroam/domain/places';
 import { MIN_CAMERA_ZOOM, type MapCamera } from '../../../map-page/messages';
 
 export const NEIGHBORHOOD_ZOOM = 13;
 export const STREET_ZOOM = 15;
+const MAX_CLUSTER_ZOOM = 18;
 
 /** About 10 cm. Rounding gives the same request for cameras that differ by floating-point error. */
 const COORDINATE_DECIMALS = 6;
@@ -101,4 +104,25 @@ export function isInsidePadding(
     y >= padding.top - size.height / 2 &&
     y <= size.height / 2 - padding.bottom
   );
+}
+
+export function getCameraAt({ lat, lng }: Coordinates, zoom: number): MapCamera {
+  return { center: { lat, lng }, zoom: Math.min(Math.max(zoom, MIN_CAMERA_ZOOM), MAX_MAP_ZOOM) };
+}
+
+/** The camera that splits `cluster`, or null when its places are too close together for any zoom. */
+export function getClusterCamera(
+  { bounds }: PlaceCluster,
+  currentZoom: number,
+  size: Size,
+  padding: Padding,
+): MapCamera | null {
+  const southWest = { lat: bounds.south, lng: bounds.west };
+  const northEast = { lat: bounds.north, lng: bounds.east };
+  const { x, y } = getScreenOffset(southWest, northEast, MAX_CLUSTER_ZOOM);
+  if (currentZoom >= MAX_CLUSTER_ZOOM || Math.hypot(x, y) < MIN_MARKER_SPACING) return null;
+
+  const camera = fitCamera([southWest, northEast], size, padding, MAX_CLUSTER_ZOOM);
+  // The server clusters by whole zoom levels.
+  return camera && { ...camera, zoom: Math.max(camera.zoom, Math.floor(currentZoom) + 1) };
 }

@@ -2,7 +2,6 @@ export const map = {
   label: 'Map of family places',
   routeLabel: 'Map of the day’s stops',
   searchTitle: 'Search',
-  searchPlaceholder: 'Search a place or city',
   locate: 'Go to my location',
   showMap: 'Show map',
   showList: 'List',
@@ -20,6 +19,8 @@ export const map = {
     areaTitle: '{{places}} in this area',
     clusterTitle: '{{places}} at this spot',
     order: 'Closest to the middle of the map first',
+    title: 'Places in this area',
+    nextPageFailed: 'The rest of the list didn’t load.',
     truncated: 'That’s the closest {{places}}. Zoom in or add a filter to see others.',
   },
   filters: {
@@ -52,9 +53,8 @@ export const map = {
   start: {
     title: 'Where shall we look?',
     message: 'Find places near you, or search for a city.',
-    deniedMessage: 'Location is turned off. Search for a city to get started.',
+    deniedMessage: 'Location is turned off. Search for a city above, or tap a group on the map.',
     nearMe: 'Near me',
-    search: 'Search for a city',
   },
   failure: {
     title: 'The map didn’t load',

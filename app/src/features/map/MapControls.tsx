@@ -1,0 +1,112 @@
+import type { Coordinates } from '@kinroam/domain/geo';
+import { useMutation } from '@tanstack/react-query';
+import List from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { LocationPermissionSheet } from '../../components/LocationPermissionSheet';
+import { showErrorNotice, showNotice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useDevicePosition } from '../../services/useDevicePosition';
+import { formatPlaceCount } from './formatPlaceCount';
+import { ATTRIBUTION_HEIGHT } from './MapView';
+
+interface MapControlsProps {
+  placeCount: number | undefined;
+  needsDestination: boolean;
+  primaryAction: ReactNode;
+  /** The preview or the empty state. */
+  card: ReactNode;
+  onShowList(): void;
+  onPosition(position: Coordinates): void;
+}
+
+function DestinationPrompt({ onLocate }: { onLocate(): void }): ReactElement {
+  const { t } = useTranslation();
+  const isDenied = useDevicePosition().permission === 'denied';
+  return (
+    <Card isFloating>
+      <Text role="heading" variant="heading">
+        {t('map.start.title')}
+      </Text>
+      <Text variant="label" tone="secondary">
+        {t(isDenied ? 'map.start.deniedMessage' : 'map.start.message')}
+      </Text>
+      {!isDenied && <Button icon={LocateFixed} label={t('map.start.nearMe')} onPress={onLocate} />}
+    </Card>
+  );
+}
+
+/** The buttons and the card at the bottom of the map, above the Mapbox logo and attribution. */
+export function MapControls(props: MapControlsProps): ReactElement {
+  const { placeCount, needsDestination, primaryAction, card, onShowList, onPosition } = props;
+  const { t } = useTranslation();
+  const { permission, requestPosition } = useDevicePosition();
+  const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(false);
+  const locateMutation = useMutation({
+    mutationFn: requestPosition,
+    onSuccess(position) {
+      if (position) onPosition(position);
+      else showNotice({ type: 'error', message: t('common.location.unavailable') });
+    },
+    onError: showErrorNotice,
+  });
+  const places = placeCount === undefined ? null : formatPlaceCount(placeCount);
+
+  function locateDevice(): void {
+    if (permission === 'granted') locateMutation.mutate();
+    else setIsPermissionSheetOpen(true);
+  }
+
+  return (
+    <View pointerEvents="box-none" style={styles.controls}>
+      <View pointerEvents="box-none" style={styles.buttons}>
+        <View pointerEvents="box-none" style={styles.primaryAction}>
+          {primaryAction}
+        </View>
+        <View style={styles.mapButtons}>
+          <Button
+            variant="secondary"
+            isPill
+            isFloating
+            icon={List}
+            label={places ?? t('map.showList')}
+            aria-label={places ? t('map.showListLabel', { places }) : undefined}
+            onPress={onShowList}
+          />
+          <IconButton
+            variant="floating"
+            icon={LocateFixed}
+            label={t('map.locate')}
+            isLoading={locateMutation.isPending}
+            onPress={locateDevice}
+          />
+        </View>
+      </View>
+      {needsDestination && !card ? <DestinationPrompt onLocate={locateDevice} /> : card}
+      <LocationPermissionSheet
+        isOpen={isPermissionSheetOpen}
+        onClose={() => setIsPermissionSheetOpen(false)}
+        onPosition={onPosition}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  controls: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    marginBottom: ATTRIBUTION_HEIGHT,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+  primaryAction: { flexGrow: 1, alignItems: 'flex-start' },
+  mapButtons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

@@ -1,0 +1,109 @@
+import type { Coordinates } from '@kinroam/domain/geo';
+import type { SearchResult } from '@kinroam/domain/search';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { SearchPicker } from '../search/SearchPicker';
+import { FilterBar } from './filters/FilterBar';
+import { listSelectedOptions } from './filters/filterOptions';
+import { FiltersSheet } from './filters/FiltersSheet';
+import type { PlaceFiltersState } from './filters/usePlaceFilters';
+
+interface MapHeaderProps {
+  filtersState: PlaceFiltersState;
+  placeCount: number | null;
+  center: Coordinates | null;
+  onSearchResult(result: SearchResult): void;
+}
+
+/** The search bar and the filter chips, with the picker and the sheet that they open. */
+export function MapHeader({
+  filtersState,
+  placeCount,
+  center,
+  onSearchResult,
+}: MapHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const [openPanel, setOpenPanel] = useState<'search' | 'filters' | null>(null);
+  const filterCount = listSelectedOptions(filtersState.filters).length;
+  const filtersLabel = t('map.filters.title');
+  const closePanel = (): void => setOpenPanel(null);
+
+  return (
+    <>
+      <View style={styles.bar}>
+        <Touchable onPress={() => setOpenPanel('search')} style={styles.searchButton}>
+          <Icon icon={Search} />
+          <Text tone="secondary" numberOfLines={1} style={styles.placeholder}>
+            {t('search.placeholder.all')}
+          </Text>
+        </Touchable>
+        <Touchable
+          aria-label={
+            filterCount > 0
+              ? t('common.labelWithCount', { label: filtersLabel, count: filterCount })
+              : filtersLabel
+          }
+          onPress={() => setOpenPanel('filters')}
+          style={styles.filtersButton}
+        >
+          <Icon icon={SlidersHorizontal} />
+          {filterCount > 0 && <Badge count={filterCount} />}
+        </Touchable>
+      </View>
+      <FilterBar {...filtersState} />
+
+      <FiltersSheet
+        {...filtersState}
+        isOpen={openPanel === 'filters'}
+        placeCount={placeCount}
+        onClose={closePanel}
+      />
+      <SearchPicker
+        isVisible={openPanel === 'search'}
+        title={t('map.searchTitle')}
+        scope="all"
+        origin={center}
+        onClose={closePanel}
+        onSelect={(result) => {
+          closePanel();
+          onSearchResult(result);
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, spacing, radii, floatingShadow }) => ({
+  bar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+    boxShadow: floatingShadow,
+  },
+  searchButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.lg,
+  },
+  placeholder: { flex: 1 },
+  filtersButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+}));
