@@ -26,7 +26,6 @@ async function createProposedPlace(
   const countryCode = findCountryCode({ lat, lng }) ?? city?.countryCode;
   if (countryCode === undefined) throw new OperationError('place_at_sea', `No country is near ${lat}, ${lng}.`);
 
-  const { ageBands, interests } = getCategoryDefaults(category);
   const place = createPlace(
     {
       id: placeId,
@@ -42,10 +41,8 @@ async function createProposedPlace(
       locality: city?.name ?? '',
       countryCode,
       description: '',
-      sourceAmenities: {},
       photoUrls: [],
-      ageBands,
-      interests,
+      ...getCategoryDefaults(category),
       openingHours: null,
       timeZone: getTimeZone({ lat, lng }),
     },
