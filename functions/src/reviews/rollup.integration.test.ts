@@ -1,4 +1,4 @@
-import { AGE_BANDS, DEFAULT_PLACE_FILTERS } from '@kinroam/domain/places';
+import { AGE_BANDS, EMPTY_FILTERS } from '@kinroam/domain/places';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { changeReview, createReviewRequest, storePlace } from '../../test/reviewFixtures';
@@ -28,7 +28,7 @@ async function postReview(placeId, overrides) {
 async function listMapPins({ id, lat, lng }, filters = {}) {
   await applyPlaceIndexUpdates(firestore);
   const bounds = { west: lng - 0.0001, south: lat - 0.0001, east: lng + 0.0001, north: lat + 0.0001 };
-  const request = { bounds, zoom: 18, filters: { ...DEFAULT_PLACE_FILTERS, ...filters } };
+  const request = { bounds, zoom: 18, filters: { ...EMPTY_FILTERS, ...filters } };
   return (await callOperation(null, queryMap, request)).pins.filter((pin) => pin.id === id);
 }
 
