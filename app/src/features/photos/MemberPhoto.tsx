@@ -1,0 +1,91 @@
+import { getPhotoUrl, type PhotoVariant } from '@kinroam/domain/photos';
+import { useQuery } from '@tanstack/react-query';
+import { Image, type ImageSource } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { useUserId } from '../../services/currentUser';
+import { useServices } from '../../services/services';
+import { ANIMATION_DURATION_MS } from '../../theme/tokens';
+
+const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
+
+interface MemberPhotoProps {
+  photoId: string;
+  /** A thumbnail is cropped to fill its parent. The full photo fits inside it, over a dark background. */
+  variant: PhotoVariant;
+  /** True for the photos of a post, and of the member's own held review. */
+  requiresToken: boolean;
+}
+
+/** Null until the ID token is known. */
+function usePhotoSource({ photoId, variant, requiresToken }: MemberPhotoProps): ImageSource | null {
+  const { auth, config } = useServices();
+  const { data: idToken } = useQuery({
+    queryKey: ['idToken', useUserId()],
+    queryFn: async () => {
+      await auth.authStateReady();
+      return (await auth.currentUser?.getIdToken()) ?? null;
+    },
+    enabled: requiresToken,
+    staleTime: 0,
+  });
+  return useMemo(() => {
+    const uri = getPhotoUrl(config.functionsBaseUrl, photoId, variant);
+    if (!requiresToken) return { uri };
+    return idToken ? { uri, headers: { Authorization: `Bearer ${idToken}` } } : null;
+  }, [config, photoId, variant, requiresToken, idToken]);
+}
+
+function FullPhotoFailure({ onRetry }: { onRetry(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Icon icon={ImageOff} size={32} tone="onColor" />
+      <Text tone="onColor" isCentered>
+        {t('photos.viewer.loadFailed')}
+      </Text>
+      <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
+    </>
+  );
+}
+
+/** A published photo. It stays out of the disk cache, so that hiding it on the server removes it here too. */
+export function MemberPhoto(props: MemberPhotoProps): ReactElement {
+  const source = usePhotoSource(props);
+  const [outcome, setOutcome] = useState<{ source: ImageSource | null; hasFailed: boolean } | null>(null);
+  const hasFailed = outcome?.source === source ? outcome.hasFailed : null;
+  const isFull = props.variant === 'full';
+
+  return (
+    <View style={[styles.frame, !isFull && styles.thumbnail]}>
+      {isFull && hasFailed === null && <Spinner tone="onColor" />}
+      {isFull && hasFailed && <FullPhotoFailure onRetry={() => setOutcome(null)} />}
+      {!isFull && hasFailed && <Icon icon={ImageOff} tone="secondary" />}
+      {source !== null && !hasFailed && (
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          cachePolicy="memory"
+          contentFit={isFull ? 'contain' : 'cover'}
+          transition={ANIMATION_DURATION_MS}
+          onLoad={() => setOutcome({ source, hasFailed: false })}
+          onError={() => setOutcome({ source, hasFailed: true })}
+          accessibilityLabel=""
+          style={FILL_STYLE}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, spacing }) => ({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  thumbnail: { backgroundColor: colors.fill },
+}));
