@@ -5,8 +5,14 @@ const DRAFT_CACHE_NAME = 'draft-photos';
 
 function chooseFiles(maxCount: number): Promise<string[]> {
   return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*', multiple: maxCount > 1 });
-    input.addEventListener('change', () => resolve(Array.from(input.files ?? [], (file) => URL.createObjectURL(file))));
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'image/*',
+      multiple: maxCount > 1,
+    });
+    input.addEventListener('change', () =>
+      resolve(Array.from(input.files ?? [], (file) => URL.createObjectURL(file))),
+    );
     input.addEventListener('cancel', () => resolve([]));
     input.click();
   });

@@ -24,7 +24,8 @@ async function createProposedPlace(
     findNearestCity(firestore, { lat, lng }),
   ]);
   const countryCode = findCountryCode({ lat, lng }) ?? city?.countryCode;
-  if (countryCode === undefined) throw new OperationError('place_at_sea', `No country is near ${lat}, ${lng}.`);
+  if (countryCode === undefined)
+    throw new OperationError('place_at_sea', `No country is near ${lat}, ${lng}.`);
 
   const place = createPlace(
     {
@@ -57,7 +58,9 @@ export const proposePlace = defineMemberOperation(
   async (context, { placeId, ...proposal }) => {
     const { firestore, user } = context;
     const reference = getPlaceReference(firestore, placeId);
-    const waitingQuery = getPlacesCollection(firestore).where('status', '==', 'pending_review').where('name', '==', proposal.name);
+    const waitingQuery = getPlacesCollection(firestore)
+      .where('status', '==', 'pending_review')
+      .where('name', '==', proposal.name);
     const [place, nearbyPlaces] = await Promise.all([
       createProposedPlace(context, placeId, proposal),
       listNearbyPlaces(firestore, proposal),
@@ -68,7 +71,9 @@ export const proposePlace = defineMemberOperation(
       if (storedPlace?.createdBy === user.id) return;
 
       const waitingPlaces = (await transaction.get(waitingQuery)).docs.map((document) => document.data());
-      const isDuplicate = [...nearbyPlaces, ...waitingPlaces].some((other) => isDuplicatePlace(proposal, other));
+      const isDuplicate = [...nearbyPlaces, ...waitingPlaces].some((other) =>
+        isDuplicatePlace(proposal, other),
+      );
       if (storedPlace !== undefined || isDuplicate) {
         throw new OperationError('place_exists', `Proposed place ${placeId} duplicates an existing place.`);
       }

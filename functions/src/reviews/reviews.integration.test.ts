@@ -34,7 +34,11 @@ const readOverview = (user) => callOperation(user, getReviewOverview, { placeId 
 const readPhoto = async () => (await getPhotosCollection(firestore).doc(photoId).get()).data();
 const isPhotoPublic = async () => (await readServedPhoto(dependencies, null, photoId, 'thumbnail')) !== null;
 const editReview = (content, overrides) =>
-  callOperation(author, saveReview, { ...request, content: { ...request.content, ...content }, ...overrides });
+  callOperation(author, saveReview, {
+    ...request,
+    content: { ...request.content, ...content },
+    ...overrides,
+  });
 
 async function hidePhoto() {
   const photo = await readPhoto();
@@ -43,25 +47,33 @@ async function hidePhoto() {
 
 describe('writing', () => {
   test('a second review of the same place is refused', async () => {
-    await expect(callOperation(author, saveReview, createReviewRequest(placeId))).rejects.toMatchObject({ reason: 'review_exists' });
+    await expect(callOperation(author, saveReview, createReviewRequest(placeId))).rejects.toMatchObject({
+      reason: 'review_exists',
+    });
   });
 
   test('the creator of a place cannot review it', async () => {
     const place = await storePlace(firestore, { createdBy: author.id });
 
-    await expect(callOperation(author, saveReview, createReviewRequest(place.id))).rejects.toMatchObject({ reason: 'review_of_own_place' });
+    await expect(callOperation(author, saveReview, createReviewRequest(place.id))).rejects.toMatchObject({
+      reason: 'review_of_own_place',
+    });
   });
 
   test('a place that awaits approval cannot be reviewed', async () => {
     const place = await storePlace(firestore, { status: 'pending_review' });
 
-    await expect(callOperation(author, saveReview, createReviewRequest(place.id))).rejects.toMatchObject({ reason: 'not_found' });
+    await expect(callOperation(author, saveReview, createReviewRequest(place.id))).rejects.toMatchObject({
+      reason: 'not_found',
+    });
   });
 
   test('a pending member cannot review', async () => {
     const member = await createUser({ memberStatus: 'pending' });
 
-    await expect(callOperation(member, saveReview, createReviewRequest(placeId))).rejects.toMatchObject({ reason: 'awaiting_approval' });
+    await expect(callOperation(member, saveReview, createReviewRequest(placeId))).rejects.toMatchObject({
+      reason: 'awaiting_approval',
+    });
   });
 
   test.each([
@@ -76,11 +88,15 @@ describe('writing', () => {
   test('a review cannot move to another place', async () => {
     const otherPlace = await storePlace(firestore);
 
-    await expect(editReview({}, { placeId: otherPlace.id })).rejects.toMatchObject({ reason: 'invalid_request' });
+    await expect(editReview({}, { placeId: otherPlace.id })).rejects.toMatchObject({
+      reason: 'invalid_request',
+    });
   });
 
   test('a photo that was never uploaded and confirmed blocks the review', async () => {
-    await expect(editReview({}, { photoIds: ['unconfirmed'] })).rejects.toMatchObject({ reason: 'photo_unavailable' });
+    await expect(editReview({}, { photoIds: ['unconfirmed'] })).rejects.toMatchObject({
+      reason: 'photo_unavailable',
+    });
   });
 
   test('a retry does not mark the review as edited', async () => {
@@ -99,7 +115,9 @@ describe('writing', () => {
     await callOperation(author, deleteReview, request);
 
     expect(await readPhoto()).toBeUndefined();
-    expect(await callOperation(author, saveReview, createReviewRequest(placeId))).toEqual({ status: 'visible' });
+    expect(await callOperation(author, saveReview, createReviewRequest(placeId))).toEqual({
+      status: 'visible',
+    });
   });
 });
 
@@ -131,16 +149,22 @@ describe('moderation', () => {
   test('a hidden photo leaves the review and the gallery', async () => {
     await hidePhoto();
 
-    expect(await readOverview(null)).toMatchObject({ latestReviews: [{ photoIds: [] }], photoPage: { photos: [] } });
+    expect(await readOverview(null)).toMatchObject({
+      latestReviews: [{ photoIds: [] }],
+      photoPage: { photos: [] },
+    });
   });
 
-  test.each([[[]], [['own']]])('a hidden photo stays stored and hidden through an edit with photos %j', async (photos) => {
-    await hidePhoto();
+  test.each([[[]], [['own']]])(
+    'a hidden photo stays stored and hidden through an edit with photos %j',
+    async (photos) => {
+      await hidePhoto();
 
-    await editReview({ score: 2 }, { photoIds: photos.map(() => photoId) });
+      await editReview({ score: 2 }, { photoIds: photos.map(() => photoId) });
 
-    expect(await readPhoto()).toMatchObject({ isHidden: true });
-  });
+      expect(await readPhoto()).toMatchObject({ isHidden: true });
+    },
+  );
 
   test('the cover follows the newest visible photo', async () => {
     const readCover = async () => {
@@ -177,20 +201,32 @@ describe('reading', () => {
   ])('%s sees text and photos, but no author or ages', async (_name, createReader) => {
     const overview = await readOverview(await createReader());
 
-    expect(overview.latestReviews).toMatchObject([{ text: request.content.text, photoIds: [photoId], childAgeBands: [] }]);
+    expect(overview.latestReviews).toMatchObject([
+      { text: request.content.text, photoIds: [photoId], childAgeBands: [] },
+    ]);
     expect(JSON.stringify(overview)).not.toContain(author.id.slice(0, 6));
   });
 
   test('a guest cannot narrow by age', async () => {
-    await expect(callOperation(null, listReviews, { placeId, ageBands: ['3-5'], cursor: null })).rejects.toMatchObject({ reason: 'sign_in_required' });
+    await expect(
+      callOperation(null, listReviews, { placeId, ageBands: ['3-5'], cursor: null }),
+    ).rejects.toMatchObject({ reason: 'sign_in_required' });
   });
 
   test('narrowing keeps the visits with a child in any of the bands', async () => {
     for (const childAgeBands of [['0-2', '13+'], ['10-12']]) {
-      await callOperation(await createUser(), saveReview, createReviewRequest(placeId, { content: { childAgeBands } }));
+      await callOperation(
+        await createUser(),
+        saveReview,
+        createReviewRequest(placeId, { content: { childAgeBands } }),
+      );
     }
 
-    const { reviews } = await callOperation(author, listReviews, { placeId, ageBands: ['0-2', '3-5'], cursor: null });
+    const { reviews } = await callOperation(author, listReviews, {
+      placeId,
+      ageBands: ['0-2', '3-5'],
+      cursor: null,
+    });
 
     expect(reviews.map(({ childAgeBands }) => childAgeBands[0]).sort()).toEqual(['0-2', '3-5']);
   });
@@ -204,13 +240,21 @@ describe('reading', () => {
 
   test('pages list each review once, also when they share a timestamp', async () => {
     await Promise.all(
-      Array.from({ length: REVIEW_PAGE_SIZE }, async () => callOperation(await createUser(), saveReview, createReviewRequest(placeId))),
+      Array.from({ length: REVIEW_PAGE_SIZE }, async () =>
+        callOperation(await createUser(), saveReview, createReviewRequest(placeId)),
+      ),
     );
 
     const first = await callOperation(null, listReviews, { placeId, ageBands: [], cursor: null });
-    const second = await callOperation(null, listReviews, { placeId, ageBands: [], cursor: first.nextCursor });
+    const second = await callOperation(null, listReviews, {
+      placeId,
+      ageBands: [],
+      cursor: first.nextCursor,
+    });
 
-    expect(new Set([...first.reviews, ...second.reviews].map(({ id }) => id)).size).toBe(REVIEW_PAGE_SIZE + 1);
+    expect(new Set([...first.reviews, ...second.reviews].map(({ id }) => id)).size).toBe(
+      REVIEW_PAGE_SIZE + 1,
+    );
     expect(second.nextCursor).toBeNull();
   });
 

@@ -40,9 +40,25 @@ function storeIsolatedPlace() {
 
 const score = fc.integer({ min: 1, max: 5 });
 const step = fc.record({
-  action: fc.constantFrom('save', 'save', 'save', 'hide', 'restore', 'delete', 'anonymize', 'vote', 'trigger'),
+  action: fc.constantFrom(
+    'save',
+    'save',
+    'save',
+    'hide',
+    'restore',
+    'delete',
+    'anonymize',
+    'vote',
+    'trigger',
+  ),
   memberIndex: fc.nat(3),
-  content: fc.record({ score, safety: score, cleanliness: score, kidFun: score, childAgeBands: fc.subarray([...AGE_BANDS]) }),
+  content: fc.record({
+    score,
+    safety: score,
+    cleanliness: score,
+    kidFun: score,
+    childAgeBands: fc.subarray([...AGE_BANDS]),
+  }),
   answer: fc.constantFrom('yes', 'no', 'unsure'),
   attemptCount: fc.integer({ min: 1, max: 2 }),
 });
@@ -66,9 +82,13 @@ async function runStep(placeId, member, { action, content, answer, attemptCount 
 
 async function recount(placeId, members) {
   const snapshot = await getReviewsCollection(firestore).where('placeId', '==', placeId).get();
-  const reviews = snapshot.docs.map((document) => document.data()).filter(({ status }) => status === 'visible');
+  const reviews = snapshot.docs
+    .map((document) => document.data())
+    .filter(({ status }) => status === 'visible');
   const sumField = (name) => reviews.reduce((sum, review) => sum + review[name], 0);
-  const votes = await Promise.all(members.map(({ id }) => getAmenityVotesReference(firestore, id, placeId).get()));
+  const votes = await Promise.all(
+    members.map(({ id }) => getAmenityVotesReference(firestore, id, placeId).get()),
+  );
   const countVotes = (answer) => votes.filter((vote) => vote.data()?.answers.fenced === answer).length;
   return {
     totals: {
@@ -78,7 +98,9 @@ async function recount(placeId, members) {
       cleanlinessSum: sumField('cleanliness'),
       kidFunSum: sumField('kidFun'),
     },
-    endorsements: AGE_BANDS.map((band) => reviews.filter((review) => review.score >= 4 && review.childAgeBands.includes(band)).length),
+    endorsements: AGE_BANDS.map(
+      (band) => reviews.filter((review) => review.score >= 4 && review.childAgeBands.includes(band)).length,
+    ),
     votes: [countVotes('yes'), countVotes('no')],
     pinScore: reviews.length < 3 ? null : Math.round((sumField('score') * 10) / reviews.length) / 10,
   };
@@ -87,7 +109,9 @@ async function recount(placeId, members) {
 test('after any sequence of changes, retries and repeated triggers, the rollup equals a recount', async () => {
   const property = fc.asyncProperty(fc.array(step, { minLength: 8, maxLength: 20 }), async (steps) => {
     const place = await storeIsolatedPlace();
-    const members = await Promise.all([0, 1, 2, 3].map(async () => ({ ...(await createUser()), reviewId: randomUUID() })));
+    const members = await Promise.all(
+      [0, 1, 2, 3].map(async () => ({ ...(await createUser()), reviewId: randomUUID() })),
+    );
     for (const member of members.slice(1)) {
       await callOperation(member, saveReview, createReviewRequest(place.id, { reviewId: member.reviewId }));
     }
@@ -108,7 +132,9 @@ test('after any sequence of changes, retries and repeated triggers, the rollup e
 test('20 concurrent reviews of one place all land', async () => {
   const place = await storeIsolatedPlace();
 
-  await Promise.all(Array.from({ length: 20 }, () => postReview(place.id, { amenityAnswers: { cafe: 'yes' } })));
+  await Promise.all(
+    Array.from({ length: 20 }, () => postReview(place.id, { amenityAnswers: { cafe: 'yes' } })),
+  );
 
   expect(await readPlace(place.id)).toMatchObject({
     reviewTotals: { reviewCount: 20, scoreSum: 100 },

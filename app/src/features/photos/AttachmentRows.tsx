@@ -23,12 +23,23 @@ interface RowProps {
   onRemove(): void;
 }
 
-function AttachmentRow({ number, isDisabled, onRemove, children }: RowProps & { children: ReactNode }): ReactElement {
+function AttachmentRow({
+  number,
+  isDisabled,
+  onRemove,
+  children,
+}: RowProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
       {children}
-      <IconButton icon={X} variant="plain" label={t('photos.field.remove', { number })} isDisabled={isDisabled} onPress={onRemove} />
+      <IconButton
+        icon={X}
+        variant="plain"
+        label={t('photos.field.remove', { number })}
+        isDisabled={isDisabled}
+        onPress={onRemove}
+      />
     </View>
   );
 }
@@ -38,7 +49,14 @@ function UploadProgress({ fraction }: { fraction: number }): ReactElement {
   const percent = Math.round(fraction * 100);
   const label = percent < 100 ? t('photos.field.uploading', { percent }) : t('photos.field.processing');
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.progress}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.progress}
+    >
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
@@ -49,11 +67,19 @@ function UploadProgress({ fraction }: { fraction: number }): ReactElement {
   );
 }
 
-function LocalPhotoStatus({ photo, upload }: { photo: LocalPhoto; upload: UploadState | undefined }): ReactElement {
+function LocalPhotoStatus({
+  photo,
+  upload,
+}: {
+  photo: LocalPhoto;
+  upload: UploadState | undefined;
+}): ReactElement {
   const { t } = useTranslation();
-  if (photo.confirmedPhotoId === null) return <Tag tone="caution" icon={TriangleAlert} label={t('photos.field.unconfirmed')} />;
+  if (photo.confirmedPhotoId === null)
+    return <Tag tone="caution" icon={TriangleAlert} label={t('photos.field.unconfirmed')} />;
   if (upload?.status === 'uploading') return <UploadProgress fraction={upload.fraction} />;
-  if (upload?.status === 'failed') return <Tag tone="danger" icon={TriangleAlert} label={t('photos.field.failed')} />;
+  if (upload?.status === 'failed')
+    return <Tag tone="danger" icon={TriangleAlert} label={t('photos.field.failed')} />;
   const count = photo.blurBoxes.length;
   const label = count === 0 ? t('photos.field.confirmed') : t('photos.field.confirmedWithBoxes', { count });
   return <Tag tone="positive" icon={ShieldCheck} label={label} />;
@@ -72,7 +98,11 @@ export function LocalPhotoRow({ photo, upload, onEdit, ...rowProps }: LocalPhoto
     <AttachmentRow {...rowProps}>
       <Touchable disabled={rowProps.isDisabled} onPress={onEdit} style={styles.content}>
         <View style={[styles.thumbnail, styles.centred]}>
-          <BlurPreview fileId={photo.fileId} blurBoxes={photo.blurBoxes} size={{ width: photo.width * scale, height: photo.height * scale }} />
+          <BlurPreview
+            fileId={photo.fileId}
+            blurBoxes={photo.blurBoxes}
+            size={{ width: photo.width * scale, height: photo.height * scale }}
+          />
         </View>
         <View style={styles.text}>
           <Text variant="labelStrong">{t('photos.field.name', { number: rowProps.number })}</Text>
@@ -103,7 +133,12 @@ export function PublishedPhotoRow({ photoId, ...rowProps }: RowProps & { photoId
 const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
   row: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.sm, paddingVertical: spacing.md },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, overflow: 'hidden', borderRadius: radii.thumbnail },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    overflow: 'hidden',
+    borderRadius: radii.thumbnail,
+  },
   centred: { alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1, gap: spacing.xs },
   progress: { gap: spacing.xs },

@@ -22,23 +22,55 @@ interface BlurCanvasProps {
   onChange(selection: BoxSelection): void;
 }
 
-function BoxOutline({ box, size, isSelected }: { box: BlurBox; size: DisplaySize; isSelected: boolean }): ReactElement {
+function BoxOutline({
+  box,
+  size,
+  isSelected,
+}: {
+  box: BlurBox;
+  size: DisplaySize;
+  isSelected: boolean;
+}): ReactElement {
   const { onColor, scrim } = useUnistyles().theme.colors;
   const { width, height } = size;
-  const rectangle = { x: box.x * width, y: box.y * height, width: box.w * width, height: box.h * height, fill: 'none' };
+  const rectangle = {
+    x: box.x * width,
+    y: box.y * height,
+    width: box.w * width,
+    height: box.h * height,
+    fill: 'none',
+  };
   return (
     <G transform={`translate(${MARGIN} ${MARGIN})`}>
       <Rect {...rectangle} stroke={scrim} strokeWidth={4} />
-      <Rect {...rectangle} stroke={onColor} strokeWidth={2} strokeDasharray={isSelected ? undefined : [6, 4]} />
+      <Rect
+        {...rectangle}
+        stroke={onColor}
+        strokeWidth={2}
+        strokeDasharray={isSelected ? undefined : [6, 4]}
+      />
       {isSelected &&
         listBlurBoxCorners(box).map(({ corner }, index) => (
-          <Circle key={index} cx={corner.x * width} cy={corner.y * height} r={HANDLE_RADIUS} fill={onColor} stroke={scrim} strokeWidth={2} />
+          <Circle
+            key={index}
+            cx={corner.x * width}
+            cy={corner.y * height}
+            r={HANDLE_RADIUS}
+            fill={onColor}
+            stroke={scrim}
+            strokeWidth={2}
+          />
         ))}
     </G>
   );
 }
 
-function DrawingSurface({ photo, selectedIndex, onChange, size }: BlurCanvasProps & { size: DisplaySize }): ReactElement {
+function DrawingSurface({
+  photo,
+  selectedIndex,
+  onChange,
+  size,
+}: BlurCanvasProps & { size: DisplaySize }): ReactElement {
   const { t } = useTranslation();
   const [origin, setOrigin] = useState<Drag['origin'] | null>(null);
   const [position, setPosition] = useState<Drag['position'] | null>(null);
@@ -56,15 +88,24 @@ function DrawingSurface({ photo, selectedIndex, onChange, size }: BlurCanvasProp
     .onBegin((event) => setOrigin(toImagePoint(event)))
     .onStart(() => playHaptic('selection'))
     .onUpdate((event) => setPosition(toImagePoint(event)))
-    .onEnd((event) => origin && onChange(applyDrag(selection, { origin, position: toImagePoint(event) }, size)))
+    .onEnd(
+      (event) => origin && onChange(applyDrag(selection, { origin, position: toImagePoint(event) }, size)),
+    )
     .onFinalize(() => setPosition(null));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart((event) => onChange({ ...selection, selectedIndex: findBoxIndex(photo.blurBoxes, toImagePoint(event)) }));
+    .onStart((event) =>
+      onChange({ ...selection, selectedIndex: findBoxIndex(photo.blurBoxes, toImagePoint(event)) }),
+    );
 
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
-      <View accessible role="img" aria-label={t('photos.editor.canvas', { count: photo.blurBoxes.length })} style={styles.surface}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('photos.editor.canvas', { count: photo.blurBoxes.length })}
+        style={styles.surface}
+      >
         <BlurPreview fileId={photo.fileId} blurBoxes={shown.blurBoxes} size={size} />
         <Svg width={size.width + 2 * MARGIN} height={size.height + 2 * MARGIN} style={OVERLAY_STYLE}>
           {shown.blurBoxes.map((box, index) => (
@@ -89,6 +130,13 @@ export function BlurCanvas(props: BlurCanvasProps): ReactElement {
 }
 
 const styles = StyleSheet.create(({ colors }) => ({
-  area: { flex: 1, minHeight: 200, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.fill },
+  area: {
+    flex: 1,
+    minHeight: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.fill,
+  },
   surface: { padding: MARGIN },
 }));

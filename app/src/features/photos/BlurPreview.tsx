@@ -23,12 +23,20 @@ interface BlurPreviewProps {
 export function BlurPreview({ fileId, blurBoxes, size }: BlurPreviewProps): ReactElement {
   const uri = useDraftFileUri(fileId);
   const { width, height } = size;
-  const imageProps = { source: uri, cachePolicy: 'memory', contentFit: 'fill', accessibilityLabel: '' } as const;
+  const imageProps = {
+    source: uri,
+    cachePolicy: 'memory',
+    contentFit: 'fill',
+    accessibilityLabel: '',
+  } as const;
   return (
     <View aria-hidden style={[styles.frame, size]}>
       <Image {...imageProps} style={size} />
       {blurBoxes.map(({ x, y, w, h }, index) => (
-        <View key={index} style={[styles.box, { left: x * width, top: y * height, width: w * width, height: h * height }]}>
+        <View
+          key={index}
+          style={[styles.box, { left: x * width, top: y * height, width: w * width, height: h * height }]}
+        >
           <Image
             {...imageProps}
             blurRadius={Math.round(Math.max(width, height) * BLUR_RADIUS_FRACTION)}

@@ -21,10 +21,22 @@ const MOVE_STEP = 0.05;
 const SCALE_STEP = 1.25;
 
 const ADJUSTMENTS = [
-  { name: 'moveLeft', icon: ArrowLeft, adjustBox: (box: BlurBox) => moveBlurBox(box, { x: -MOVE_STEP, y: 0 }) },
+  {
+    name: 'moveLeft',
+    icon: ArrowLeft,
+    adjustBox: (box: BlurBox) => moveBlurBox(box, { x: -MOVE_STEP, y: 0 }),
+  },
   { name: 'moveUp', icon: ArrowUp, adjustBox: (box: BlurBox) => moveBlurBox(box, { x: 0, y: -MOVE_STEP }) },
-  { name: 'moveDown', icon: ArrowDown, adjustBox: (box: BlurBox) => moveBlurBox(box, { x: 0, y: MOVE_STEP }) },
-  { name: 'moveRight', icon: ArrowRight, adjustBox: (box: BlurBox) => moveBlurBox(box, { x: MOVE_STEP, y: 0 }) },
+  {
+    name: 'moveDown',
+    icon: ArrowDown,
+    adjustBox: (box: BlurBox) => moveBlurBox(box, { x: 0, y: MOVE_STEP }),
+  },
+  {
+    name: 'moveRight',
+    icon: ArrowRight,
+    adjustBox: (box: BlurBox) => moveBlurBox(box, { x: MOVE_STEP, y: 0 }),
+  },
   { name: 'shrink', icon: Minimize, adjustBox: (box: BlurBox) => scaleBlurBox(box, 1 / SCALE_STEP) },
   { name: 'enlarge', icon: Maximize, adjustBox: (box: BlurBox) => scaleBlurBox(box, SCALE_STEP) },
 ] as const;
@@ -34,7 +46,10 @@ interface BoxControlsProps {
   onChange(selection: BoxSelection): void;
 }
 
-function BoxAdjustments({ selection: { blurBoxes, selectedIndex }, onChange }: BoxControlsProps): ReactElement {
+function BoxAdjustments({
+  selection: { blurBoxes, selectedIndex },
+  onChange,
+}: BoxControlsProps): ReactElement {
   const { t } = useTranslation();
   const box = selectedIndex === null ? undefined : blurBoxes[selectedIndex];
   if (selectedIndex === null || box === undefined) {
@@ -88,7 +103,12 @@ export function BoxControls({ selection, onChange }: BoxControlsProps): ReactEle
           icon={Trash}
           label={t('photos.editor.removeBox')}
           isDisabled={selectedIndex === null}
-          onPress={() => onChange({ blurBoxes: blurBoxes.filter((_, index) => index !== selectedIndex), selectedIndex: null })}
+          onPress={() =>
+            onChange({
+              blurBoxes: blurBoxes.filter((_, index) => index !== selectedIndex),
+              selectedIndex: null,
+            })
+          }
         />
       </View>
       <View style={styles.row}>
@@ -99,7 +119,13 @@ export function BoxControls({ selection, onChange }: BoxControlsProps): ReactEle
 }
 
 const styles = StyleSheet.create(({ spacing, touchTarget }) => ({
-  row: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
+  row: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   chips: { flexDirection: 'row', gap: spacing.sm },
   hint: { flex: 1 },
 }));

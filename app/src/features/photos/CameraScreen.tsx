@@ -39,7 +39,8 @@ function Viewfinder(): ReactElement {
   function takePhoto(): void {
     playHaptic('impact');
     capture.mutate(undefined, {
-      onSuccess: ([photo]) => photo && navigation.replace('PrivacyEditor', { draftName, fileId: photo.fileId }),
+      onSuccess: ([photo]) =>
+        photo && navigation.replace('PrivacyEditor', { draftName, fileId: photo.fileId }),
     });
   }
 
@@ -86,7 +87,10 @@ export function CameraScreen(): ReactElement {
           scene="playground"
           title={t(`photos.camera.${permission}.title`)}
           message={t(`photos.camera.${permission}.message`)}
-          action={{ label: t(`photos.camera.${permission}.action`), onPress: () => void obtainPermission().catch(showErrorNotice) }}
+          action={{
+            label: t(`photos.camera.${permission}.action`),
+            onPress: () => void obtainPermission().catch(showErrorNotice),
+          }}
         />
       )}
     </Screen>

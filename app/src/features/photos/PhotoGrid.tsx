@@ -20,7 +20,9 @@ export function PhotoGrid({ photoIds, ownerId, requiresToken }: PhotoGridProps):
   const photos = photoIds.map((id) => ({ id, ownerId }));
   const indexes = [...photoIds.keys()];
   const firstRowLength = photos.length > MAX_COLUMN_COUNT ? Math.floor(photos.length / 2) : photos.length;
-  const rows = [indexes.slice(0, firstRowLength), indexes.slice(firstRowLength)].filter((row) => row.length > 0);
+  const rows = [indexes.slice(0, firstRowLength), indexes.slice(firstRowLength)].filter(
+    (row) => row.length > 0,
+  );
 
   return (
     <View style={styles.grid}>

@@ -40,7 +40,19 @@ export function PhotoStage({ title, action, controls, children }: PhotoStageProp
 
 const styles = StyleSheet.create(({ spacing }, { insets }) => ({
   stage: { flex: 1, paddingTop: insets.top, paddingBottom: insets.bottom, backgroundColor: STAGE_COLOR },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   fill: { flex: 1 },
-  controls: { minHeight: 76, flexDirection: 'row', justifyContent: 'center', gap: spacing.xl, padding: spacing.lg },
+  controls: {
+    minHeight: 76,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.lg,
+  },
 }));

@@ -30,4 +30,6 @@ export function PhotoThumbnail({ photos, index, requiresToken, style }: PhotoThu
   );
 }
 
-const styles = StyleSheet.create(({ radii }) => ({ thumbnail: { overflow: 'hidden', borderRadius: radii.thumbnail } }));
+const styles = StyleSheet.create(({ radii }) => ({
+  thumbnail: { overflow: 'hidden', borderRadius: radii.thumbnail },
+}));

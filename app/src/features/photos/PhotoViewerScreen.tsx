@@ -35,7 +35,10 @@ export function PhotoViewerScreen(): ReactElement {
   );
 
   return (
-    <PhotoStage title={t('photos.viewer.position', { number: currentIndex + 1, count: photos.length })} controls={controls}>
+    <PhotoStage
+      title={t('photos.viewer.position', { number: currentIndex + 1, count: photos.length })}
+      controls={controls}
+    >
       <FlatList
         ref={listRef}
         data={photos}

@@ -10,7 +10,10 @@ const FILL_STYLE = { flex: 1 };
 export function PinchZoom({ children }: { children: ReactNode }): ReactElement {
   const scale = useSharedValue(1);
   const origin = useSharedValue([0, 0, 0]);
-  const zoomStyle = useAnimatedStyle(() => ({ transformOrigin: origin.get(), transform: [{ scale: scale.get() }] }));
+  const zoomStyle = useAnimatedStyle(() => ({
+    transformOrigin: origin.get(),
+    transform: [{ scale: scale.get() }],
+  }));
   const pinch = Gesture.Pinch()
     .onStart(({ focalX, focalY }) => origin.set([focalX, focalY, 0]))
     .onUpdate((event) => scale.set(Math.min(Math.max(event.scale, 1), MAX_SCALE)))

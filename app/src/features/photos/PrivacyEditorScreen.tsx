@@ -21,13 +21,18 @@ import { usePhotoDraft, type StoredPhotoDraft } from './usePhotoDraft';
 
 function LocationStatus({ check }: { check: UseQueryResult<boolean> }): ReactElement {
   const { t } = useTranslation();
-  if (check.isPending) return <Banner tone="neutral" icon={MapPinOff} message={t('photos.editor.locationChecking')} />;
-  if (check.data) return <Banner tone="positive" icon={MapPinOff} message={t('photos.editor.locationAbsent')} />;
+  if (check.isPending)
+    return <Banner tone="neutral" icon={MapPinOff} message={t('photos.editor.locationChecking')} />;
+  if (check.data)
+    return <Banner tone="positive" icon={MapPinOff} message={t('photos.editor.locationAbsent')} />;
   const message = check.error ? getErrorMessage(check.error) : t('photos.editor.locationPresent');
   return <Banner tone="danger" icon={TriangleAlert} message={message} />;
 }
 
-function PhotoEditor({ photo, updateDraft }: { photo: LocalPhoto } & Pick<StoredPhotoDraft, 'updateDraft'>): ReactElement {
+function PhotoEditor({
+  photo,
+  updateDraft,
+}: { photo: LocalPhoto } & Pick<StoredPhotoDraft, 'updateDraft'>): ReactElement {
   const { t } = useTranslation();
   const { fileId, blurBoxes } = photo;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -35,7 +40,8 @@ function PhotoEditor({ photo, updateDraft }: { photo: LocalPhoto } & Pick<Stored
 
   function changeSelection(selection: BoxSelection): void {
     setSelectedIndex(selection.selectedIndex);
-    if (selection.blurBoxes !== blurBoxes) updateDraft((draft) => setBlurBoxes(draft, fileId, selection.blurBoxes));
+    if (selection.blurBoxes !== blurBoxes)
+      updateDraft((draft) => setBlurBoxes(draft, fileId, selection.blurBoxes));
   }
 
   return (

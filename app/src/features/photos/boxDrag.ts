@@ -29,7 +29,10 @@ export function findBoxIndex(blurBoxes: BlurBox[], point: ImagePoint): number | 
 }
 
 export function replaceBox(blurBoxes: BlurBox[], selectedIndex: number, box: BlurBox): BoxSelection {
-  return { blurBoxes: blurBoxes.map((other, index) => (index === selectedIndex ? box : other)), selectedIndex };
+  return {
+    blurBoxes: blurBoxes.map((other, index) => (index === selectedIndex ? box : other)),
+    selectedIndex,
+  };
 }
 
 export function addBox(selection: BoxSelection, box: BlurBox): BoxSelection {
@@ -39,16 +42,31 @@ export function addBox(selection: BoxSelection, box: BlurBox): BoxSelection {
 }
 
 /** Null when the drag began at no handle. The middle of a small box moves it, although handles are in reach. */
-function resizeByHandle(box: BlurBox, origin: ImagePoint, offset: ImagePoint, size: DisplaySize): BlurBox | null {
-  const getDistance = ({ x, y }: ImagePoint): number => Math.hypot((x - origin.x) * size.width, (y - origin.y) * size.height);
-  const touchRadius = Math.min(HANDLE_TOUCH_RADIUS, getDistance({ x: box.x + box.w / 2, y: box.y + box.h / 2 }));
-  const [nearest] = listBlurBoxCorners(box).sort((first, second) => getDistance(first.corner) - getDistance(second.corner));
+function resizeByHandle(
+  box: BlurBox,
+  origin: ImagePoint,
+  offset: ImagePoint,
+  size: DisplaySize,
+): BlurBox | null {
+  const getDistance = ({ x, y }: ImagePoint): number =>
+    Math.hypot((x - origin.x) * size.width, (y - origin.y) * size.height);
+  const touchRadius = Math.min(
+    HANDLE_TOUCH_RADIUS,
+    getDistance({ x: box.x + box.w / 2, y: box.y + box.h / 2 }),
+  );
+  const [nearest] = listBlurBoxCorners(box).sort(
+    (first, second) => getDistance(first.corner) - getDistance(second.corner),
+  );
   if (nearest === undefined || getDistance(nearest.corner) > touchRadius) return null;
   return createBlurBox(nearest.anchor, { x: nearest.corner.x + offset.x, y: nearest.corner.y + offset.y });
 }
 
 /** A drag resizes the selected box from a corner, moves a box from inside it, and draws a new one elsewhere. */
-export function applyDrag(selection: BoxSelection, { origin, position }: Drag, size: DisplaySize): BoxSelection {
+export function applyDrag(
+  selection: BoxSelection,
+  { origin, position }: Drag,
+  size: DisplaySize,
+): BoxSelection {
   const { blurBoxes, selectedIndex } = selection;
   const offset = { x: position.x - origin.x, y: position.y - origin.y };
 
@@ -58,7 +76,8 @@ export function applyDrag(selection: BoxSelection, { origin, position }: Drag, s
 
   const touchedIndex = findBoxIndex(blurBoxes, origin);
   const touchedBox = touchedIndex === null ? undefined : blurBoxes[touchedIndex];
-  if (touchedIndex !== null && touchedBox) return replaceBox(blurBoxes, touchedIndex, moveBlurBox(touchedBox, offset));
+  if (touchedIndex !== null && touchedBox)
+    return replaceBox(blurBoxes, touchedIndex, moveBlurBox(touchedBox, offset));
 
   return addBox(selection, createBlurBox(origin, position));
 }

@@ -35,7 +35,9 @@ async function saveWithinLimit(photoService: PhotoService, image: ImageRef): Pro
 
 /** Stores the image at `temporaryUri` as an upright JPEG without metadata, and deletes the temporary file. */
 export async function importPhoto(photoService: PhotoService, temporaryUri: string): Promise<LocalPhoto> {
-  const image = await renderUpright(temporaryUri).finally(() => photoService.deleteTemporaryFile(temporaryUri));
+  const image = await renderUpright(temporaryUri).finally(() =>
+    photoService.deleteTemporaryFile(temporaryUri),
+  );
   const { uri, width, height } = await saveWithinLimit(photoService, image).finally(() => image.release());
   const fileId = randomUUID();
   await photoService.storeDraftFile(fileId, uri).catch((error: unknown) => {

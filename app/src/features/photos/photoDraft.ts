@@ -27,8 +27,14 @@ export function removePublishedPhoto(draft: PhotoDraft, photoId: string): PhotoD
 }
 
 /** Replaces the photo with what `getReplacements` returns, and withdraws its earlier confirmation. */
-function replaceLocalPhoto(draft: PhotoDraft, fileId: string, getReplacements: (photo: LocalPhoto) => LocalPhoto[]): PhotoDraft {
-  const localPhotos = draft.localPhotos.flatMap((photo) => (photo.fileId === fileId ? getReplacements(photo) : [photo]));
+function replaceLocalPhoto(
+  draft: PhotoDraft,
+  fileId: string,
+  getReplacements: (photo: LocalPhoto) => LocalPhoto[],
+): PhotoDraft {
+  const localPhotos = draft.localPhotos.flatMap((photo) =>
+    photo.fileId === fileId ? getReplacements(photo) : [photo],
+  );
   const withdrawnId = draft.localPhotos.find((photo) => photo.fileId === fileId)?.confirmedPhotoId;
   return { ...(withdrawnId ? removePublishedPhoto(draft, withdrawnId) : draft), localPhotos };
 }
@@ -43,10 +49,15 @@ export function setBlurBoxes(draft: PhotoDraft, fileId: string, blurBoxes: BlurB
 }
 
 export function setConfirmation(draft: PhotoDraft, fileId: string, isConfirmed: boolean): PhotoDraft {
-  return replaceLocalPhoto(draft, fileId, (photo) => [{ ...photo, confirmedPhotoId: isConfirmed ? randomUUID() : null }]);
+  return replaceLocalPhoto(draft, fileId, (photo) => [
+    { ...photo, confirmedPhotoId: isConfirmed ? randomUUID() : null },
+  ]);
 }
 
-export function listKeptPhotoIds({ localPhotos, removedPhotoIds }: PhotoDraft, publishedPhotoIds: string[]): string[] {
+export function listKeptPhotoIds(
+  { localPhotos, removedPhotoIds }: PhotoDraft,
+  publishedPhotoIds: string[],
+): string[] {
   const excludedIds = [...removedPhotoIds, ...localPhotos.map((photo) => photo.confirmedPhotoId)];
   return publishedPhotoIds.filter((photoId) => !excludedIds.includes(photoId));
 }

@@ -7,7 +7,11 @@ declare module '../../navigation/routes' {
   interface StackRoutes {
     Camera: { draftName: string };
     PrivacyEditor: { draftName: string; fileId: string };
-    PhotoViewer: { photos: { id: string; ownerId: string | null }[]; initialIndex: number; requiresToken: boolean };
+    PhotoViewer: {
+      photos: { id: string; ownerId: string | null }[];
+      initialIndex: number;
+      requiresToken: boolean;
+    };
   }
 }
 
@@ -15,5 +19,9 @@ export const photoScreens: ScreenDefinition[] = [
   { name: 'Camera', component: CameraScreen, options: { animation: 'slide_from_bottom' } },
   // Swiping back would compete with drawing a box.
   { name: 'PrivacyEditor', component: PrivacyEditorScreen, options: { gestureEnabled: false } },
-  { name: 'PhotoViewer', component: PhotoViewerScreen, options: { animation: 'fade', gestureEnabled: false } },
+  {
+    name: 'PhotoViewer',
+    component: PhotoViewerScreen,
+    options: { animation: 'fade', gestureEnabled: false },
+  },
 ];

@@ -1,4 +1,9 @@
-import { errorDetailsSchema, isTransientError, OperationError, type RequestInput } from '@kinroam/domain/callable';
+import {
+  errorDetailsSchema,
+  isTransientError,
+  OperationError,
+  type RequestInput,
+} from '@kinroam/domain/callable';
 import { uploadPhotoContract } from '@kinroam/domain/photos';
 import { MINUTE_MS, SECOND_MS } from '@kinroam/domain/time';
 import { backOff } from 'exponential-backoff';
@@ -12,16 +17,23 @@ type ProgressListener = (fraction: number) => void;
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 const RETRY_OPTIONS = { numOfAttempts: 3, startingDelay: SECOND_MS, retry: isTransientError };
 
-const errorResponseSchema = z.object({ error: z.object({ message: z.string(), details: errorDetailsSchema }) });
+const errorResponseSchema = z.object({
+  error: z.object({ message: z.string(), details: errorDetailsSchema }),
+});
 
 function toUploadError({ status, response }: XMLHttpRequest): OperationError {
   const error = errorResponseSchema.safeParse(response).data?.error;
-  if (error === undefined) return new OperationError('unexpected', `uploadPhoto answered with status ${status}.`);
+  if (error === undefined)
+    return new OperationError('unexpected', `uploadPhoto answered with status ${status}.`);
   return new OperationError(error.details.reason, error.message, error.details.retryAt);
 }
 
 /** Speaks the callable protocol over XMLHttpRequest, because the SDK's `fetch` reports no upload progress. */
-async function sendRequest({ auth, config }: Services, data: UploadRequest, onProgress: ProgressListener): Promise<void> {
+async function sendRequest(
+  { auth, config }: Services,
+  data: UploadRequest,
+  onProgress: ProgressListener,
+): Promise<void> {
   if (auth.currentUser === null) throw new OperationError('sign_in_required', 'auth.currentUser is null.');
   const idToken = await runFirebaseRequest(auth.currentUser.getIdToken());
 
@@ -35,12 +47,17 @@ async function sendRequest({ auth, config }: Services, data: UploadRequest, onPr
     request.upload.onprogress = ({ loaded, total }) => onProgress(total > 0 ? loaded / total : 0);
     request.onload = () => (request.status === 200 ? resolve() : reject(toUploadError(request)));
     request.onerror = () => reject(new OperationError('unreachable', 'The uploadPhoto request failed.'));
-    request.ontimeout = () => reject(new OperationError('timeout', `No response within ${UPLOAD_TIMEOUT_MS} ms.`));
+    request.ontimeout = () =>
+      reject(new OperationError('timeout', `No response within ${UPLOAD_TIMEOUT_MS} ms.`));
     request.send(JSON.stringify({ data }));
   });
 }
 
 /** Retries a transient failure. The server treats a repeated `photoId` as the same upload. */
-export function uploadPhoto(services: Services, request: UploadRequest, onProgress: ProgressListener): Promise<void> {
+export function uploadPhoto(
+  services: Services,
+  request: UploadRequest,
+  onProgress: ProgressListener,
+): Promise<void> {
   return backOff(() => sendRequest(services, request, onProgress), RETRY_OPTIONS);
 }

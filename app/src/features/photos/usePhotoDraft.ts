@@ -3,7 +3,13 @@ import { showErrorNotice } from '../../components/Notice';
 import { useServices } from '../../services/services';
 import { useStoredState } from '../../services/storedState';
 import { importPhoto } from './importPhoto';
-import { EMPTY_PHOTO_DRAFT, photoDraftSchema, removeLocalPhoto, type LocalPhoto, type PhotoDraft } from './photoDraft';
+import {
+  EMPTY_PHOTO_DRAFT,
+  photoDraftSchema,
+  removeLocalPhoto,
+  type LocalPhoto,
+  type PhotoDraft,
+} from './photoDraft';
 
 export interface StoredPhotoDraft {
   draft: PhotoDraft;
@@ -18,7 +24,12 @@ export interface StoredPhotoDraft {
 /** The draft called `draftName`. It survives a restart, and the field, camera and Privacy editor share it. */
 export function usePhotoDraft(draftName: string): StoredPhotoDraft {
   const { photos } = useServices().platform;
-  const { value: draft, isLoaded, setValue, resetValue } = useStoredState({
+  const {
+    value: draft,
+    isLoaded,
+    setValue,
+    resetValue,
+  } = useStoredState({
     name: `photoDraft:${draftName}`,
     schema: photoDraftSchema,
     defaultValue: EMPTY_PHOTO_DRAFT,

@@ -33,11 +33,17 @@ export function usePhotoField(draftName: string, publishedPhotoIds: string[]): P
   const { localPhotos } = storedDraft.draft;
   const keptPhotoIds = listKeptPhotoIds(storedDraft.draft, publishedPhotoIds);
 
-  async function uploadLocalPhoto({ fileId, blurBoxes, confirmedPhotoId: photoId }: LocalPhoto): Promise<string> {
-    if (photoId === null) throw new OperationError('photo_unconfirmed', `Draft file ${fileId} is not confirmed.`);
+  async function uploadLocalPhoto({
+    fileId,
+    blurBoxes,
+    confirmedPhotoId: photoId,
+  }: LocalPhoto): Promise<string> {
+    if (photoId === null)
+      throw new OperationError('photo_unconfirmed', `Draft file ${fileId} is not confirmed.`);
     if (uploadStates[photoId]?.status === 'uploaded') return photoId;
 
-    const setUploadState = (state: UploadState): void => setUploadStates((states) => ({ ...states, [photoId]: state }));
+    const setUploadState = (state: UploadState): void =>
+      setUploadStates((states) => ({ ...states, [photoId]: state }));
     try {
       setUploadState({ status: 'uploading', fraction: 0 });
       const jpegBase64 = await readDraftFile(services.platform.photos, fileId);

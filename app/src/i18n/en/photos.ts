@@ -22,7 +22,8 @@ export const photos = {
     failed: 'The camera didn’t respond. Try again, or choose a photo from your library.',
     undetermined: {
       title: 'Show parents what it’s like',
-      message: 'Kinroam uses the camera only on this screen. You can blur faces before anyone sees the photo.',
+      message:
+        'Kinroam uses the camera only on this screen. You can blur faces before anyone sees the photo.',
       action: 'Continue',
     },
     denied: {
