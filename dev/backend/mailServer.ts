@@ -27,6 +27,15 @@ export function createSmtpServer(onMail: (mail: ReceivedMail) => void): SMTPServ
   });
 }
 
+function printMail({ recipients, subject, text }: ReceivedMail): void {
+  console.log(`Mail to ${recipients.join()}: ${subject}`);
+  const [link] = text.match(/http\S+/) ?? [];
+  if (link === undefined) return;
+  console.log(`  On a phone:   ${link}`);
+  // The linked page opens kinroam://, which a browser cannot follow.
+  console.log(`  In a browser: http://localhost:${PORTS.expo}/sign-in-link${new URL(link).search}`);
+}
+
 /** Prints the first link of each message, and serves all messages as JSON on the mailbox port. */
 export async function startMailServer(): Promise<void> {
   await requireFreePorts(['smtp', 'mailbox']);
@@ -34,7 +43,7 @@ export async function startMailServer(): Promise<void> {
 
   createSmtpServer((mail) => {
     mailbox.push(mail);
-    console.log(`Mail to ${mail.recipients.join()}: ${mail.subject}\n  ${mail.text.match(/http\S+/) ?? ''}`);
+    printMail(mail);
   }).listen(PORTS.smtp, LOOPBACK_HOST);
 
   createServer((_request, response) => {

@@ -25,6 +25,8 @@ export interface StoredState<Value> {
   isLoaded: boolean;
   /** Shows the value at once. Rejects with `storage_full` when it cannot be persisted. */
   setValue(value: Value): Promise<void>;
+  /** Like `setValue`, from the value at the time of the call rather than of the render. */
+  updateValue(getNextValue: (currentValue: Value) => Value): Promise<void>;
   resetValue(): Promise<void>;
 }
 
@@ -56,12 +58,20 @@ export function useStoredState<Value>(definition: StoredStateDefinition<Value>):
     },
     [key],
   );
+  const updateValue = useCallback(
+    async (getNextValue: (currentValue: Value) => Value) => {
+      if (!(key in useLoadedValues.getState())) await loadValue(key, schema);
+      const currentValue = useLoadedValues.getState()[key] as Value | null;
+      await setValue(getNextValue(currentValue ?? defaultValue));
+    },
+    [key, schema, defaultValue, setValue],
+  );
   const resetValue = useCallback(() => {
     useLoadedValues.setState({ [key]: null });
     return removeStoredValues([key]);
   }, [key]);
 
-  return { value: loadedValue ?? defaultValue, isLoaded, setValue, resetValue };
+  return { value: loadedValue ?? defaultValue, isLoaded, setValue, updateValue, resetValue };
 }
 
 /** Deletes everything that is stored for `userId`, on disk and in memory. */
