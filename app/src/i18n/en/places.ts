@@ -1,5 +1,6 @@
 export const places = {
   openInGoogleMaps: 'Open in Google Maps',
+  googleMaps: 'Google Maps',
   share: 'Share this place',
   free: 'Free',
   openState: {
@@ -37,11 +38,11 @@ export const places = {
     unknown: 'Not known',
     missing: 'No hours listed',
     missingAdvice: 'Check before you set off',
-    daylightToday: 'About {{hours}} today',
+    daylightToday: 'Daylight today: {{hours}}',
     localTime: 'Times are local and can change on holidays.',
   },
   detail: {
-    about: 'Good for',
+    about: 'About',
     amenities: 'Facilities',
     showAllAmenities: 'Show all {{count}}',
     showFewerAmenities: 'Show fewer',

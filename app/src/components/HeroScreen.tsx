@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '../theme/tokens';
+import { BackButton } from './BackButton';
+import { ScreenFooter } from './ScreenFooter';
+import { Text } from './Text';
+
+const COVER_HEIGHT = 260;
+const BAR_HEIGHT = MIN_TOUCH_TARGET + 2 * SPACING.sm;
+const COLLAPSE_OFFSET = COVER_HEIGHT - BAR_HEIGHT - RADII.sheet;
+
+interface HeroScreenProps {
+  /** Shown in the bar once the cover has scrolled away. */
+  title?: string;
+  /** Fills the area behind the status bar. */
+  cover?: ReactNode;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling screen under a full-width picture, with Back and `actions` fixed above it. */
+export function HeroScreen({ title, cover, actions, footer, children }: HeroScreenProps): ReactElement {
+  const isFocused = useIsFocused();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  return (
+    <View style={styles.screen}>
+      {/* Scenes are light in both themes. */}
+      {isFocused && cover && !isCollapsed ? <StatusBar style="dark" /> : null}
+      <View style={[styles.bar, isCollapsed && styles.collapsedBar]}>
+        <BackButton />
+        <Text aria-hidden variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          {isCollapsed ? title : ''}
+        </Text>
+        {actions}
+      </View>
+      <ScrollView
+        scrollEventThrottle={16}
+        onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
+      >
+        <View style={styles.cover}>{cover}</View>
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, spacing, radii }, runtime) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    height: runtime.insets.top + BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: runtime.insets.top,
+    paddingHorizontal: spacing.lg,
+  },
+  collapsedBar: { borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.canvas },
+  title: { flex: 1, marginStart: spacing.xs },
+  cover: { height: runtime.insets.top + COVER_HEIGHT, backgroundColor: colors.fill },
+  content: {
+    gap: spacing.xl,
+    marginTop: -radii.sheet,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.canvas,
+  },
+}));

@@ -1,0 +1,47 @@
+import type { Amenity, PlaceDetail } from '@kinroam/domain/places';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ListGroup } from '../../../components/ListRow';
+import { Section } from '../../../components/SectionHeader';
+import { AmenityRow } from '../AmenityRow';
+
+const MIN_COLLAPSED_ROW_COUNT = 3;
+
+interface AmenitiesSectionProps {
+  place: PlaceDetail;
+  renderAmenityAction(amenity: Amenity): ReactNode;
+}
+
+/** Lists the amenities with evidence first, and most of the unknown ones only on request. */
+export function AmenitiesSection({ place, renderAmenityAction }: AmenitiesSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const knownEvidence = place.amenityEvidence.filter(({ state }) => state !== 'unknown');
+  const allEvidence = [...knownEvidence, ...place.amenityEvidence.filter(({ state }) => state === 'unknown')];
+  const collapsedEvidence = allEvidence.slice(0, Math.max(knownEvidence.length, MIN_COLLAPSED_ROW_COUNT));
+  const toggleLabel = isExpanded
+    ? t('places.detail.showFewerAmenities')
+    : t('places.detail.showAllAmenities', { count: allEvidence.length });
+
+  return (
+    <Section
+      title={t('places.detail.amenities')}
+      action={
+        collapsedEvidence.length < allEvidence.length && (
+          <Button variant="quiet" label={toggleLabel} onPress={() => setIsExpanded(!isExpanded)} />
+        )
+      }
+    >
+      <ListGroup>
+        {(isExpanded ? allEvidence : collapsedEvidence).map((evidence) => (
+          <AmenityRow
+            key={evidence.amenity}
+            evidence={evidence}
+            action={renderAmenityAction(evidence.amenity)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

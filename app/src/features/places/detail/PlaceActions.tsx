@@ -1,0 +1,60 @@
+import { createPlaceShareText } from '@kinroam/domain/google-maps';
+import type { PlaceSnapshot } from '@kinroam/domain/places';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { showErrorNotice } from '../../../components/Notice';
+import { useServices } from '../../../services/services';
+import { useOpenInGoogleMaps } from '../useOpenInGoogleMaps';
+
+/** Below this window width, at a font scale of 1, the full label leaves no room for a second button. */
+const MIN_WIDTH_FOR_FULL_LABEL = 390;
+
+export function SharePlaceButton({ place }: { place: PlaceSnapshot }): ReactElement {
+  const { t } = useTranslation();
+  const { sharing } = useServices().platform;
+  return (
+    <IconButton
+      icon={Share}
+      label={t('places.share')}
+      onPress={() => void sharing.shareText(createPlaceShareText(place)).catch(showErrorNotice)}
+    />
+  );
+}
+
+export function PlaceFooter({
+  place,
+  mainAction,
+}: {
+  place: PlaceSnapshot;
+  mainAction: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const openInGoogleMaps = useOpenInGoogleMaps();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = Boolean(mainAction) && width / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
+  return (
+    <View style={styles.footer}>
+      <Button
+        variant="secondary"
+        icon={isCompact ? undefined : Navigation}
+        label={t(isCompact ? 'places.googleMaps' : 'places.openInGoogleMaps')}
+        aria-label={t('places.openInGoogleMaps')}
+        onPress={() => openInGoogleMaps(place)}
+        style={styles.mapsButton}
+      />
+      {mainAction ? <View style={styles.mainAction}>{mainAction}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  mapsButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  mainAction: { flexGrow: 1 },
+}));

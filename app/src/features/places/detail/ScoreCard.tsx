@@ -1,0 +1,53 @@
+import { MIN_REVIEW_COUNT_FOR_SCORE, type PlaceDetail } from '@kinroam/domain/places';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Card } from '../../../components/Card';
+import { ScoreBar } from '../../../components/ScoreBar';
+import { Text } from '../../../components/Text';
+import { formatScore } from '../../../format/numbers';
+
+const SUB_SCORE_NAMES = ['safety', 'cleanliness', 'kidFun'] as const;
+
+export function ScoreCard({
+  place: { score, subScores, reviewCount },
+}: {
+  place: PlaceDetail;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={t('common.score.familyScore')}>
+      <Card style={styles.card}>
+        <View style={styles.score}>
+          <Text variant={score === null ? 'title' : 'display'}>
+            {score === null ? t('common.score.new') : formatScore(score)}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {reviewCount === 0
+              ? t('places.score.noReviews')
+              : t('common.score.reviewCount', { count: reviewCount })}
+          </Text>
+        </View>
+        <View style={styles.details}>
+          {subScores === null ? (
+            <Text variant="label" tone="secondary">
+              {t('places.score.threshold', { count: MIN_REVIEW_COUNT_FOR_SCORE })}
+            </Text>
+          ) : (
+            SUB_SCORE_NAMES.map((name) => (
+              <ScoreBar key={name} label={t(`places.score.${name}`)} score={subScores[name]} />
+            ))
+          )}
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing }, runtime) => ({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  score: { alignItems: 'center' },
+  // With large text the details wrap below the score.
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * runtime.fontScale, gap: 6 },
+}));
