@@ -30,8 +30,8 @@ export const LIGHT_COLORS = {
   fill: '#E7E5DE',
   divider: '#DEDCD4',
   border: '#C9C7BE',
-  /** The outline of an input or an unchecked control. */
-  outline: '#8A8880',
+  /** The outline of an unchecked control. */
+  outline: '#87857D',
   foreground: '#141412',
   secondary: '#5E5D58',
   /** Text on `foreground` or `danger`. */
@@ -44,7 +44,7 @@ export const LIGHT_COLORS = {
   cautionTint: '#FCEFD2',
   danger: '#A8271B',
   dangerTint: '#FBE4E0',
-  star: '#C97A06',
+  star: '#C07204',
   scrim: 'rgba(20, 20, 18, 0.45)',
   mapLand: '#ECE9E0',
   mapPark: '#D3E0B8',
