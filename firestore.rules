@@ -191,6 +191,17 @@ service cloud.firestore {
         allow read: if isOwner(userId);
       }
 
+      match /memberships/topicGroups {
+        allow get: if isOwner(userId);
+      }
+
+      match /conversationSummaries/{conversationId} {
+        allow read: if isOwner(userId);
+        allow update: if isUnsuspendedOwner(userId)
+          && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['unreadCount'])
+          && request.resource.data.unreadCount == 0;
+      }
+
       match /settings/notifications {
         allow get: if isOwner(userId);
         allow create, update: if isUnsuspendedOwner(userId) && isNotificationSettings(request.resource.data);
@@ -204,6 +215,38 @@ service cloud.firestore {
 
     match /publicProfiles/{userId} {
       allow get: if isReader();
+    }
+
+    function isVisibleOrOwn(content) {
+      return content.status == 'visible' || isCaller(content.authorId);
+    }
+
+    match /posts/{postId} {
+      // An open post can be deleted; its listener then sees an absent document.
+      allow get: if isReader() && (resource == null || isVisibleOrOwn(resource.data));
+      allow list: if isReader() && isVisibleOrOwn(resource.data);
+
+      match /comments/{commentId} {
+        allow read: if isReader() && isVisibleOrOwn(resource.data)
+          && isVisibleOrOwn(get(/databases/$(database)/documents/posts/$(postId)).data);
+      }
+
+      match /reactions/{userId} {
+        allow get: if isOwner(userId);
+      }
+    }
+
+    function isParticipant(conversation) {
+      return isReader() && request.auth.uid in conversation.memberIds;
+    }
+
+    match /conversations/{conversationId} {
+      allow get: if isParticipant(resource.data);
+
+      match /messages/{messageId} {
+        allow read: if resource.data.status == 'sent'
+          && isParticipant(get(/databases/$(database)/documents/conversations/$(conversationId)).data);
+      }
     }
   }
 }
