@@ -56,6 +56,12 @@ function getCityZoom(city: City): number {
   return city.population < LARGE_CITY_POPULATION ? 12 : 11;
 }
 
+/** Only a large city keeps its three-letter transport codes: "ZOO" is the code of Mülheim. */
+function listAlternateNames({ alternateNames, population }: City): string[] {
+  const names = alternateNames.split(',');
+  return population >= LARGE_CITY_POPULATION ? names : names.filter((name) => !/^[A-Z]{3}$/.test(name));
+}
+
 function createCityEntry(city: City): GazetteerEntry {
   const { id, name, countryCode, lat, lng, population, admin1Code } = city;
   const divisionName = DIVISION_NAMES.get(getAdmin1Key(city)) ?? null;
@@ -63,7 +69,7 @@ function createCityEntry(city: City): GazetteerEntry {
   const zoom = getCityZoom(city);
   return {
     row: { id, kind: 'city', name, divisionName, divisionCode, countryCode, lat, lng, zoom, population },
-    alternateNames: city.alternateNames.split(','),
+    alternateNames: listAlternateNames(city),
     isLocality: !isNeighborhood(city),
   };
 }

@@ -70,9 +70,15 @@ function getPlaceContextWords(place: SearchablePlace): string[] {
   return getSearchWords(`${place.category} ${place.locality}`);
 }
 
-/** From 0 to 10. A Wikidata id, a description and translated names indicate a well-known place. */
+/** Wikidata numbered the best-known subjects first: Q160409 (Central Park) gives 3.8, and Q50000000 gives 1.3. */
+function getWikidataBonus(sourceId: string): number {
+  if (!/^Q[1-9]\d*$/.test(sourceId)) return 0;
+  return Math.min(5, Math.max(1, 9 - Math.log10(Number(sourceId.slice(1)))));
+}
+
+/** From 0 to 13. A Wikidata id, a description and translated names indicate a well-known place. */
 export function getPlaceProminence(place: SearchablePlace): number {
-  const wikidataBonus = /^Q\d+$/.test(place.sourceId) ? 2 : 0;
+  const wikidataBonus = getWikidataBonus(place.sourceId);
   const descriptionBonus = place.description === '' ? 0 : 1;
   const translationBonus = Math.min(4, Math.log2(1 + place.alternateNames.length));
   return CATEGORY_PROMINENCE[place.category] + wikidataBonus + descriptionBonus + translationBonus;
