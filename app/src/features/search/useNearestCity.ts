@@ -1,8 +1,8 @@
+import { roundCoordinates } from '@kinroam/domain/family';
 import type { Coordinates } from '@kinroam/domain/geo';
 import { getNearestCityContract, type Region } from '@kinroam/domain/search';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useServices } from '../../services/services';
-import { roundCoordinates } from './roundCoordinates';
 
 /** Null while it loads, when the request fails, and far from any settlement. */
 export function useNearestCity(coordinates: Coordinates | null): Region | null {

@@ -20,12 +20,14 @@ interface RecentSearches {
 }
 
 export function useRecentSearches(): RecentSearches {
-  const { value, isLoaded, setValue, resetValue } = useStoredState(RECENT_SEARCHES_STATE);
+  const { value, isLoaded, updateValue, resetValue } = useStoredState(RECENT_SEARCHES_STATE);
 
   function addRecentResult(result: SearchResult): Promise<void> {
     const { id } = getResultLocation(result);
-    const otherResults = value.filter((recentResult) => getResultLocation(recentResult).id !== id);
-    return setValue([result, ...otherResults].slice(0, MAX_RECENT_SEARCHES));
+    return updateValue((results) => {
+      const otherResults = results.filter((recentResult) => getResultLocation(recentResult).id !== id);
+      return [result, ...otherResults].slice(0, MAX_RECENT_SEARCHES);
+    });
   }
 
   return { recentResults: value, isLoaded, addRecentResult, clearRecentResults: resetValue };

@@ -1,3 +1,4 @@
+import { roundCoordinates } from '@kinroam/domain/family';
 import type { Coordinates } from '@kinroam/domain/geo';
 import {
   MIN_SEARCH_QUERY_LENGTH,
@@ -10,7 +11,6 @@ import { useEffect, useState } from 'react';
 import { DIRECTORY_TIMEOUT_MS } from '../../services/callFunction';
 import { useIsOnline } from '../../services/connectivity';
 import { useServices } from '../../services/services';
-import { roundCoordinates } from './roundCoordinates';
 
 const DEBOUNCE_MS = 250;
 
