@@ -6,7 +6,7 @@ import {
   type SearchRequest,
   type SearchResult,
 } from '@kinroam/domain/search';
-import type { Firestore } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import { getPlacesCollection } from '../places/placeDocuments';
 import { getCountryName, listEnglishCountryNames } from './countryNames';
 import { scorePlace, type PlaceCandidate } from './placeMatching';
@@ -16,9 +16,7 @@ const MAX_DOCUMENT_COUNT = 15;
 
 async function queryPlaces(firestore: Firestore, queryWords: string[]): Promise<Place[]> {
   const { docs } = await getPlacesCollection(firestore)
-    .where('searchKeys', 'array-contains', getQuerySearchKey(queryWords))
-    .where('status', '==', 'visible')
-    .orderBy('searchRank', 'desc')
+    .orderBy(new FieldPath('searchRanks', getQuerySearchKey(queryWords)), 'desc')
     .limit(MAX_DOCUMENT_COUNT)
     .get();
   return docs.map((snapshot) => snapshot.data());
@@ -53,6 +51,8 @@ export async function findDistantPlaces(
   const queryWords = getSearchWords(query);
   const places = await readMatchingPlaces(firestore, queryWords);
   return places.flatMap((place): Scored<SearchResult>[] => {
+    // A filter on `status` in the query would need one composite index per key.
+    if (place.status !== 'visible') return [];
     const score = scorePlace(toCandidate(place), queryWords, origin);
     if (score === null) return [];
     const countryName = getCountryName(place.countryCode);

@@ -47,7 +47,9 @@ test('fast typing sends one request, with a rounded origin', async () => {
   const { handler } = renderSearch(undefined, { lat: 48.13743, lng: 11.57549 });
   for (const query of ['Mu', 'Muni', 'Munich']) enterQuery(query);
   await screen.findByText('Munich');
-  expect(handler.mock.calls).toEqual([[{ query: 'Munich', scope: 'all', origin: { lat: 48.14, lng: 11.58 } }]]);
+  expect(handler.mock.calls).toEqual([
+    [{ query: 'Munich', scope: 'all', origin: { lat: 48.14, lng: 11.58 } }],
+  ]);
 });
 
 test('a late response does not replace a newer one', async () => {

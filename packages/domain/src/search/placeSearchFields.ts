@@ -32,8 +32,8 @@ export type SearchablePlace = Pick<
 
 /** The fields of `places/{id}` that `searchPlaces` queries. */
 export interface PlaceSearchFields {
-  searchKeys: string[];
-  searchRank: number;
+  /** The place's rank under each of its keys. Ordering by one key also selects the places that have it. */
+  searchRanks: Record<string, number>;
 }
 
 function listWordPrefixes(word: string): string[] {
@@ -89,15 +89,13 @@ export function getPlaceProminence(place: SearchablePlace): number {
  * a key, a short name ranks higher, because the query covers more of it.
  */
 export function getPlaceSearchFields(place: SearchablePlace): PlaceSearchFields {
-  if (place.isNameGenerated || place.category === 'toilets') return { searchKeys: [], searchRank: 0 };
+  if (place.isNameGenerated || place.category === 'toilets') return { searchRanks: {} };
   const keys = new Set([
     ...listNameKeys(place.name, getPlaceContextWords(place)),
     ...place.alternateNames.flatMap((name) => listNameKeys(name, [])),
   ]);
-  return {
-    searchKeys: [...keys].slice(0, MAX_PLACE_SEARCH_KEYS),
-    searchRank: getPlaceProminence(place) - getSearchWords(place.name).length,
-  };
+  const rank = getPlaceProminence(place) - getSearchWords(place.name).length;
+  return { searchRanks: Object.fromEntries([...keys].slice(0, MAX_PLACE_SEARCH_KEYS).map((key) => [key, rank])) };
 }
 
 /** The key of the places that match `queryWords`. Of a long query, the last word often names the city. */

@@ -18,6 +18,10 @@ const MUSEUM = {
   description: '',
 };
 
+function listKeys(place) {
+  return Object.keys(getPlaceSearchFields(place).searchRanks);
+}
+
 function getKey(query) {
   return getQuerySearchKey(getSearchWords(query));
 }
@@ -60,7 +64,7 @@ describe('getPlaceSearchFields', () => {
   test.each(['nat', 'history', 'museum natural', 'natural hist', 'natural history museum london'])(
     'includes the key of the query "%s"',
     (query) => {
-      expect(getPlaceSearchFields(MUSEUM).searchKeys).toContain(getKey(query));
+      expect(listKeys(MUSEUM)).toContain(getKey(query));
     },
   );
 
@@ -71,7 +75,7 @@ describe('getPlaceSearchFields', () => {
     );
     fc.assert(
       fc.property(nameAndQuery, ([nameWords, queryWords]) => {
-        const { searchKeys } = getPlaceSearchFields({ ...MUSEUM, name: nameWords.join(' ') });
+        const searchKeys = listKeys({ ...MUSEUM, name: nameWords.join(' ') });
         expect(searchKeys).toContain(getKey(queryWords.join(' ')));
       }),
     );
@@ -79,12 +83,12 @@ describe('getPlaceSearchFields', () => {
 
   test('bounds the key count of a place with many names', () => {
     const alternateNames = Array.from({ length: 300 }, (_, index) => `${index}a ${index}b ${index}c`);
-    const { searchKeys } = getPlaceSearchFields({ ...MUSEUM, alternateNames });
+    const searchKeys = listKeys({ ...MUSEUM, alternateNames });
     expect(searchKeys).toHaveLength(MAX_PLACE_SEARCH_KEYS);
   });
 
   test('gives a generated name no keys', () => {
-    expect(getPlaceSearchFields({ ...MUSEUM, isNameGenerated: true }).searchKeys).toEqual([]);
+    expect(listKeys({ ...MUSEUM, isNameGenerated: true })).toEqual([]);
   });
 });
 
