@@ -1,1 +1,2 @@
+export * from './directionLinks';
 export * from './placeLink';

@@ -1,0 +1,3 @@
+export * from './exportedFile';
+export * from './ics';
+export * from './kml';
