@@ -1,0 +1,67 @@
+import { countTripDays, getTodayIndex, listDayStops, type Trip } from '@kinroam/domain/trips';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+import { TripCover } from '../TripCover';
+import { TripSyncBanners } from '../TripSyncBanners';
+import { useToday } from '../useTrips';
+import { DayChips, type EditorPage } from './DayChips';
+import { DayPage } from './DayPage';
+import { EditorFooter } from './EditorFooter';
+import type { TripEditorSlots } from './editorSlots';
+import { EditorTopBar } from './EditorTopBar';
+import { TripMenu } from './TripMenu';
+import { TripOverview } from './TripOverview';
+
+const COVER_HEIGHT = 190;
+
+function listPages(trip: Trip): EditorPage[] {
+  const unscheduledPages = listDayStops(trip, null).length > 0 ? [null] : [];
+  return ['overview', ...Array(countTripDays(trip)).keys(), ...unscheduledPages];
+}
+
+export function TripEditor({ trip, slots }: { trip: Trip; slots: TripEditorSlots }): ReactElement {
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const today = useToday();
+  const [selectedPage, setSelectedPage] = useState<EditorPage>(getTodayIndex(trip, today) ?? 'overview');
+  const pages = listPages(trip);
+  const page = pages.includes(selectedPage) ? selectedPage : 'overview';
+
+  function openDay(dayIndex: number | null): void {
+    setSelectedPage(dayIndex);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <EditorTopBar title={trip.title} scrollRef={scrollRef}>
+        <TripMenu trip={trip} extraActions={slots.listTripActions?.(trip) ?? []} />
+      </EditorTopBar>
+      <Animated.ScrollView ref={scrollRef} contentInsetAdjustmentBehavior="never">
+        <TripCover trip={trip} titleVariant="largeTitle" style={styles.cover}>
+          <View style={styles.topBarSpace} />
+        </TripCover>
+        <DayChips trip={trip} pages={pages} selectedPage={page} onSelect={setSelectedPage} />
+        <View style={styles.content}>
+          <TripSyncBanners tripId={trip.id} />
+          {page === 'overview' ? (
+            <TripOverview trip={trip} onOpenDay={openDay}>
+              {slots.renderOverviewActions?.(trip)}
+            </TripOverview>
+          ) : (
+            <DayPage key={String(page)} trip={trip} dayIndex={page} slots={slots} scrollRef={scrollRef} />
+          )}
+        </View>
+      </Animated.ScrollView>
+      <EditorFooter trip={trip} dayIndex={page === 'overview' ? null : page} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, spacing }, runtime) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  cover: { minHeight: runtime.insets.top + COVER_HEIGHT },
+  topBarSpace: { height: runtime.insets.top + spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+}));

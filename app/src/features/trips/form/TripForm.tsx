@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  fitTripTitle,
+  MAX_TRIP_TITLE_LENGTH,
+  tripDraftSchema,
+  type TripDraft,
+  type TripLocation,
+  type ValidTripDraft,
+} from '@kinroam/domain/trips';
+import { usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { confirmAction } from '../../../components/ConfirmDialog';
+import { FormTextField } from '../../../components/FormTextField';
+import { playHaptic } from '../../../components/haptics';
+import { showErrorNotice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { useAppNavigation } from '../../../navigation/routes';
+import { DestinationField } from './DestinationField';
+import { TripDatesField } from './TripDatesField';
+
+export function getDefaultTitle(destination: TripLocation | null): string {
+  return destination === null
+    ? ''
+    : fitTripTitle(t('trips.form.defaultTitle', { destination: destination.name }));
+}
+
+/** Asks before the screen closes while `isEnabled`. */
+function useDiscardConfirmation(isEnabled: boolean): void {
+  const navigation = useAppNavigation();
+  usePreventRemove(isEnabled, async ({ data }) => {
+    const isConfirmed = await confirmAction({
+      title: t('trips.form.discardTitle'),
+      confirmLabel: t('trips.form.discard'),
+      cancelLabel: t('trips.form.keepEditing'),
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
+
+interface TripFormProps {
+  title: string;
+  submitLabel: string;
+  initialDraft: TripDraft;
+  /** Saves the draft and leaves the screen. A rejection is shown, and the draft stays. */
+  onSubmit(draft: ValidTripDraft): Promise<void>;
+}
+
+export function TripForm({ title, submitLabel, initialDraft, onSubmit }: TripFormProps): ReactElement {
+  const { control, handleSubmit, getValues, setValue, formState } = useForm({
+    resolver: zodResolver(tripDraftSchema),
+    defaultValues: initialDraft,
+  });
+  const destination = useController({ control, name: 'destination' });
+  const dates = useController({ control, name: 'dates' });
+  const [isSaving, setIsSaving] = useState(false);
+  useDiscardConfirmation(formState.isDirty && !isSaving);
+
+  function changeDestination(newDestination: TripLocation): void {
+    const hasOwnTitle = !['', getDefaultTitle(destination.field.value)].includes(getValues('title'));
+    if (!hasOwnTitle) setValue('title', getDefaultTitle(newDestination), { shouldValidate: true });
+    destination.field.onChange(newDestination);
+  }
+
+  async function saveDraft(draft: ValidTripDraft): Promise<void> {
+    setIsSaving(true);
+    try {
+      await onSubmit(draft);
+    } catch (error) {
+      setIsSaving(false);
+      showErrorNotice(error);
+    }
+  }
+
+  const submitForm = handleSubmit(saveDraft, () => playHaptic('error'));
+  return (
+    <Screen title={title} footer={<Button label={submitLabel} isLoading={isSaving} onPress={submitForm} />}>
+      <DestinationField
+        value={destination.field.value}
+        isInvalid={destination.fieldState.invalid}
+        onChange={changeDestination}
+      />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('trips.form.title')}
+        placeholder={t('trips.form.titlePlaceholder')}
+        invalidMessage={t('trips.form.titleInvalid')}
+        maxLength={MAX_TRIP_TITLE_LENGTH}
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <TripDatesField
+        value={dates.field.value}
+        isInvalid={dates.fieldState.invalid}
+        onChange={dates.field.onChange}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { errorDetailsSchema } from '@kinroam/domain/callable';
+import {
+  revisionSchema,
+  tripEditSchema,
+  tripPlaceSchema,
+  tripRecordSchema,
+  type TripPlaces,
+  type TripRecord,
+} from '@kinroam/domain/trips';
+import { z } from 'zod';
+
+/** One user's persistent values, by name. */
+export interface KeyValueStorage {
+  listNames(prefix: string): Promise<string[]>;
+  /** Resolves to null when the value is absent or does not match `schema`. */
+  read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null>;
+  write(name: string, value: unknown): Promise<void>;
+  remove(names: string[]): Promise<void>;
+}
+
+export interface TripContent {
+  record: TripRecord;
+  places: TripPlaces;
+}
+
+/** A trip as the server last sent it. */
+export interface SyncedTrip extends TripContent {
+  revision: number;
+}
+
+const queueEntrySchema = z.object({
+  sequence: z.int(),
+  edit: tripEditSchema,
+  /** A refused edit is no longer applied or sent. It is kept until the member dismisses it. */
+  refusalReason: errorDetailsSchema.shape.reason.nullable(),
+});
+export type QueueEntry = z.infer<typeof queueEntrySchema>;
+
+export interface StoredTrips {
+  /** The revision up to which every trip is stored. Null before the first complete download. */
+  revision: number | null;
+  syncedTrips: Map<string, SyncedTrip>;
+  /** By ascending sequence. */
+  queue: QueueEntry[];
+}
+
+// Android reads at most about 2 MB per entry, so the record, the places and each edit are separate entries.
+const RECORD_PREFIX = 'trips:record:';
+const PLACES_PREFIX = 'trips:places:';
+const EDIT_PREFIX = 'trips:edit:';
+const REVISION_NAME = 'trips:revision';
+
+const recordEntrySchema = z.object({ revision: revisionSchema, record: tripRecordSchema });
+const placesEntrySchema = z.record(z.string(), tripPlaceSchema);
+
+async function readSyncedTrip(storage: KeyValueStorage, recordName: string): Promise<SyncedTrip | null> {
+  const entry = await storage.read(recordName, recordEntrySchema);
+  const places = entry && (await storage.read(PLACES_PREFIX + entry.record.id, placesEntrySchema));
+  return entry && places && { ...entry, places };
+}
+
+async function readQueue(storage: KeyValueStorage): Promise<QueueEntry[]> {
+  const names = await storage.listNames(EDIT_PREFIX);
+  const entries = await Promise.all(names.map((name) => storage.read(name, queueEntrySchema)));
+  return entries.filter((entry) => entry !== null).sort((first, second) => first.sequence - second.sequence);
+}
+
+export async function readStoredTrips(storage: KeyValueStorage): Promise<StoredTrips> {
+  const recordNames = await storage.listNames(RECORD_PREFIX);
+  const entries = await Promise.all(recordNames.map((name) => readSyncedTrip(storage, name)));
+  const trips = entries.filter((trip) => trip !== null);
+  // Without a revision, the next sync downloads an unreadable trip again.
+  const revision = trips.length === entries.length ? await storage.read(REVISION_NAME, revisionSchema) : null;
+  const syncedTrips = new Map(trips.map((trip) => [trip.record.id, trip]));
+  return { revision, syncedTrips, queue: await readQueue(storage) };
+}
+
+/** Writes the places first, so that the stored revision never claims places that were not written. */
+export async function writeSyncedTrip(
+  storage: KeyValueStorage,
+  { revision, record, places }: SyncedTrip,
+  previousTrip: SyncedTrip | undefined,
+): Promise<void> {
+  if (places !== previousTrip?.places) await storage.write(PLACES_PREFIX + record.id, places);
+  await storage.write(RECORD_PREFIX + record.id, { revision, record });
+}
+
+export function removeSyncedTrip(storage: KeyValueStorage, tripId: string): Promise<void> {
+  return storage.remove([RECORD_PREFIX + tripId, PLACES_PREFIX + tripId]);
+}
+
+export function writeRevision(storage: KeyValueStorage, revision: number): Promise<void> {
+  return storage.write(REVISION_NAME, revision);
+}
+
+export function writeQueueEntry(storage: KeyValueStorage, entry: QueueEntry): Promise<void> {
+  return storage.write(EDIT_PREFIX + entry.edit.id, entry);
+}
+
+export function removeQueueEntries(storage: KeyValueStorage, entries: QueueEntry[]): Promise<void> {
+  return storage.remove(entries.map(({ edit }) => EDIT_PREFIX + edit.id));
+}
