@@ -1,18 +1,25 @@
 import type { Coordinates } from '@kinroam/domain/geo';
 
-/** The coordinates of a fixed set of nodes, in typed arrays because a Map holds at most 2^24 entries. */
+/** The coordinates of the nodes of some ways, in typed arrays because a Map holds at most 2^24 entries. */
 export class NodeCoordinateStore {
   private readonly sortedIds: Float64Array;
   private readonly latitudes: Float64Array;
   private readonly longitudes: Float64Array;
 
-  constructor(nodeIds: number[]) {
-    this.sortedIds = Float64Array.from(nodeIds).sort();
-    this.latitudes = new Float64Array(nodeIds.length).fill(NaN);
-    this.longitudes = new Float64Array(nodeIds.length).fill(NaN);
+  constructor(ways: number[][]) {
+    const nodeCount = ways.reduce((count, nodeIds) => count + nodeIds.length, 0);
+    this.sortedIds = new Float64Array(nodeCount);
+    let offset = 0;
+    for (const nodeIds of ways) {
+      this.sortedIds.set(nodeIds, offset);
+      offset += nodeIds.length;
+    }
+    this.sortedIds.sort();
+    this.latitudes = new Float64Array(nodeCount).fill(NaN);
+    this.longitudes = new Float64Array(nodeCount).fill(NaN);
   }
 
-  /** Ignores a node that is not in the set. */
+  /** Ignores a node that is in none of the ways. */
   setCoordinates(nodeId: number, lat: number, lng: number): void {
     const index = this.findIndex(nodeId);
     if (index === -1) return;

@@ -27,7 +27,8 @@ const TRANSLATED_NAME_KEYS = ['es', 'fr', 'de', 'it', 'pt', 'zh', 'ja'].map((lan
 const TOPIC_KEYS = ['name', 'name:en', 'museum', 'historic', 'natural', 'leisure', 'attraction', 'amenity'];
 
 function readTag(tags: OsmTags, key: string): string {
-  return cleanText(tags[key] ?? '');
+  const value = tags[key];
+  return value === undefined ? '' : cleanText(value);
 }
 
 /** The name on the sign, unless a reader of the English interface could not read it. Empty if generic. */

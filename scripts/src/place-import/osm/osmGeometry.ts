@@ -19,13 +19,15 @@ function formsClosedRings(ways: number[][]): boolean {
 
 /** `ways` lists the node ids of one way, or of each member of a relation. Null when no node is known. */
 export function buildGeometry(ways: number[][], nodes: NodeCoordinateStore): OsmGeometry | null {
-  const lines = ways.map((nodeIds) => nodeIds.flatMap((nodeId) => nodes.getCoordinates(nodeId) ?? []));
-  const vertices = lines.flat();
-  const middleVertex = vertices[Math.floor(vertices.length / 2)];
+  const lines = ways.map((nodeIds) =>
+    nodeIds.map((nodeId) => nodes.getCoordinates(nodeId)).filter((vertex) => vertex !== null),
+  );
+  const firstLine = lines.find((line) => line.length > 0) ?? [];
+  const middleVertex = firstLine[Math.floor(firstLine.length / 2)];
   if (middleVertex === undefined) return null;
 
-  const isComplete = vertices.length === ways.flat().length && formsClosedRings(ways);
-  if (!isComplete) return { position: middleVertex, outline: null };
+  const hasAllNodes = lines.every((line, index) => line.length === ways[index]?.length);
+  if (!hasAllNodes || !formsClosedRings(ways)) return { position: middleVertex, outline: null };
   const outline = createOutline(lines);
   return { position: findInteriorPoint(outline) ?? middleVertex, outline };
 }

@@ -56,8 +56,8 @@ async function readMemberWays(filePath: string, scan: OsmScan): Promise<Map<numb
   return nodeIdsByWayId;
 }
 
-async function readNodes(filePath: string, scan: OsmScan, nodeIds: number[]): Promise<NodeCoordinateStore> {
-  const nodes = new NodeCoordinateStore(nodeIds);
+async function readNodes(filePath: string, scan: OsmScan, ways: number[][]): Promise<NodeCoordinateStore> {
+  const nodes = new NodeCoordinateStore(ways);
   await forEachOsmBlock(filePath, (block, blockIndex) => {
     if (!scan.blockTypes[blockIndex]?.has('node')) return;
     for (const element of decodeOsmBlock(block)) {
@@ -84,7 +84,7 @@ export async function readOsmFeatures(
     return listMemberWayIds(element).map((wayId) => memberWays.get(wayId) ?? []);
   }
 
-  const nodes = await readNodes(filePath, scan, scan.elements.flatMap(listWays).flat());
+  const nodes = await readNodes(filePath, scan, scan.elements.flatMap(listWays));
   return scan.elements.map((element) => ({
     sourceId: `${element.type}/${element.id}`,
     tags: element.tags ?? {},

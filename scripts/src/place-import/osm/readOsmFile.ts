@@ -1,3 +1,4 @@
+import { isNameableCategory } from '../generatedNames';
 import type { ImportContext } from '../importContext';
 import type { ImportSummary } from '../importSummary';
 import type { SourceData } from '../placeCandidate';
@@ -43,6 +44,7 @@ export function convertOsmFeatures(features: OsmFeature[], summary: ImportSummar
     }
     if (skipReason !== null) summary.recordSkip(skipReason, sourceId);
     else if (geometry === null) summary.recordSkip('missing_geometry');
+    else if (getOsmName(tags) === '' && !isNameableCategory(category)) summary.recordSkip('unnamed');
     else data.candidates.push(createOsmCandidate(sourceId, tags, category, geometry));
   }
   return data;

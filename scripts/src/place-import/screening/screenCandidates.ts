@@ -1,6 +1,5 @@
 import type { Category } from '@kinroam/domain/places';
 import { DuplicateFinder } from '../duplicates';
-import { isNameableCategory } from '../generatedNames';
 import type { ImportSummary, SkipReason } from '../importSummary';
 import { containsPoint, getExtent } from '../outline';
 import { isOsmSourceId, type PlaceCandidate, type SourceData } from '../placeCandidate';
@@ -16,11 +15,6 @@ const COMPONENT_CATEGORIES: Partial<Record<Category, Category[]>> = {
   museum: ['attraction'],
   swimming: ['attraction', 'swimming'],
 };
-
-function getOwnSkipReason(candidate: PlaceCandidate): SkipReason | null {
-  if (candidate.name === '' && !isNameableCategory(candidate.category)) return 'unnamed';
-  return getTextSkipReason(candidate);
-}
 
 /** A node with the container's name is a duplicate, whose tags are merged later. */
 function isComponentOf(candidate: PlaceCandidate, container: PlaceCandidate): boolean {
@@ -57,7 +51,7 @@ function createSurroundingsRule(
 
 /** Keeps the candidates that a family can and would visit, and counts the rest in `summary`. */
 export function screenCandidates(data: SourceData, summary: ImportSummary): PlaceCandidate[] {
-  const suitableCandidates = summary.filterRecords(data.candidates, getOwnSkipReason);
+  const suitableCandidates = summary.filterRecords(data.candidates, getTextSkipReason);
   const publicCandidates = summary.filterRecords(
     suitableCandidates,
     createSurroundingsRule(suitableCandidates, data),

@@ -1,0 +1,21 @@
+import { getTextSkipReason } from './screenText';
+
+test.each([
+  ['Casino Luxembourg', '', null],
+  ['Casino de Monte Carlo', '', 'adult'],
+  ['Museu de l’Eròtica', '', 'adult'],
+  ['Saffron Walden Museum', 'Museum in Essex', null],
+  ['Peniscola Castle', '', null],
+  ['Tuol Sleng', 'Genocide museum in Cambodia', 'distressing'],
+  ['KZ-Gedenkstätte Dachau', '', 'distressing'],
+  ['侵华日军南京大屠杀遇难同胞纪念馆', '', 'distressing'],
+  ['Tama Tech', 'Former Japanese amusement park', 'closed'],
+  ['Hamburger Bahnhof', 'Art museum in a former railway station', null],
+])('a museum named "%s" (%s) has the skip reason %s', (name, description, expectedReason) => {
+  expect(getTextSkipReason({ name, description, alternateNames: [], category: 'museum' })).toBe(expectedReason);
+});
+
+test('a playground keeps a name that would exclude a museum', () => {
+  const place = { name: 'Brewery Road Playground', description: '', alternateNames: [], category: 'playground' };
+  expect(getTextSkipReason(place)).toBeNull();
+});
