@@ -6,6 +6,13 @@ import Pbf from 'pbf';
 import { createImportContext } from '../src/place-import/importContext';
 import { readListings } from '../src/place-import/readListings';
 
+// Loads the 200,000 cities once per test file instead of once per import.
+jest.mock('../src/regions/cityLocator', () => {
+  let cityLocator;
+  const { loadCityLocator } = jest.requireActual('../src/regions/cityLocator');
+  return { loadCityLocator: () => (cityLocator ??= loadCityLocator()) };
+});
+
 export const CSV_HEADER = 'id,name,category,latitude,longitude';
 
 const ORIGIN = { lat: 37.75, lng: -122.43 };

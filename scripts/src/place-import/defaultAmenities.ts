@@ -1,7 +1,6 @@
 import { getCategoryDefaults, type Amenity, type PlaceListing } from '@kinroam/domain/places';
-import { normalizeSearchText } from '@kinroam/domain/search';
 import type { PlaceCandidate } from './placeCandidate';
-import { compileTermPattern } from './termPattern';
+import { compileTermPattern, normalizeForTerms } from './termPattern';
 
 /** Kinds of place for which a category default is often wrong: a national park can charge for entry. */
 const DEFAULT_EXCEPTIONS: Record<string, RegExp> = {
@@ -22,7 +21,7 @@ const DEFAULT_EXCEPTIONS: Record<string, RegExp> = {
 
 /** The amenities that the source states, over the defaults that apply to the place. */
 export function addDefaultAmenities(candidate: PlaceCandidate): PlaceListing['sourceAmenities'] {
-  const text = normalizeSearchText(`${candidate.name} ${candidate.description}`);
+  const text = normalizeForTerms(`${candidate.name} ${candidate.description}`);
   const applicableDefaults = Object.entries(getCategoryDefaults(candidate.category).sourceAmenities).filter(
     ([amenity, isPresent]) => !isPresent || !DEFAULT_EXCEPTIONS[amenity]?.test(text),
   );

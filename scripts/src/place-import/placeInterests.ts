@@ -1,6 +1,5 @@
 import { getCategoryDefaults, INTERESTS, type Category, type Interest } from '@kinroam/domain/places';
-import { normalizeSearchText } from '@kinroam/domain/search';
-import { compileTermPattern } from './termPattern';
+import { compileTermPattern, normalizeForTerms } from './termPattern';
 
 const TOPIC_TERMS: Partial<Record<Interest, string>> = {
   animals: 'animal*, wildlife, zoolog*, bird*, butterfl*, whale*, dinosaur*, natural history, sea lions',
@@ -29,7 +28,7 @@ export function inferInterests(category: Category, topicText: string): Interest[
   const defaultInterests = getCategoryDefaults(category).interests;
   if (!TOPICAL_CATEGORIES.includes(category)) return defaultInterests;
 
-  const normalizedText = normalizeSearchText(topicText);
+  const normalizedText = normalizeForTerms(topicText);
   const matchedTopics = TOPIC_PATTERNS.filter(({ pattern }) => pattern.test(normalizedText));
   return [...new Set([...defaultInterests, ...matchedTopics.map(({ interest }) => interest)])];
 }

@@ -1,9 +1,8 @@
 import { categorySchema } from '@kinroam/domain/places';
-import { normalizeSearchText } from '@kinroam/domain/search';
 import { z } from 'zod';
 import { SKIP_REASONS, type SkipReason } from '../importSummary';
 import type { PlaceCandidate } from '../placeCandidate';
-import { compileTermPattern } from '../termPattern';
+import { compileTermPattern, normalizeForTerms } from '../termPattern';
 import screeningRules from './screeningRules.json';
 
 const termListSchema = z.array(z.string().min(1)).default([]);
@@ -27,20 +26,20 @@ const RULES = z
     descriptionPattern: compileTermPattern([...terms, ...descriptionTerms]),
   }));
 const ALLOWED_NAME_PATTERN = compileTermPattern(screeningRules.allowedNames);
-const GENERIC_NAMES = new Set(screeningRules.genericNames.map(normalizeSearchText));
+const GENERIC_NAMES = new Set(screeningRules.genericNames.map(normalizeForTerms));
 
 /** True for a name that identifies nothing, such as "Playground", "WC" or "12". */
 export function isGenericName(name: string): boolean {
-  return !/\p{L}/u.test(name) || GENERIC_NAMES.has(normalizeSearchText(name));
+  return !/\p{L}/u.test(name) || GENERIC_NAMES.has(normalizeForTerms(name));
 }
 
 export function getTextSkipReason(
   place: Pick<PlaceCandidate, 'name' | 'alternateNames' | 'description' | 'category'>,
 ): SkipReason | null {
-  const names = [place.name, ...place.alternateNames].map(normalizeSearchText);
+  const names = [place.name, ...place.alternateNames].map(normalizeForTerms);
   if (names.some((name) => ALLOWED_NAME_PATTERN.test(name))) return null;
 
-  const description = normalizeSearchText(place.description);
+  const description = normalizeForTerms(place.description);
   const matchedRule = RULES.find(
     ({ categories, namePattern, descriptionPattern }) =>
       (categories?.includes(place.category) ?? true) &&
