@@ -14,7 +14,8 @@ import {
   type StoredPlaceKey,
 } from './storedPlaces';
 
-const BATCH_SIZE = 400;
+/** Keeps a commit of the largest places below 4 MiB, above which the emulator never responds. */
+const BATCH_SIZE = 250;
 
 type Database = Pick<Dependencies, 'firestore' | 'clock'>;
 type ChangeFunction = (stored: StoredPlace) => Partial<StoredPlace>;
