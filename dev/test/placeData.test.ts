@@ -29,7 +29,10 @@ if (placeDataDirectory === null) {
 
 (placeDataDirectory === null ? describe.skip : describe)('the real places', () => {
   let result;
-  beforeAll(async () => (result = await readPlaces(...listPlaceFiles(placeDataDirectory))), IMPORT_TIMEOUT_MS);
+  beforeAll(
+    async () => (result = await readPlaces(...listPlaceFiles(placeDataDirectory))),
+    IMPORT_TIMEOUT_MS,
+  );
 
   const listMatchingNames = (pattern) => result.names.filter((name) => pattern.test(name));
 
@@ -42,14 +45,16 @@ if (placeDataDirectory === null) {
   });
 
   test('all have a name and a country code', () => {
-    expect(result.places.filter(({ name, countryCode }) => !name || !/^[A-Z]{2}$/.test(countryCode))).toEqual([]);
+    expect(result.places.filter(({ name, countryCode }) => !name || !/^[A-Z]{2}$/.test(countryCode))).toEqual(
+      [],
+    );
   });
 
   test("list the node and the outline of Helsinki's Kansalliskirjasto as one place", () => {
     const sourceIds = ['node/369550855', 'way/122595247'];
-    expect(result.places.filter((place) => place.sourceIds.some((id) => sourceIds.includes(id)))).toMatchObject([
-      { sourceIds: expect.arrayContaining(sourceIds) },
-    ]);
+    expect(
+      result.places.filter((place) => place.sourceIds.some((id) => sourceIds.includes(id))),
+    ).toMatchObject([{ sourceIds: expect.arrayContaining(sourceIds) }]);
   });
 
   test('include the art centre Casino Luxembourg once', () => {

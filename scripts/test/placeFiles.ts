@@ -44,9 +44,12 @@ export function createNode(id, position, tags = {}) {
 
 /** A closed way around `center`, preceded by its four nodes. */
 export function createSquare(id, [east, north], halfSize, tags = {}) {
-  const corners = [[-1, -1], [1, -1], [1, 1], [-1, 1]].map(([x, y]) =>
-    createNode(nextNodeId++, [east + x * halfSize, north + y * halfSize]),
-  );
+  const corners = [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+  ].map(([x, y]) => createNode(nextNodeId++, [east + x * halfSize, north + y * halfSize]));
   return [...corners, { type: 'way', id, tags, refs: [...corners, corners[0]].map((node) => node.id) }];
 }
 
@@ -73,9 +76,15 @@ function encodeElement(element, getStringIndex) {
     }
     message.writeVarintField(1, element.id);
     if (element.type === 'way') return message.writePackedSVarint(8, toDeltas(element.refs));
-    message.writePackedVarint(8, element.wayIds.map(() => 0));
+    message.writePackedVarint(
+      8,
+      element.wayIds.map(() => 0),
+    );
     message.writePackedSVarint(9, toDeltas(element.wayIds));
-    message.writePackedVarint(10, element.wayIds.map(() => 1));
+    message.writePackedVarint(
+      10,
+      element.wayIds.map(() => 1),
+    );
   });
 }
 
@@ -83,10 +92,14 @@ function encodeDataBlock(elements, groupField) {
   const strings = [''];
   const getStringIndex = (text) => strings.push(text) - 1;
   const group = encodeMessage((message) => {
-    for (const element of elements) message.writeBytesField(groupField, encodeElement(element, getStringIndex));
+    for (const element of elements)
+      message.writeBytesField(groupField, encodeElement(element, getStringIndex));
   });
   const block = encodeMessage((message) => {
-    message.writeBytesField(1, encodeMessage((table) => strings.forEach((text) => table.writeStringField(1, text))));
+    message.writeBytesField(
+      1,
+      encodeMessage((table) => strings.forEach((text) => table.writeStringField(1, text))),
+    );
     message.writeBytesField(2, group);
   });
   const blob = encodeMessage((message) => message.writeBytesField(3, deflateSync(block)));
@@ -99,7 +112,10 @@ function encodeDataBlock(elements, groupField) {
 
 export function writeOsmFile(...elements) {
   const blocks = Object.entries({ node: 1, way: 3, relation: 4 }).map(([type, groupField]) =>
-    encodeDataBlock(elements.flat().filter((element) => element.type === type), groupField),
+    encodeDataBlock(
+      elements.flat().filter((element) => element.type === type),
+      groupField,
+    ),
   );
   return writeSourceFile('osm.pbf', Buffer.concat(blocks));
 }

@@ -11,12 +11,14 @@ export interface Outline {
 
 export function createOutline(lines: Coordinates[][]): Outline {
   const bounds = { west: 180, south: 90, east: -180, north: -90 };
-  for (const line of lines) { for (const { lat, lng } of line) {
-    bounds.west = Math.min(bounds.west, lng);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.east = Math.max(bounds.east, lng);
-    bounds.north = Math.max(bounds.north, lat);
-  }}
+  for (const line of lines) {
+    for (const { lat, lng } of line) {
+      bounds.west = Math.min(bounds.west, lng);
+      bounds.south = Math.min(bounds.south, lat);
+      bounds.east = Math.max(bounds.east, lng);
+      bounds.north = Math.max(bounds.north, lat);
+    }
+  }
   return { bounds, lines };
 }
 

@@ -32,7 +32,11 @@ describe('geometry', () => {
 
   test('a multipolygon is placed outside its hole', async () => {
     const relation = { type: 'relation', id: 3, wayIds: [1, 2], tags: { ...PARK, type: 'multipolygon' } };
-    const { places } = await readOsmPlaces(createSquare(1, [0, 0], 300), createSquare(2, [0, 0], 100), relation);
+    const { places } = await readOsmPlaces(
+      createSquare(1, [0, 0], 300),
+      createSquare(2, [0, 0], 100),
+      relation,
+    );
     expect(getDistanceMeters(places[0], toCoordinates([0, 0]))).toBeCloseTo(200, -1);
   });
 

@@ -8,14 +8,20 @@ const CAFE_ROW = 'a,Café Zoë,restaurant,48.5,-2.25';
 
 async function readRows(filePath, encoding = 'utf-8') {
   const messages = [];
-  const { candidates } = await readCsvFile(filePath, createImportContext((line) => messages.push(line), encoding));
+  const { candidates } = await readCsvFile(
+    filePath,
+    createImportContext((line) => messages.push(line), encoding),
+  );
   return { candidates, messages };
 }
 
 test.each([
   ['a BOM and CRLF', `\ufeff${CSV_HEADER}\r\n${CAFE_ROW}\r\n`],
   ['semicolons and decimal commas', 'id;name;category;latitude;longitude\na;Café Zoë;restaurant;48,5;-2,25'],
-  ['tabs and another header case', 'ID\tName\tCategory\tLatitude\tLongitude\na\tCafé Zoë\tRestaurant\t48.5\t-2.25'],
+  [
+    'tabs and another header case',
+    'ID\tName\tCategory\tLatitude\tLongitude\na\tCafé Zoë\tRestaurant\t48.5\t-2.25',
+  ],
   ['a title and blank rows', `Places,,,,\n\n${CSV_HEADER}\n,,,,\n${CAFE_ROW}\n\n`],
   ['reordered and unknown columns', 'notes,lng,lat,category,name,id\nx,-2.25,48.5,restaurant,Café Zoë,a'],
 ])('a CSV with %s gives the same place', async (_variant, content) => {

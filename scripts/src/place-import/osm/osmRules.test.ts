@@ -51,7 +51,9 @@ test.each([
 });
 
 test('the subject of a museum becomes an interest', () => {
-  expect(convertNode({ tourism: 'museum', name: 'Depot', museum: 'railway' }).candidate.interests).toEqual(['vehicles']);
+  expect(convertNode({ tourism: 'museum', name: 'Depot', museum: 'railway' }).candidate.interests).toEqual([
+    'vehicles',
+  ]);
 });
 
 test('the English name replaces a name in another script, which stays searchable', () => {

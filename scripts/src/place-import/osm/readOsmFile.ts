@@ -24,7 +24,8 @@ function isRelevant(tags: OsmTags): boolean {
 
 /** A closed nature reserve can surround public places, so it restricts nothing but itself. */
 function isRestrictedArea(tags: OsmTags): boolean {
-  const isPrivatePark = matchesAnyTag(tags, { leisure: ['park', 'garden', 'playground'] }) && hasRestrictedAccess(tags);
+  const isPrivatePark =
+    matchesAnyTag(tags, { leisure: ['park', 'garden', 'playground'] }) && hasRestrictedAccess(tags);
   return isPrivatePark || matchesAnyTag(tags, SCHOOL_TAGS);
 }
 

@@ -12,10 +12,17 @@ test.each([
   ['Tama Tech', 'Former Japanese amusement park', 'closed'],
   ['Hamburger Bahnhof', 'Art museum in a former railway station', null],
 ])('a museum named "%s" (%s) has the skip reason %s', (name, description, expectedReason) => {
-  expect(getTextSkipReason({ name, description, alternateNames: [], category: 'museum' })).toBe(expectedReason);
+  expect(getTextSkipReason({ name, description, alternateNames: [], category: 'museum' })).toBe(
+    expectedReason,
+  );
 });
 
 test('a playground keeps a name that would exclude a museum', () => {
-  const place = { name: 'Brewery Road Playground', description: '', alternateNames: [], category: 'playground' };
+  const place = {
+    name: 'Brewery Road Playground',
+    description: '',
+    alternateNames: [],
+    category: 'playground',
+  };
   expect(getTextSkipReason(place)).toBeNull();
 });
