@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -22,9 +23,10 @@ interface PhotoStageProps {
 export function PhotoStage({ title, action, controls, children }: PhotoStageProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   return (
     <View style={styles.stage}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View style={styles.header}>
         <IconButton icon={X} label={t('common.close')} onPress={navigation.goBack} />
         <Text role="heading" aria-live="polite" variant="bodyStrong" tone="onColor" style={styles.fill}>

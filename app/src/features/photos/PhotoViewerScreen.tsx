@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useRouteParams } from '../../navigation/routes';
+import { useUserId } from '../../services/currentUser';
 import { MemberPhoto } from './MemberPhoto';
+import { PhotoMenu } from './PhotoMenu';
 import { PhotoStage } from './PhotoStage';
 import { PinchZoom } from './PinchZoom';
 
@@ -16,6 +18,9 @@ export function PhotoViewerScreen(): ReactElement {
   const listRef = useRef<FlatList>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [height, setHeight] = useState(0);
+  const userId = useUserId();
+  const currentPhoto = photos[currentIndex];
+  const isOwnPhoto = userId !== null && currentPhoto?.ownerId === userId;
 
   const controls = photos.length > 1 && (
     <>
@@ -37,7 +42,8 @@ export function PhotoViewerScreen(): ReactElement {
   return (
     <PhotoStage
       title={t('photos.viewer.position', { number: currentIndex + 1, count: photos.length })}
-      controls={controls}
+      action={currentPhoto && !isOwnPhoto && <PhotoMenu photoId={currentPhoto.id} ownerId={currentPhoto.ownerId} />}
+ controls={controls}
     >
       <FlatList
         ref={listRef}

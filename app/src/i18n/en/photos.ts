@@ -55,6 +55,7 @@ export const photos = {
   },
   viewer: {
     position: 'Photo {{number}} of {{count}}',
+    options: 'Photo options',
     previous: 'Previous photo',
     next: 'Next photo',
     loadFailed: 'This photo isn’t available right now.',

@@ -1,0 +1,112 @@
+import type { OwnReview, ProposedPlace } from '@kinroam/domain/reviews';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { EmptyState } from '../../components/EmptyState';
+import { LiveListView } from '../../components/LiveListView';
+import { showNotice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAppNavigation } from '../../navigation/routes';
+import { PlaceCover } from '../places/PlaceCover';
+import { PlaceRow } from '../places/PlaceRow';
+import { CardSeparator, ListToolbar } from './ListLayout';
+import { ReviewCard } from './ReviewCard';
+import { useOwnReviews, useProposedPlaces } from './reviewQueries';
+
+const TABS = ['reviews', 'places'] as const;
+const STATUS_TONES = { visible: 'positive', pending_review: 'caution', hidden: 'neutral' } as const;
+
+function OwnReviewCard({ review, place }: OwnReview): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ReviewCard
+      review={review}
+      renderHeading={(detail) => (
+        <Touchable onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })} style={styles.heading}>
+          <PlaceCover place={place} style={styles.cover} />
+          <View style={styles.name}>
+            <Text variant="bodyStrong">{place.name}</Text>
+            <Text variant="caption" tone="secondary">
+              {detail}
+            </Text>
+          </View>
+        </Touchable>
+      )}
+    />
+  );
+}
+
+function ProposedPlaceRow({ place, status }: ProposedPlace): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  function openPlace(): void {
+    if (status === 'hidden') showNotice({ type: 'info', message: t('reviews.own.placeHidden') });
+    else navigation.navigate('PlaceDetail', { placeId: place.id });
+  }
+
+  return (
+    <PlaceRow place={place} onPress={openPlace}>
+      <Tag tone={STATUS_TONES[status]} label={t(`reviews.own.placeStatuses.${status}`)} />
+    </PlaceRow>
+  );
+}
+
+function EmptyTab({ title, message }: { title: string; message: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const action = { label: t('reviews.own.openMap'), onPress: () => navigation.popTo('Tabs', { screen: 'Map' }) };
+  return <EmptyState scene="playground" title={title} message={message} action={action} />;
+}
+
+function ReviewList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <LiveListView
+      list={useOwnReviews()}
+      keyExtractor={({ review }) => review.id}
+      renderItem={({ item }) => <OwnReviewCard {...item} />}
+      ItemSeparatorComponent={CardSeparator}
+      skeletonHeight={180}
+      emptyState={<EmptyTab title={t('reviews.emptyTitle')} message={t('reviews.own.emptyMessage')} />}
+    />
+  );
+}
+
+function ProposedPlaceList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <LiveListView
+      list={useProposedPlaces()}
+      keyExtractor={({ place }) => place.id}
+      renderItem={({ item }) => <ProposedPlaceRow {...item} />}
+      ItemSeparatorComponent={CardSeparator}
+      skeletonHeight={100}
+      emptyState={<EmptyTab title={t('reviews.own.noPlacesTitle')} message={t('reviews.own.noPlacesMessage')} />}
+    />
+  );
+}
+
+export function OwnReviewsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('reviews');
+  return (
+    <Screen title={t('reviews.own.title')} isScrollable={false}>
+      <ListToolbar>
+        <SegmentedControl label={t('reviews.own.title')} options={TABS} value={tab} onChange={setTab} getLabel={(value) => t(`reviews.own.tabs.${value}`)} />
+      </ListToolbar>
+      {tab === 'reviews' ? <ReviewList /> : <ProposedPlaceList />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing, radii, touchTarget }) => ({
+  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  cover: { width: touchTarget, height: touchTarget, borderRadius: radii.thumbnail },
+  name: { flex: 1 },
+}));
