@@ -3,7 +3,7 @@ import { toPlaceSnapshot } from '@kinroam/domain/places';
 import { getScreenedStatus } from '@kinroam/domain/safety';
 import { defineMemberOperation } from '../core/operation';
 import { NO_ATTACHMENTS, prepareAttachmentChange } from '../photos/attachments';
-import { requireVisiblePlace } from '../reviews/placeCounters';
+import { requireVisiblePlace } from '../places/requireVisiblePlace';
 import { checkDailyLimit } from '../safety/checkDailyLimit';
 import { screenContent } from '../safety/screenContent';
 import { getPostsCollection, requireAuthor } from './postDocuments';

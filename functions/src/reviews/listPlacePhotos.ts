@@ -3,8 +3,8 @@ import { listPlacePhotosContract, PLACE_PHOTO_PAGE_SIZE, type PlacePhotoPage } f
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { definePublicOperation } from '../core/operation';
 import { getPhotosCollection, type Photo } from '../photos/photoDocuments';
+import { requireVisiblePlace } from '../places/requireVisiblePlace';
 import { readPage } from './pages';
-import { requireVisiblePlace } from './placeCounters';
 import { findMemberReader, isHiddenFromReader, type MemberReader } from './readers';
 
 export function createGalleryQuery(firestore: Firestore, placeId: string): Query<Photo> {

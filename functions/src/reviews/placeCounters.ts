@@ -1,7 +1,6 @@
-import { OperationError } from '@kinroam/domain/callable';
-import { AGE_BANDS, type Place, type ReviewTotals } from '@kinroam/domain/places';
+import { AGE_BANDS, type ReviewTotals } from '@kinroam/domain/places';
 import { getReviewContribution, type Review } from '@kinroam/domain/reviews';
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../core/dependencies';
 import { queuePlaceIndexUpdate } from '../places/placeIndex/queuePlaceIndexUpdate';
 import { getPlaceReference } from '../places/placeDocuments';
@@ -9,13 +8,6 @@ import { getPlaceReference } from '../places/placeDocuments';
 export type WriteContext = Pick<Dependencies, 'firestore' | 'clock'>;
 
 const TOTAL_NAMES: (keyof ReviewTotals)[] = ['reviewCount', 'scoreSum', 'safetySum', 'cleanlinessSum', 'kidFunSum'];
-
-/** Call it outside a transaction: a read lock on the place would serialise all of its reviewers. */
-export async function requireVisiblePlace(firestore: Firestore, placeId: string): Promise<Place> {
-  const place = (await getPlaceReference(firestore, placeId).get()).data();
-  if (place?.status !== 'visible') throw new OperationError('not_found', `Place ${placeId} is not visible.`);
-  return place;
-}
 
 /** Updates `fields`, keyed by field path, without reading the place, and queues its index row. */
 export function updatePlaceFields(

@@ -1,16 +1,16 @@
 import { OperationError, type RequestOf } from '@kinroam/domain/callable';
 import { listVisiblePhotoIds } from '@kinroam/domain/photos';
 import { reviewContentSchema, saveReviewContract, type Review } from '@kinroam/domain/reviews';
-import type { HoldReason } from '@kinroam/domain/safety';
+import { getScreenedStatus } from '@kinroam/domain/safety';
 import { DAY_MS } from '@kinroam/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import { defineMemberOperation, type MemberContext } from '../core/operation';
 import { checkRateLimit, type RateLimit } from '../core/rateLimits';
 import { NO_ATTACHMENTS, prepareAttachmentChange } from '../photos/attachments';
+import { requireVisiblePlace } from '../places/requireVisiblePlace';
 import { screenContent } from '../safety/screenContent';
 import { prepareAmenityVotes } from './amenityVotes';
-import { requireVisiblePlace } from './placeCounters';
 import { writeReview } from './reviewChanges';
 import { getReviewedPlacesCollection, getReviewsCollection } from './reviewDocuments';
 
@@ -47,12 +47,6 @@ function isUnchanged(review: Review, { content, photoIds }: SaveRequest): boolea
   );
 }
 
-/** Editing never brings back a review that was hidden. */
-function getStatusFields(current: Review | null, holdReason: HoldReason | null): Pick<Review, 'status' | 'holdReason'> {
-  if (current?.status === 'hidden') return { status: 'hidden', holdReason: null };
-  return { status: holdReason === null ? 'visible' : 'pending_review', holdReason };
-}
-
 async function replaceReview(
   context: MemberContext,
   transaction: Transaction,
@@ -75,7 +69,7 @@ async function replaceReview(
     authorId: user.id,
     ...content,
     ...photoChange.attachments,
-    ...getStatusFields(current, screening.holdReason),
+    ...getScreenedStatus(current?.status, screening.holdReason),
     createdAt: current?.createdAt ?? clock.now(),
     editedAt: current === null ? null : clock.now(),
   };

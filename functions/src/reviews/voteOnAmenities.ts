@@ -2,8 +2,8 @@ import { voteOnAmenitiesContract } from '@kinroam/domain/reviews';
 import { DAY_MS } from '@kinroam/domain/time';
 import { defineMemberOperation } from '../core/operation';
 import { checkRateLimit, type RateLimit } from '../core/rateLimits';
+import { requireVisiblePlace } from '../places/requireVisiblePlace';
 import { prepareAmenityVotes } from './amenityVotes';
-import { requireVisiblePlace } from './placeCounters';
 
 const AMENITY_VOTE_LIMIT: RateLimit = { name: 'amenityVotes', maxCount: 300, windowMs: DAY_MS };
 

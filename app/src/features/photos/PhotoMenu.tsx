@@ -16,7 +16,12 @@ export function PhotoMenu({ photoId, ownerId }: { photoId: string; ownerId: stri
   return (
     <>
       <IconButton icon={Ellipsis} label={t('photos.viewer.options')} onPress={() => setIsOpen(true)} />
-      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('photos.viewer.options')} actions={actions} />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('photos.viewer.options')}
+        actions={actions}
+      />
     </>
   );
 }

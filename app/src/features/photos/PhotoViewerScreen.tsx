@@ -42,8 +42,10 @@ export function PhotoViewerScreen(): ReactElement {
   return (
     <PhotoStage
       title={t('photos.viewer.position', { number: currentIndex + 1, count: photos.length })}
-      action={currentPhoto && !isOwnPhoto && <PhotoMenu photoId={currentPhoto.id} ownerId={currentPhoto.ownerId} />}
- controls={controls}
+      action={
+        currentPhoto && !isOwnPhoto && <PhotoMenu photoId={currentPhoto.id} ownerId={currentPhoto.ownerId} />
+      }
+      controls={controls}
     >
       <FlatList
         ref={listRef}

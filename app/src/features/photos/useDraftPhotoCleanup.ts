@@ -9,7 +9,8 @@ export function useDraftPhotoCleanup(): void {
     () =>
       useSessionStore.subscribe(({ storedSession }, previous) => {
         const ownerId = previous.storedSession?.lastUserId;
-        if (ownerId && ownerId !== storedSession?.lastUserId) photos.deleteAllDraftFiles().catch(console.warn);
+        if (ownerId && ownerId !== storedSession?.lastUserId)
+          photos.deleteAllDraftFiles().catch(console.warn);
       }),
     [photos],
   );

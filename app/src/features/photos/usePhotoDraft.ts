@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { showErrorNotice } from '../../components/Notice';
 import { useServices } from '../../services/services';
 import { useStoredState } from '../../services/storedState';
@@ -27,8 +26,8 @@ export function usePhotoDraft(draftName: string): StoredPhotoDraft {
   const {
     value: draft,
     isLoaded,
-    setValue,
-    resetValue,
+    updateValue,
+    reupdateValue,
   } = useStoredState({
     name: `photoDraft:${draftName}`,
     schema: photoDraftSchema,
@@ -36,15 +35,8 @@ export function usePhotoDraft(draftName: string): StoredPhotoDraft {
     scope: 'user',
   });
 
-  // An import takes seconds, during which the member can change the draft.
-  const latestDraft = useRef(draft);
-  useEffect(() => {
-    latestDraft.current = draft;
-  }, [draft]);
-
   function updateDraft(getNextDraft: (draft: PhotoDraft) => PhotoDraft): void {
-    latestDraft.current = getNextDraft(latestDraft.current);
-    setValue(latestDraft.current).catch(showErrorNotice);
+    updateValue(getNextDraft).catch(showErrorNotice);
   }
 
   async function addPhotos(temporaryUris: string[]): Promise<LocalPhoto[]> {
@@ -68,9 +60,8 @@ export function usePhotoDraft(draftName: string): StoredPhotoDraft {
   }
 
   async function discardDraft(): Promise<void> {
-    const { localPhotos } = latestDraft.current;
     await resetValue();
-    await Promise.all(localPhotos.map(({ fileId }) => photos.deleteDraftFile(fileId).catch(console.warn)));
+    await Promise.all(draft.localPhotos.map(({ fileId }) => photos.deleteDraftFile(fileId).catch(console.warn)));
   }
 
   return { draft, isLoaded, updateDraft, addPhotos, deleteLocalPhoto, discardDraft };

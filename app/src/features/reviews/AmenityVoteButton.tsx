@@ -21,10 +21,16 @@ function VoteButton({ placeId, amenity }: { placeId: string; amenity: Amenity })
   const refreshReviews = useRefreshReviews(placeId);
   const ownAnswer = useReviewOverview(placeId).data?.ownAmenityAnswers[amenity];
   const [isOpen, setIsOpen] = useState(false);
-  const openSheet = useGatedAction('poster', t('reviews.vote.signIn'), () => setIsOpen(true), `${placeId}:${amenity}`);
+  const openSheet = useGatedAction(
+    'poster',
+    t('reviews.vote.signIn'),
+    () => setIsOpen(true),
+    `${placeId}:${amenity}`,
+  );
 
   const vote = useMutation({
-    mutationFn: (answer: AmenityAnswer) => callFunction(voteOnAmenitiesContract, { placeId, amenityAnswers: { [amenity]: answer } }),
+    mutationFn: (answer: AmenityAnswer) =>
+      callFunction(voteOnAmenitiesContract, { placeId, amenityAnswers: { [amenity]: answer } }),
     onSuccess() {
       showNotice({ type: 'success', message: t('reviews.vote.thanks') });
       return refreshReviews();
@@ -49,7 +55,12 @@ function VoteButton({ placeId, amenity }: { placeId: string; amenity: Amenity })
         isLoading={vote.isPending}
         onPress={openSheet}
       />
-      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t(`reviews.vote.questions.${amenity}`)} actions={actions} />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t(`reviews.vote.questions.${amenity}`)}
+        actions={actions}
+      />
     </>
   );
 }

@@ -19,6 +19,8 @@ import { ReviewCard } from './ReviewCard';
 import { useOwnReviews, useProposedPlaces } from './reviewQueries';
 
 const TABS = ['reviews', 'places'] as const;
+type Tab = (typeof TABS)[number];
+
 const STATUS_TONES = { visible: 'positive', pending_review: 'caution', hidden: 'neutral' } as const;
 
 function OwnReviewCard({ review, place }: OwnReview): ReactElement {
@@ -27,7 +29,10 @@ function OwnReviewCard({ review, place }: OwnReview): ReactElement {
     <ReviewCard
       review={review}
       renderHeading={(detail) => (
-        <Touchable onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })} style={styles.heading}>
+        <Touchable
+          onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
+          style={styles.heading}
+        >
           <PlaceCover place={place} style={styles.cover} />
           <View style={styles.name}>
             <Text variant="bodyStrong">{place.name}</Text>
@@ -60,7 +65,10 @@ function ProposedPlaceRow({ place, status }: ProposedPlace): ReactElement {
 function EmptyTab({ title, message }: { title: string; message: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const action = { label: t('reviews.own.openMap'), onPress: () => navigation.popTo('Tabs', { screen: 'Map' }) };
+  const action = {
+    label: t('reviews.own.openMap'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),
+  };
   return <EmptyState scene="playground" title={title} message={message} action={action} />;
 }
 
@@ -87,18 +95,26 @@ function ProposedPlaceList(): ReactElement {
       renderItem={({ item }) => <ProposedPlaceRow {...item} />}
       ItemSeparatorComponent={CardSeparator}
       skeletonHeight={100}
-      emptyState={<EmptyTab title={t('reviews.own.noPlacesTitle')} message={t('reviews.own.noPlacesMessage')} />}
+      emptyState={
+        <EmptyTab title={t('reviews.own.noPlacesTitle')} message={t('reviews.own.noPlacesMessage')} />
+      }
     />
   );
 }
 
 export function OwnReviewsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('reviews');
+  const [tab, setTab] = useState<Tab>('reviews');
   return (
     <Screen title={t('reviews.own.title')} isScrollable={false}>
       <ListToolbar>
-        <SegmentedControl label={t('reviews.own.title')} options={TABS} value={tab} onChange={setTab} getLabel={(value) => t(`reviews.own.tabs.${value}`)} />
+        <SegmentedControl<Tab>
+          label={t('reviews.own.title')}
+          options={TABS}
+          value={tab}
+          onChange={setTab}
+          getLabel={(value) => t(`reviews.own.tabs.${value}`)}
+        />
       </ListToolbar>
       {tab === 'reviews' ? <ReviewList /> : <ProposedPlaceList />}
     </Screen>

@@ -29,7 +29,13 @@ function Gallery({ placeId }: { placeId: string }): ReactNode {
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
         <View style={styles.row}>
           {photos.map((photo, index) => (
-            <PhotoThumbnail key={photo.id} photos={photos} index={index} requiresToken={false} style={styles.thumbnail} />
+            <PhotoThumbnail
+              key={photo.id}
+              photos={photos}
+              index={index}
+              requiresToken={false}
+              style={styles.thumbnail}
+            />
           ))}
         </View>
       </ScrollView>

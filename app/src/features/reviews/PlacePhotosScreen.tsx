@@ -19,10 +19,17 @@ export function PlacePhotosScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         extraData={list.items}
         renderItem={({ index }) => (
-          <PhotoThumbnail photos={list.items ?? []} index={index} requiresToken={false} style={styles.thumbnail} />
+          <PhotoThumbnail
+            photos={list.items ?? []}
+            index={index}
+            requiresToken={false}
+            style={styles.thumbnail}
+          />
         )}
         skeletonHeight={170}
-        emptyState={<EmptyState title={t('reviews.gallery.emptyTitle')} message={t('reviews.gallery.emptyMessage')} />}
+        emptyState={
+          <EmptyState title={t('reviews.gallery.emptyTitle')} message={t('reviews.gallery.emptyMessage')} />
+        }
       />
     </Screen>
   );

@@ -24,7 +24,10 @@ export function PlaceReviewsScreen(): ReactElement {
       scene={place?.category}
       title={t('reviews.list.emptyForAgesTitle')}
       message={t('reviews.list.emptyForAgesMessage')}
-      action={{ label: t('reviews.list.showAll'), onPress: () => navigation.setParams({ isNarrowed: false }) }}
+      action={{
+        label: t('reviews.list.showAll'),
+        onPress: () => navigation.setParams({ isNarrowed: false }),
+      }}
     />
   ) : (
     <EmptyState scene={place?.category} title={t('reviews.emptyTitle')} message={t('reviews.emptyMessage')} />

@@ -47,9 +47,20 @@ function ReviewPreview({ place, overview }: { place: PlaceDetail; overview: Revi
       ))}
       {hasMore && (
         <View style={styles.buttons}>
-          <Button variant="secondary" label={t('reviews.seeAll', { count: place.reviewCount })} onPress={() => openList(false)} style={styles.button} />
+          <Button
+            variant="secondary"
+            label={t('reviews.seeAll', { count: place.reviewCount })}
+            onPress={() => openList(false)}
+            style={styles.button}
+          />
           {hasAgeBands && (
-            <Button variant="secondary" icon={Users} label={t('reviews.list.ownAges')} onPress={() => openList(true)} style={styles.button} />
+            <Button
+              variant="secondary"
+              icon={Users}
+              label={t('reviews.list.ownAges')}
+              onPress={() => openList(true)}
+              style={styles.button}
+            />
           )}
         </View>
       )}
@@ -62,13 +73,19 @@ function ReviewsSection({ place }: { place: PlaceDetail }): ReactElement {
   const { data, error, refetch } = useReviewOverview(place.id);
   const writeReview = useWriteReviewAction(place.id);
   const action = !place.isCreatedByCaller && (
-    <Button variant="quiet" label={t(data?.ownReview ? 'reviews.edit' : 'reviews.write')} onPress={writeReview} />
+    <Button
+      variant="quiet"
+      label={t(data?.ownReview ? 'reviews.edit' : 'reviews.write')}
+      onPress={writeReview}
+    />
   );
 
   return (
     <Section title={t('reviews.sectionTitle')} action={action}>
       {data && <ReviewPreview place={place} overview={data} />}
-      {!data && error && <ErrorState isCompact title={t('reviews.loadFailed')} error={error} onRetry={refetch} />}
+      {!data && error && (
+        <ErrorState isCompact title={t('reviews.loadFailed')} error={error} onRetry={refetch} />
+      )}
       {!data && !error && (
         <SkeletonGroup>
           <Skeleton height={180} radius={RADII.card} />

@@ -36,7 +36,15 @@ function ReviewText({ text }: { text: string }): ReactElement {
   );
 }
 
-function AuthorHeading({ author, isOwn, detail }: { author: ReviewAuthor; isOwn: boolean; detail: string }): ReactElement {
+function AuthorHeading({
+  author,
+  isOwn,
+  detail,
+}: {
+  author: ReviewAuthor;
+  isOwn: boolean;
+  detail: string;
+}): ReactElement {
   const { t } = useTranslation();
   const anonymousName = t(author.type === 'withheld' ? 'reviews.card.withheldAuthor' : 'safety.formerMember');
   const name = author.type === 'member' ? author.displayName : anonymousName;
@@ -71,7 +79,10 @@ export function ReviewCard({ review, renderHeading }: ReviewCardProps): ReactEle
   const { author, childAgeBands, status } = review;
   const authorId = author.type === 'member' ? author.id : null;
   const isOwn = authorId !== null && authorId === userId;
-  const detail = joinDetails([formatRelativeTime(review.createdAt), review.editedAt !== null && t('reviews.card.edited')]);
+  const detail = joinDetails([
+    formatRelativeTime(review.createdAt),
+    review.editedAt !== null && t('reviews.card.edited'),
+  ]);
   const subScores = SUB_SCORE_NAMES.map((name) =>
     t('reviews.card.subScore', { label: t(`places.score.${name}`), score: review[name] }),
   );
@@ -99,7 +110,14 @@ export function ReviewCard({ review, renderHeading }: ReviewCardProps): ReactEle
 
 const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginEnd: -spacing.sm },
-  anonymousAvatar: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full, backgroundColor: colors.fill },
+  anonymousAvatar: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.fill,
+  },
   name: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   collapsedText: { alignItems: 'flex-start' },

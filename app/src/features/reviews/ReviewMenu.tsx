@@ -20,7 +20,13 @@ function Menu({ actions, isLoading }: { actions: SheetAction[]; isLoading?: bool
   const label = t('reviews.card.options');
   return (
     <>
-      <IconButton icon={Ellipsis} variant="plain" label={label} isLoading={isLoading} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon={Ellipsis}
+        variant="plain"
+        label={label}
+        isLoading={isLoading}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} actions={actions} />
     </>
   );
@@ -52,12 +58,20 @@ export function OwnReviewMenu({ review }: { review: ReviewView }): ReactElement 
 
   const actions = [
     { label: t('reviews.edit'), icon: Pencil, onPress: editReview },
-    { label: t('reviews.card.delete'), icon: Trash, isDestructive: true, onPress: () => void confirmDeletion() },
+    {
+      label: t('reviews.card.delete'),
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => void confirmDeletion(),
+    },
   ];
   return <Menu actions={actions} isLoading={deletion.isPending} />;
 }
 
 export function OtherReviewMenu({ review: { id, author } }: { review: ReviewView }): ReactElement {
-  const actions = useSafetyActions({ type: 'review', id, parentId: null }, author.type === 'member' ? author : null);
+  const actions = useSafetyActions(
+    { type: 'review', id, parentId: null },
+    author.type === 'member' ? author : null,
+  );
   return <Menu actions={actions} />;
 }

@@ -57,5 +57,11 @@ export function StarInput({ label, score, starSize, onChange }: StarInputProps):
 const styles = StyleSheet.create(({ spacing, touchTarget }) => ({
   rating: { flexDirection: 'row', gap: 2 },
   input: { flexDirection: 'row' },
-  target: { minWidth: touchTarget, minHeight: touchTarget, alignItems: 'center', justifyContent: 'center', padding: spacing.xs },
+  target: {
+    minWidth: touchTarget,
+    minHeight: touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+  },
 }));

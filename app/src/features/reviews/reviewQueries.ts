@@ -81,5 +81,9 @@ export function useProposedPlaces(): LiveListResult<ProposedPlace> {
 export function useRefreshReviews(placeId: string): () => Promise<unknown> {
   const queryClient = useQueryClient();
   return () =>
-    Promise.all([getPlaceQueryKey(placeId), OWN_REVIEWS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    Promise.all(
+      [getPlaceQueryKey(placeId), OWN_REVIEWS_KEY].map((queryKey) =>
+        queryClient.invalidateQueries({ queryKey }),
+      ),
+    );
 }

@@ -6,5 +6,10 @@ import { useGatedAction } from '../auth/useGatedAction';
 export function useWriteReviewAction(placeId: string): () => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  return useGatedAction('poster', t('reviews.signInToReview'), () => navigation.navigate('WriteReview', { placeId }), placeId);
+  return useGatedAction(
+    'poster',
+    t('reviews.signInToReview'),
+    () => navigation.navigate('WriteReview', { placeId }),
+    placeId,
+  );
 }

@@ -44,7 +44,7 @@ export const reviews = {
   form: {
     overall: 'How was it for your family?',
     overallLabel: 'Overall',
-    scoreWords: { 1: 'Not for families', 2: 'Disappointing', 3: 'It was fine', 4: 'Good', 5: 'We loved it' },
+    scoreWords: { stars1: 'Not for families', stars2: 'Disappointing', stars3: 'It was fine', stars4: 'Good', stars5: 'We loved it' },
     scorePrompt: 'Tap a star',
     scoreMissing: 'Choose from 1 to 5 stars.',
     text: 'Your review',
@@ -95,7 +95,11 @@ export const reviews = {
     noPlacesMessage: 'Know somewhere that isn’t on the map? Add it from the map’s list of places.',
     openMap: 'Open the map',
     placeHidden: 'A moderator decided not to show this place.',
-    placeStatuses: { visible: 'On the map', pending_review: 'Waiting for a moderator', hidden: 'Not on the map' },
+    placeStatuses: {
+      visible: 'On the map',
+      pending_review: 'Waiting for a moderator',
+      hidden: 'Not on the map',
+    },
   },
   addPlace: {
     title: 'Add a missing place',

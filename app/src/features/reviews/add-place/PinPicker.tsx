@@ -35,7 +35,11 @@ export function PinPicker({ camera, onChange }: PinPickerProps): ReactElement {
         <MapPin size={PIN_SIZE} color={colors.inverse} fill={colors.foreground} strokeWidth={1.25} />
       </View>
       {status !== 'ready' && (
-        <Banner message={t('reviews.addPlace.mapFailed')} action={{ label: t('common.retry'), onPress: reloadMap }} style={styles.banner} />
+        <Banner
+          message={t('reviews.addPlace.mapFailed')}
+          action={{ label: t('common.retry'), onPress: reloadMap }}
+          style={styles.banner}
+        />
       )}
     </View>
   );
@@ -44,6 +48,13 @@ export function PinPicker({ camera, onChange }: PinPickerProps): ReactElement {
 const styles = StyleSheet.create(({ spacing }) => ({
   picker: { flex: 1 },
   // The tip of the icon, not its middle, marks the centre.
-  pin: { position: 'absolute', left: '50%', top: '50%', marginLeft: -PIN_SIZE / 2, marginTop: -PIN_SIZE * 0.92, pointerEvents: 'none' },
+  pin: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    marginLeft: -PIN_SIZE / 2,
+    marginTop: -PIN_SIZE * 0.92,
+    pointerEvents: 'none',
+  },
   banner: { margin: spacing.lg },
 }));

@@ -17,7 +17,6 @@ import { ListGroup } from '../../../components/ListRow';
 import { showNotice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useAndroidBack } from '../../../components/useAndroidBack';
 import { CATEGORY_ICONS } from '../../../components/vocabularyIcons';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useIsOnline } from '../../../services/connectivity';
@@ -58,16 +57,16 @@ function CategoryField({ control }: { control: Control<PlaceFormValues> }): Reac
 interface PlaceProposalFormProps {
   form: UseFormReturn<PlaceFormValues>;
   position: Coordinates;
-  onBack(): void;
 }
 
-export function PlaceProposalForm({ form: { control, handleSubmit }, position, onBack }: PlaceProposalFormProps): ReactElement {
+export function PlaceProposalForm({
+  form: { control, handleSubmit },
+  position}: PlaceProposalFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const submission = useProposePlace();
   const [isPublic, setIsPublic] = useState(false);
-  useAndroidBack(onBack);
 
   function openProposedPlace({ placeId }: { placeId: string | null }): void {
     if (placeId === null) return;
@@ -77,13 +76,20 @@ export function PlaceProposalForm({ form: { control, handleSubmit }, position, o
 
   function submitProposal(isKnownDistinct: boolean): void {
     void handleSubmit((values) =>
-      submission.mutate({ proposal: { ...values, ...position }, isKnownDistinct }, { onSuccess: openProposedPlace }),
+      submission.mutate(
+        { proposal: { ...values, ...position }, isKnownDistinct },
+        { onSuccess: openProposedPlace },
+      ),
     )();
   }
 
   const footer = (
     <>
-      {isOnline ? <ErrorBanner error={submission.error} /> : <Banner icon={CloudOff} message={t('reviews.addPlace.offline')} />}
+      {isOnline ? (
+        <ErrorBanner error={submission.error} />
+      ) : (
+        <Banner icon={CloudOff} message={t('reviews.addPlace.offline')} />
+      )}
       <Button
         label={t('reviews.addPlace.submit')}
         isLoading={submission.isPending}
@@ -94,19 +100,27 @@ export function PlaceProposalForm({ form: { control, handleSubmit }, position, o
   );
 
   return (
-    <Screen title={t('reviews.addPlace.title')} onBack={onBack} footer={footer}>
+    <Screen title={t('reviews.addPlace.title')} footer={footer}>
       <FormTextField
         control={control}
         name="name"
         label={t('reviews.addPlace.name')}
-        invalidMessage={t('reviews.addPlace.nameInvalid', { minimum: MIN_PLACE_NAME_LENGTH, maximum: MAX_PLACE_NAME_LENGTH })}
+        invalidMessage={t('reviews.addPlace.nameInvalid', {
+          minimum: MIN_PLACE_NAME_LENGTH,
+          maximum: MAX_PLACE_NAME_LENGTH,
+        })}
         autoCapitalize="words"
         autoComplete="off"
         returnKeyType="done"
       />
       <CategoryField control={control} />
       <ListGroup>
-        <CheckboxRow title={t('reviews.addPlace.isPublic')} subtitle={t('reviews.addPlace.isPublicHint')} value={isPublic} onChange={setIsPublic} />
+        <CheckboxRow
+          title={t('reviews.addPlace.isPublic')}
+          subtitle={t('reviews.addPlace.isPublicHint')}
+          value={isPublic}
+          onChange={setIsPublic}
+        />
       </ListGroup>
       <Text variant="label" tone="secondary">
         {t('reviews.addPlace.moderation')}

@@ -14,14 +14,21 @@ interface SimilarPlacesSheetProps {
   onProposeAnyway(): void;
 }
 
-export function SimilarPlacesSheet({ places, onClose, onOpenPlace, onProposeAnyway }: SimilarPlacesSheetProps): ReactElement {
+export function SimilarPlacesSheet({
+  places,
+  onClose,
+  onOpenPlace,
+  onProposeAnyway,
+}: SimilarPlacesSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet
       isOpen={places.length > 0}
       onClose={onClose}
       title={t('reviews.addPlace.similarTitle')}
-      footer={<Button variant="secondary" label={t('reviews.addPlace.isDifferent')} onPress={onProposeAnyway} />}
+      footer={
+        <Button variant="secondary" label={t('reviews.addPlace.isDifferent')} onPress={onProposeAnyway} />
+      }
     >
       <Text tone="secondary">{t('reviews.addPlace.similarMessage')}</Text>
       {places.map((place) => (

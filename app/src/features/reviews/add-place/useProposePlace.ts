@@ -25,7 +25,9 @@ export function useProposePlace(): UseMutationResult<SubmissionResult, Error, Su
 
   return useMutation({
     async mutationFn({ proposal, isKnownDistinct }: Submission): Promise<SubmissionResult> {
-      const similarPlaces = isKnownDistinct ? [] : (await callFunction(findSimilarPlacesContract, proposal)).places;
+      const similarPlaces = isKnownDistinct
+        ? []
+        : (await callFunction(findSimilarPlacesContract, proposal)).places;
       if (similarPlaces.length > 0) return { placeId: null, similarPlaces };
 
       await callFunction(proposePlaceContract, { ...proposal, placeId, confirmedPublicPlace: true });

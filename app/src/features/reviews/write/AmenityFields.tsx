@@ -31,7 +31,13 @@ function AmenityQuestion({ amenity, answer, onChange }: AmenityQuestionProps): R
           {question}
         </Text>
       </View>
-      <SegmentedControl label={question} options={AMENITY_ANSWERS} value={answer} onChange={onChange} getLabel={(value) => t(`reviews.vote.answers.${value}`)} />
+      <SegmentedControl
+        label={question}
+        options={AMENITY_ANSWERS}
+        value={answer}
+        onChange={onChange}
+        getLabel={(value) => t(`reviews.vote.answers.${value}`)}
+      />
     </View>
   );
 }
@@ -60,7 +66,13 @@ export function AmenityFields({ control, earlierAnswers }: AmenityFieldsProps): 
             onChange={(answer) => field.onChange({ ...field.value, [amenity]: answer })}
           />
         ))}
-        {!isExpanded && <Button variant="quiet" label={t('reviews.form.moreAmenities')} onPress={() => setIsExpanded(true)} />}
+        {!isExpanded && (
+          <Button
+            variant="quiet"
+            label={t('reviews.form.moreAmenities')}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </ListGroup>
     </Section>
   );

@@ -28,16 +28,27 @@ function OverallScoreField({ control }: { control: ReviewFormControl }): ReactEl
       <Text role="heading" variant="heading" isCentered>
         {t('reviews.form.overall')}
       </Text>
-      <StarInput label={t('reviews.form.overallLabel')} score={field.value} starSize={40} onChange={field.onChange} />
+      <StarInput
+        label={t('reviews.form.overallLabel')}
+        score={field.value}
+        starSize={40}
+        onChange={field.onChange}
+      />
       <Text variant="label" tone="secondary">
-        {t(score === undefined ? 'reviews.form.scorePrompt' : `reviews.form.scoreWords.${score}`)}
+        {t(score === undefined ? 'reviews.form.scorePrompt' : `reviews.form.scoreWords.stars${score}`)}
       </Text>
       <ScoreError error={fieldState.error} />
     </View>
   );
 }
 
-function SubScoreField({ control, name }: { control: ReviewFormControl; name: (typeof SUB_SCORE_NAMES)[number] }): ReactElement {
+function SubScoreField({
+  control,
+  name,
+}: {
+  control: ReviewFormControl;
+  name: (typeof SUB_SCORE_NAMES)[number];
+}): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const label = t(`places.score.${name}`);

@@ -57,7 +57,13 @@ function PostObstacle({ form, isOnline }: { form: ReviewForm; isOnline: boolean 
   return <ErrorBanner error={form.postError} />;
 }
 
-function ReviewEditor({ placeId, overview }: { placeId: string; overview: ReviewOverview | undefined }): ReactElement {
+function ReviewEditor({
+  placeId,
+  overview,
+}: {
+  placeId: string;
+  overview: ReviewOverview | undefined;
+}): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const place = usePlaceDetail(placeId).data;
@@ -66,7 +72,12 @@ function ReviewEditor({ placeId, overview }: { placeId: string; overview: Review
   const textLimits = { minimum: MIN_REVIEW_TEXT_LENGTH, maximum: formatNumber(MAX_REVIEW_TEXT_LENGTH) };
 
   const discardButton = form.hasDraft && (
-    <IconButton icon={Trash} label={t('reviews.form.discard')} isDisabled={isPosting} onPress={form.confirmDiscard} />
+    <IconButton
+      icon={Trash}
+      label={t('reviews.form.discard')}
+      isDisabled={isPosting}
+      onPress={form.confirmDiscard}
+    />
   );
   const footer = (
     <>

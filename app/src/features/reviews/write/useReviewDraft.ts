@@ -25,7 +25,14 @@ const reviewDraftSchema = reviewFormSchema.extend({
 });
 
 export function createFormValues(review: ReviewView | null, familyAgeBands: AgeBand[]): ReviewFormValues {
-  const emptyContent = { score: 0, safety: 0, cleanliness: 0, kidFun: 0, text: '', childAgeBands: familyAgeBands };
+  const emptyContent = {
+    score: 0,
+    safety: 0,
+    cleanliness: 0,
+    kidFun: 0,
+    text: '',
+    childAgeBands: familyAgeBands,
+  };
   const content = review === null ? emptyContent : reviewContentSchema.parse(review);
   return { ...content, newReviewId: randomUUID(), amenityAnswers: {} };
 }

@@ -13,7 +13,13 @@ import { usePhotoField, type PhotoFieldState } from '../../photos/usePhotoField'
 import { confirmPersonalDetails } from '../../safety/confirmPersonalDetails';
 import { useRefreshReviews } from '../reviewQueries';
 import { useFamilyAgeBands } from '../useFamilyAgeBands';
-import { createFormValues, reviewFormSchema, useReviewDraft, type ReviewFormControl, type ReviewFormValues } from './useReviewDraft';
+import {
+  createFormValues,
+  reviewFormSchema,
+  useReviewDraft,
+  type ReviewFormControl,
+  type ReviewFormValues,
+} from './useReviewDraft';
 
 export interface ReviewForm {
   control: ReviewFormControl;
