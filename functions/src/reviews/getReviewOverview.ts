@@ -17,14 +17,22 @@ async function findOwnReview(firestore: Firestore, user: User, placeId: string):
   return review === undefined ? null : toMemberView(review, user);
 }
 
-export const getReviewOverview = definePublicOperation(getReviewOverviewContract, async (context, { placeId }) => {
-  const { firestore } = context;
-  const [reader] = await Promise.all([findMemberReader(context), requireVisiblePlace(firestore, placeId)]);
-  const [reviewPage, photoPage, ownReview, ownVotes] = await Promise.all([
-    readReviewPage(firestore, reader, { placeId, ageBands: [], cursor: null }, REVIEW_PREVIEW_COUNT),
-    readPlacePhotoPage(firestore, reader, { placeId, cursor: null }),
-    reader && findOwnReview(firestore, reader.user, placeId),
-    reader && getAmenityVotesReference(firestore, reader.user.id, placeId).get(),
-  ]);
-  return { latestReviews: reviewPage.reviews, photoPage, ownReview, ownAmenityAnswers: ownVotes?.data()?.answers ?? {} };
-});
+export const getReviewOverview = definePublicOperation(
+  getReviewOverviewContract,
+  async (context, { placeId }) => {
+    const { firestore } = context;
+    const [reader] = await Promise.all([findMemberReader(context), requireVisiblePlace(firestore, placeId)]);
+    const [reviewPage, photoPage, ownReview, ownVotes] = await Promise.all([
+      readReviewPage(firestore, reader, { placeId, ageBands: [], cursor: null }, REVIEW_PREVIEW_COUNT),
+      readPlacePhotoPage(firestore, reader, { placeId, cursor: null }),
+      reader && findOwnReview(firestore, reader.user, placeId),
+      reader && getAmenityVotesReference(firestore, reader.user.id, placeId).get(),
+    ]);
+    return {
+      latestReviews: reviewPage.reviews,
+      photoPage,
+      ownReview,
+      ownAmenityAnswers: ownVotes?.data()?.answers ?? {},
+    };
+  },
+);

@@ -19,7 +19,11 @@ export async function readPlacePhotoPage(
   reader: MemberReader | null,
   { placeId, cursor }: RequestOf<typeof listPlacePhotosContract>,
 ): Promise<PlacePhotoPage> {
-  const { items, nextCursor } = await readPage(createGalleryQuery(firestore, placeId), cursor, PLACE_PHOTO_PAGE_SIZE);
+  const { items, nextCursor } = await readPage(
+    createGalleryQuery(firestore, placeId),
+    cursor,
+    PLACE_PHOTO_PAGE_SIZE,
+  );
   const photos = items
     .filter(({ ownerId }) => !isHiddenFromReader(reader, ownerId))
     .map(({ id, ownerId }) => ({ id, ownerId: reader === null ? null : ownerId }));
@@ -27,6 +31,9 @@ export async function readPlacePhotoPage(
 }
 
 export const listPlacePhotos = definePublicOperation(listPlacePhotosContract, async (context, request) => {
-  const [reader] = await Promise.all([findMemberReader(context), requireVisiblePlace(context.firestore, request.placeId)]);
+  const [reader] = await Promise.all([
+    findMemberReader(context),
+    requireVisiblePlace(context.firestore, request.placeId),
+  ]);
   return readPlacePhotoPage(context.firestore, reader, request);
 });

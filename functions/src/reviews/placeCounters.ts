@@ -7,7 +7,13 @@ import { getPlaceReference } from '../places/placeDocuments';
 
 export type WriteContext = Pick<Dependencies, 'firestore' | 'clock'>;
 
-const TOTAL_NAMES: (keyof ReviewTotals)[] = ['reviewCount', 'scoreSum', 'safetySum', 'cleanlinessSum', 'kidFunSum'];
+const TOTAL_NAMES: (keyof ReviewTotals)[] = [
+  'reviewCount',
+  'scoreSum',
+  'safetySum',
+  'cleanlinessSum',
+  'kidFunSum',
+];
 
 /** Updates `fields`, keyed by field path, without reading the place, and queues its index row. */
 export function updatePlaceFields(
@@ -31,7 +37,10 @@ export function updateRollup(
   const removed = getReviewContribution(before);
   const added = getReviewContribution(after);
   const changes = [
-    ...TOTAL_NAMES.map((name) => ({ path: `reviewTotals.${name}`, delta: added.totals[name] - removed.totals[name] })),
+    ...TOTAL_NAMES.map((name) => ({
+      path: `reviewTotals.${name}`,
+      delta: added.totals[name] - removed.totals[name],
+    })),
     ...AGE_BANDS.map((band) => ({
       path: `ageBandEndorsements.${band}`,
       delta: Number(added.endorsedAgeBands.includes(band)) - Number(removed.endorsedAgeBands.includes(band)),
@@ -39,6 +48,8 @@ export function updateRollup(
   ].filter(({ delta }) => delta !== 0);
   if (changes.length === 0) return;
 
-  const increments = Object.fromEntries(changes.map(({ path, delta }) => [path, FieldValue.increment(delta)]));
+  const increments = Object.fromEntries(
+    changes.map(({ path, delta }) => [path, FieldValue.increment(delta)]),
+  );
   updatePlaceFields(context, transaction, placeId, increments);
 }

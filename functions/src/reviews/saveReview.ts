@@ -74,7 +74,10 @@ async function replaceReview(
     editedAt: current === null ? null : clock.now(),
   };
   writeReview(context, transaction, current, review);
-  transaction.set(getReviewedPlacesCollection(firestore, user.id).doc(placeId), { reviewId, reviewedAt: clock.now() });
+  transaction.set(getReviewedPlacesCollection(firestore, user.id).doc(placeId), {
+    reviewId,
+    reviewedAt: clock.now(),
+  });
   photoChange.writePhotos(review.status === 'visible');
   screening.recordText();
   return review;

@@ -61,7 +61,9 @@ export function usePhotoDraft(draftName: string): StoredPhotoDraft {
 
   async function discardDraft(): Promise<void> {
     await resetValue();
-    await Promise.all(draft.localPhotos.map(({ fileId }) => photos.deleteDraftFile(fileId).catch(console.warn)));
+    await Promise.all(
+      draft.localPhotos.map(({ fileId }) => photos.deleteDraftFile(fileId).catch(console.warn)),
+    );
   }
 
   return { draft, isLoaded, updateDraft, addPhotos, deleteLocalPhoto, discardDraft };

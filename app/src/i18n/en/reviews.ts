@@ -44,7 +44,13 @@ export const reviews = {
   form: {
     overall: 'How was it for your family?',
     overallLabel: 'Overall',
-    scoreWords: { stars1: 'Not for families', stars2: 'Disappointing', stars3: 'It was fine', stars4: 'Good', stars5: 'We loved it' },
+    scoreWords: {
+      stars1: 'Not for families',
+      stars2: 'Disappointing',
+      stars3: 'It was fine',
+      stars4: 'Good',
+      stars5: 'We loved it',
+    },
     scorePrompt: 'Tap a star',
     scoreMissing: 'Choose from 1 to 5 stars.',
     text: 'Your review',

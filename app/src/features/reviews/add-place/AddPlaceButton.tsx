@@ -9,6 +9,8 @@ import { useGatedAction } from '../../auth/useGatedAction';
 export function AddPlaceButton({ center }: { center: Coordinates }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openForm = useGatedAction('poster', t('reviews.addPlace.signIn'), () => navigation.navigate('AddPlace', { center }));
+  const openForm = useGatedAction('poster', t('reviews.addPlace.signIn'), () =>
+    navigation.navigate('AddPlace', { center }),
+  );
   return <Button variant="quiet" icon={MapPinPlus} label={t('reviews.addPlace.title')} onPress={openForm} />;
 }

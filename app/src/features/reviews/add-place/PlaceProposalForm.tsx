@@ -61,7 +61,8 @@ interface PlaceProposalFormProps {
 
 export function PlaceProposalForm({
   form: { control, handleSubmit },
-  position}: PlaceProposalFormProps): ReactElement {
+  position,
+}: PlaceProposalFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
