@@ -27,7 +27,7 @@ export function usePhotoDraft(draftName: string): StoredPhotoDraft {
     value: draft,
     isLoaded,
     updateValue,
-    reupdateValue,
+    resetValue,
   } = useStoredState({
     name: `photoDraft:${draftName}`,
     schema: photoDraftSchema,
