@@ -1,5 +1,6 @@
 import { useFamilySync } from '../features/family/useFamily';
 import { useInboxMarkerSync } from '../features/notifications/useInbox';
+import { useDraftPhotoCleanup } from '../features/photos/useDraftPhotoCleanup';
 import { useHiddenUsersSync } from '../features/safety/useHiddenUserIds';
 import { useSavedPlaceSync } from '../features/saved-places/useSavedPlaceSync';
 import { useFacilityCacheSync } from '../features/suggestions/useFacilityCacheSync';
@@ -13,5 +14,6 @@ export function BackgroundTasks(): null {
   useFacilityCacheSync();
   useHiddenUsersSync();
   useInboxMarkerSync();
+  useDraftPhotoCleanup();
   return null;
 }

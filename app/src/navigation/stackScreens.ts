@@ -17,10 +17,12 @@ import { suggestionScreens } from '../features/suggestions/screens';
 import { tripScreens } from '../features/trips/screens';
 import type { ScreenDefinition } from './routes';
 import { PlaceDetailScreen } from './screens/PlaceDetailScreen';
+import { TripEditorScreen } from './screens/TripEditorScreen';
 
 /** Every screen that opens above the tabs. */
 export const STACK_SCREENS: ScreenDefinition[] = [
   { name: 'PlaceDetail', component: PlaceDetailScreen, path: 'places/:placeId' },
+  { name: 'TripEditor', component: TripEditorScreen },
   ...authScreens,
   ...searchScreens,
   ...familyScreens,
