@@ -34,6 +34,8 @@ export default defineConfig({
         '--disable-component-update',
         '--disable-sync',
         '--disable-quic',
+        // Without a GPU, emulating one for the page costs far more than drawing it on the CPU.
+        '--disable-gpu-compositing',
       ],
     },
   },
