@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../theme/tokens';
 import { BackButton } from './BackButton';
@@ -11,6 +12,7 @@ import { Text } from './Text';
 const COVER_HEIGHT = 260;
 const BAR_HEIGHT = MIN_TOUCH_TARGET + 2 * SPACING.sm;
 const COLLAPSE_OFFSET = COVER_HEIGHT - BAR_HEIGHT - RADII.sheet;
+const FLUSH_COLLAPSE_OFFSET = 90;
 
 interface HeroScreenProps {
   /** Shown in the bar once the cover has scrolled away. */
@@ -19,11 +21,16 @@ interface HeroScreenProps {
   cover?: ReactNode;
   actions?: ReactNode;
   footer?: ReactNode;
+  /** The cover sets its own height, and `children` their own padding. */
+  isFlush?: boolean;
+  scrollRef?: AnimatedRef<Animated.ScrollView>;
   children: ReactNode;
 }
 
 /** A scrolling screen under a full-width picture, with Back and `actions` fixed above it. */
-export function HeroScreen({ title, cover, actions, footer, children }: HeroScreenProps): ReactElement {
+export function HeroScreen(props: HeroScreenProps): ReactElement {
+  const { title, cover, actions, footer, isFlush, scrollRef, children } = props;
+  const collapseOffset = isFlush ? FLUSH_COLLAPSE_OFFSET : COLLAPSE_OFFSET;
   const isFocused = useIsFocused();
   const [isCollapsed, setIsCollapsed] = useState(false);
   return (
@@ -37,13 +44,14 @@ export function HeroScreen({ title, cover, actions, footer, children }: HeroScre
         </Text>
         {actions}
       </View>
-      <ScrollView
+      <Animated.ScrollView
+        ref={scrollRef}
         scrollEventThrottle={16}
-        onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
+        onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
       >
-        <View style={styles.cover}>{cover}</View>
-        <View style={styles.content}>{children}</View>
-      </ScrollView>
+        <View style={!isFlush && styles.cover}>{cover}</View>
+        <View style={!isFlush && styles.content}>{children}</View>
+      </Animated.ScrollView>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
   );

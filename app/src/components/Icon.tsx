@@ -1,10 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { LucideProps } from 'lucide-react-native';
+import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 import { ICON_STROKE_WIDTH, type Tone } from '../theme/tokens';
 
-export type IconComponent = LucideIcon;
+export type IconComponent = ComponentType<LucideProps>;
 
 interface IconProps {
   icon: IconComponent;

@@ -36,7 +36,10 @@ test.each([
 });
 
 test('after a denial the location sheet opens Settings', async () => {
-  const { platform } = renderWithServices(<LocationPermissionSheet isOpen onClose={() => {}} />);
+  const location = { getPermission: async () => 'denied', getPosition: jest.fn() };
+  const { platform } = renderWithServices(<LocationPermissionSheet isOpen onClose={() => {}} />, {
+    platform: { location },
+  });
   fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
   await waitFor(() => expect(platform.links.openSettings).toHaveBeenCalled());
 });

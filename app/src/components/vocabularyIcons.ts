@@ -16,7 +16,6 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Palette from 'lucide-react-native/icons/palette';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import RollerCoaster from 'lucide-react-native/icons/roller-coaster';
-import Route from 'lucide-react-native/icons/route';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Toilet from 'lucide-react-native/icons/toilet';
@@ -30,6 +29,7 @@ import VolumeOff from 'lucide-react-native/icons/volume-off';
 import WavesLadder from 'lucide-react-native/icons/waves-ladder';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import type { IconComponent } from './Icon';
+import { StrollerIcon } from './StrollerIcon';
 
 export const CATEGORY_ICONS: Record<Category, IconComponent> = {
   playground: Shapes,
@@ -50,7 +50,7 @@ export const CATEGORY_ICONS: Record<Category, IconComponent> = {
 export const AMENITY_ICONS: Record<Amenity, IconComponent> = {
   step_free: Accessibility,
   changing_table: Baby,
-  stroller_friendly: Route,
+  stroller_friendly: StrollerIcon,
   quiet_space: VolumeOff,
   sensory_friendly: Headphones,
   allergy_aware: WheatOff,

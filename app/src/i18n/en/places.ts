@@ -49,7 +49,8 @@ export const places = {
     awaitingApprovalTitle: 'Waiting for a moderator',
     awaitingApproval: 'Only you can see this place until it’s approved.',
     notFoundTitle: 'This place isn’t listed',
-    notFound: 'It may have closed, or been removed from Kinroam.',
+    notFound: 'It may have closed or been removed.',
+    report: 'Report a problem with this place',
     backToMap: 'Back to the map',
   },
   credit: {

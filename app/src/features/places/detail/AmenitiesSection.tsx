@@ -7,6 +7,7 @@ import { Section } from '../../../components/SectionHeader';
 import { AmenityRow } from '../AmenityRow';
 
 const MIN_COLLAPSED_ROW_COUNT = 3;
+const STATE_ORDER = ['yes', 'disputed', 'no', 'unknown'] as const;
 
 interface AmenitiesSectionProps {
   place: PlaceDetail;
@@ -17,9 +18,12 @@ interface AmenitiesSectionProps {
 export function AmenitiesSection({ place, renderAmenityAction }: AmenitiesSectionProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const knownEvidence = place.amenityEvidence.filter(({ state }) => state !== 'unknown');
-  const allEvidence = [...knownEvidence, ...place.amenityEvidence.filter(({ state }) => state === 'unknown')];
-  const collapsedEvidence = allEvidence.slice(0, Math.max(knownEvidence.length, MIN_COLLAPSED_ROW_COUNT));
+  const allEvidence = STATE_ORDER.flatMap((state) =>
+    place.amenityEvidence.filter((evidence) => evidence.state === state),
+  );
+  const collapsedEvidence = allEvidence.filter(
+    ({ state }, index) => state !== 'unknown' || index < MIN_COLLAPSED_ROW_COUNT,
+  );
   const toggleLabel = isExpanded
     ? t('places.detail.showFewerAmenities')
     : t('places.detail.showAllAmenities', { count: allEvidence.length });

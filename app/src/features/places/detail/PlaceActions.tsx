@@ -1,5 +1,6 @@
 import { createPlaceShareText } from '@kinroam/domain/google-maps';
 import type { PlaceSnapshot } from '@kinroam/domain/places';
+import Flag from 'lucide-react-native/icons/flag';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { showErrorNotice } from '../../../components/Notice';
 import { useServices } from '../../../services/services';
+import { useReportAction } from '../../safety/useSafetyActions';
 import { useOpenInGoogleMaps } from '../useOpenInGoogleMaps';
 
 /** Below this window width, at a font scale of 1, the full label leaves no room for a second button. */
@@ -25,6 +27,12 @@ export function SharePlaceButton({ place }: { place: PlaceSnapshot }): ReactElem
       onPress={() => void sharing.shareText(createPlaceShareText(place)).catch(showErrorNotice)}
     />
   );
+}
+
+export function ReportPlaceButton({ placeId }: { placeId: string }): ReactElement {
+  const { t } = useTranslation();
+  const openReport = useReportAction({ type: 'place', id: placeId, parentId: null });
+  return <Button variant="quiet" icon={Flag} label={t('places.detail.report')} onPress={openReport} />;
 }
 
 export function PlaceFooter({

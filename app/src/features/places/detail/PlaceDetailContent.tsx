@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { AboutSection } from './AboutSection';
 import { AmenitiesSection } from './AmenitiesSection';
 import { HoursSection } from './HoursSection';
+import { ReportPlaceButton } from './PlaceActions';
 import { PlaceHeading } from './PlaceHeading';
 import { ScoreCard } from './ScoreCard';
 
@@ -59,6 +60,7 @@ export function PlaceDetailContent({
       />
       <HoursSection place={place} isCurrent={!isShowingSavedData} />
       {isListed && slots.renderReviews(place)}
+      {isListed && <ReportPlaceButton placeId={place.id} />}
       <Text variant="caption" tone="secondary" isCentered>
         {t(`places.credit.${place.credit}`)}
       </Text>

@@ -8,7 +8,7 @@ import { CategoryLabel } from '../CategoryLabel';
 import { OpenStateLabel } from '../OpenStateLabel';
 
 /** A longer name takes the smaller type size. */
-const MAX_LARGE_NAME_LENGTH = 36;
+const MAX_LARGE_NAME_LENGTH = 20;
 
 interface PlaceHeadingProps {
   place: PlaceSnapshot & Partial<Pick<PlaceDetail, 'address'>>;
