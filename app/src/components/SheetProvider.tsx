@@ -6,6 +6,10 @@ import { create } from 'zustand';
 
 const useOpenSheetCount = create<number>(() => 0);
 
+export function useIsSheetOpen(): boolean {
+  return useOpenSheetCount((count) => count > 0);
+}
+
 /** Hides the screens from screen readers while the calling sheet is mounted. */
 export function useSheetModality(): void {
   useEffect(() => {
@@ -15,7 +19,7 @@ export function useSheetModality(): void {
 }
 
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
-  const isSheetOpen = useOpenSheetCount((count) => count > 0);
+  const isSheetOpen = useIsSheetOpen();
   return (
     <BottomSheetModalProvider>
       <View aria-hidden={isSheetOpen} collapsable={false} style={styles.screens}>
