@@ -1,5 +1,6 @@
 import type { Coordinates } from '@kinroam/domain/geo';
 import { getSearchWords, hasWordWithPrefix, normalizeSearchText, type Region } from '@kinroam/domain/search';
+import { listAbbreviationVariants } from './abbreviations';
 import { listEnglishCountryNames } from './countryNames';
 import { EXACT_MATCH_SCORE, getProximity, PREFIX_MATCH_SCORE } from './ranking';
 import type { RegionRow } from './regionStore';
@@ -10,7 +11,9 @@ const HALF_PROXIMITY_METERS = 150_000;
 const ALTERNATE_EXACT_SCORE = 4;
 const ALTERNATE_PREFIX_SCORE = 1;
 /** A city outranks the larger division or country of the same name. */
-const KIND_PENALTIES: Record<Region['kind'], number> = { city: 0, country: 1, division: 1.5 };
+const KIND_PENALTIES: Record<Region['kind'], number> = { city: 0, country: 1, division: 0.5 };
+/** Without a limit, the state of New York would outrank the city. */
+const MAX_DIVISION_POPULATION = 2_000_000;
 
 /** The words that may follow the name, as in "paris texas", "san francisco ca" or "vancouver bc". */
 function listQualifierWords({ divisionName, divisionCode, countryCode }: RegionRow): string[] {
@@ -31,7 +34,10 @@ function isQualifiedName(row: RegionRow, searchName: string, query: string): boo
 function scoreName(row: RegionRow, searchName: string, query: string): number {
   const isExact = searchName === query || isQualifiedName(row, searchName, query);
   if (!isExact && !searchName.startsWith(query)) return 0;
-  if (normalizeSearchText(row.name) === searchName) return isExact ? EXACT_MATCH_SCORE : PREFIX_MATCH_SCORE;
+  const primaryName = normalizeSearchText(row.name);
+  if ([primaryName, ...listAbbreviationVariants(primaryName)].includes(searchName)) {
+    return isExact ? EXACT_MATCH_SCORE : PREFIX_MATCH_SCORE;
+  }
   return isExact ? ALTERNATE_EXACT_SCORE : ALTERNATE_PREFIX_SCORE;
 }
 
@@ -39,6 +45,7 @@ function scoreName(row: RegionRow, searchName: string, query: string): number {
 export function scoreRegion(row: RegionRow, query: string, origin: Coordinates | null): number | null {
   const nameScore = Math.max(0, ...row.searchNames.map((searchName) => scoreName(row, searchName, query)));
   if (nameScore === 0) return null;
-  const sizeScore = Math.log10(1 + row.population) - KIND_PENALTIES[row.kind];
+  const population = row.kind === 'division' ? Math.min(row.population, MAX_DIVISION_POPULATION) : row.population;
+  const sizeScore = Math.log10(1 + population) - KIND_PENALTIES[row.kind];
   return nameScore + sizeScore + PROXIMITY_WEIGHT * getProximity(origin, row, HALF_PROXIMITY_METERS);
 }

@@ -1,4 +1,5 @@
 import { getPrefix, MIN_SEARCH_QUERY_LENGTH, normalizeSearchText } from '@kinroam/domain/search';
+import { listAbbreviationVariants } from '@kinroam/functions/search/abbreviations';
 import {
   getCellDocumentId,
   getPrefixDocumentId,
@@ -11,11 +12,6 @@ import type { GazetteerEntry } from './gazetteer';
 const SHORT_PREFIX_POPULATION = 200_000;
 /** A cell also holds the cities this far outside it, so that a lookup reads one document. */
 const CELL_MARGIN_DEGREES = 1;
-const ABBREVIATIONS = [
-  ['saint ', 'st '],
-  ['mount ', 'mt '],
-  ['fort ', 'ft '],
-] as const;
 
 export type RowsByDocumentId = Map<string, RegionRow[]>;
 
@@ -23,13 +19,6 @@ function appendValue<Value>(valuesByKey: Map<string, Value[]>, key: string, valu
   const values = valuesByKey.get(key);
   if (values) values.push(value);
   else valuesByKey.set(key, [value]);
-}
-
-function listAbbreviationVariants(name: string): string[] {
-  return ABBREVIATIONS.flatMap(([longForm, shortForm]) => {
-    if (name.startsWith(longForm)) return name.replace(longForm, shortForm);
-    return name.startsWith(shortForm) ? name.replace(shortForm, longForm) : [];
-  });
 }
 
 /** Pairs of a prefix and a normalized name that a query with this prefix can match. */

@@ -7,10 +7,10 @@ import {
   type SearchScope,
 } from '@kinroam/domain/search';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { DIRECTORY_TIMEOUT_MS } from '../../services/callFunction';
 import { useIsOnline } from '../../services/connectivity';
 import { useServices } from '../../services/services';
+import { useDebouncedValue } from '../../services/useDebouncedValue';
 
 const DEBOUNCE_MS = 250;
 
@@ -20,20 +20,11 @@ export type SearchState =
   /** While `isUpdating`, the results belong to an earlier query. */
   | { status: 'loaded'; results: SearchResult[]; isUpdating: boolean };
 
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
-
 /** Each query has its own cache entry, so that a late response never replaces a newer one. */
 export function useSearchResults(query: string, scope: SearchScope, origin: Coordinates | null): SearchState {
   const { callFunction } = useServices();
   const isOnline = useIsOnline();
-  const request = { query: useDebouncedText(query), scope, origin: origin && roundCoordinates(origin) };
+  const request = { query: useDebouncedValue(query, DEBOUNCE_MS), scope, origin: origin && roundCoordinates(origin) };
   const isRequestValid = request.query.length >= MIN_SEARCH_QUERY_LENGTH;
   const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
     queryKey: ['search', request],

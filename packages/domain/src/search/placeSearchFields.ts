@@ -95,7 +95,9 @@ export function getPlaceSearchFields(place: SearchablePlace): PlaceSearchFields 
     ...place.alternateNames.flatMap((name) => listNameKeys(name, [])),
   ]);
   const rank = getPlaceProminence(place) - getSearchWords(place.name).length;
-  return { searchRanks: Object.fromEntries([...keys].slice(0, MAX_PLACE_SEARCH_KEYS).map((key) => [key, rank])) };
+  return {
+    searchRanks: Object.fromEntries([...keys].slice(0, MAX_PLACE_SEARCH_KEYS).map((key) => [key, rank])),
+  };
 }
 
 /** The key of the places that match `queryWords`. Of a long query, the last word often names the city. */
