@@ -11,4 +11,3 @@ export function listAbbreviationVariants(name: string): string[] {
     return name.startsWith(shortForm) ? name.replace(shortForm, longForm) : [];
   });
 }
-

@@ -45,7 +45,8 @@ function scoreName(row: RegionRow, searchName: string, query: string): number {
 export function scoreRegion(row: RegionRow, query: string, origin: Coordinates | null): number | null {
   const nameScore = Math.max(0, ...row.searchNames.map((searchName) => scoreName(row, searchName, query)));
   if (nameScore === 0) return null;
-  const population = row.kind === 'division' ? Math.min(row.population, MAX_DIVISION_POPULATION) : row.population;
+  const population =
+    row.kind === 'division' ? Math.min(row.population, MAX_DIVISION_POPULATION) : row.population;
   const sizeScore = Math.log10(1 + population) - KIND_PENALTIES[row.kind];
   return nameScore + sizeScore + PROXIMITY_WEIGHT * getProximity(origin, row, HALF_PROXIMITY_METERS);
 }

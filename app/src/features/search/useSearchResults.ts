@@ -24,7 +24,11 @@ export type SearchState =
 export function useSearchResults(query: string, scope: SearchScope, origin: Coordinates | null): SearchState {
   const { callFunction } = useServices();
   const isOnline = useIsOnline();
-  const request = { query: useDebouncedValue(query, DEBOUNCE_MS), scope, origin: origin && roundCoordinates(origin) };
+  const request = {
+    query: useDebouncedValue(query, DEBOUNCE_MS),
+    scope,
+    origin: origin && roundCoordinates(origin),
+  };
   const isRequestValid = request.query.length >= MIN_SEARCH_QUERY_LENGTH;
   const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
     queryKey: ['search', request],
