@@ -5,7 +5,11 @@ import { createRequire } from 'node:module';
 import type OpeningHours from 'opening_hours';
 
 const MAX_CACHED_PARSER_COUNT = 200;
-const MAX_CACHED_DAY_COUNT = 100_000;
+const MAX_CACHED_DAY_COUNT = 50_000;
+
+/** As in "Su,PH" or "PH,Su". */
+const HOLIDAY_IN_DAY_LIST_PATTERN = /(?<=Mo|Tu|We|Th|Fr|Sa|Su), ?PH\b|\bPH, ?/g;
+const HOLIDAY_RULE_PATTERN = /(^|[;,]) *PH\b[^;]*/g;
 
 // A parser holds tens of kilobytes of closures, so few are kept, and their results are kept longer.
 const parsers = new LRUCache<string, OpeningHours>({ max: MAX_CACHED_PARSER_COUNT });
@@ -24,6 +28,27 @@ function getParser(openingHours: string, countryCode: string): OpeningHours {
   const parser = new Parser(openingHours, { lat: 0, lon: 0, address });
   parsers.set(key, parser);
   return parser;
+}
+
+const holidaySupportByCountry = new Map<string, boolean>();
+
+/** The library throws, and logs an error, for a country whose public holidays it lacks. */
+function hasPublicHolidays(countryCode: string): boolean {
+  if (!holidaySupportByCountry.has(countryCode)) {
+    try {
+      getParser('PH', countryCode).getState();
+      holidaySupportByCountry.set(countryCode, true);
+    } catch {
+      holidaySupportByCountry.set(countryCode, false);
+    }
+  }
+  return holidaySupportByCountry.get(countryCode) === true;
+}
+
+/** Without holiday dates, "Tu-Su 09:00-18:00; PH off" is still right on ordinary days. */
+function removeUnsupportedHolidays(openingHours: string, countryCode: string): string {
+  if (!/\bPH\b/.test(openingHours) || hasPublicHolidays(countryCode)) return openingHours;
+  return openingHours.replace(HOLIDAY_IN_DAY_LIST_PATTERN, '').replace(HOLIDAY_RULE_PATTERN, '');
 }
 
 /** The library reads and returns wall-clock fields, so server-local dates stand for the place's local time. */
@@ -54,7 +79,8 @@ export function expandOpeningHours(
 
   let intervals: OpenInterval[] | null;
   try {
-    intervals = computeIntervals(getParser(openingHours, countryCode), localDate);
+    const parser = getParser(removeUnsupportedHolidays(openingHours, countryCode), countryCode);
+    intervals = computeIntervals(parser, localDate);
   } catch {
     intervals = null;
   }

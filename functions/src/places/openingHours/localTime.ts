@@ -1,19 +1,30 @@
 import { MINUTE_MS, toMinuteOfDay } from '@kinroam/domain/time';
+import { LRUCache } from 'lru-cache';
+
+const MAX_CACHED_OFFSET_COUNT = 5_000;
 
 export interface LocalDateTime {
   localDate: string;
   minuteOfDay: number;
 }
 
-// Constructing a formatter costs about 100 times as much as using one.
+// A wide viewport asks for the same few offsets for thousands of places, and Intl is slow.
 const offsetFormatters = new Map<string, Intl.DateTimeFormat>();
+const cachedOffsets = new LRUCache<string, number>({ max: MAX_CACHED_OFFSET_COUNT });
 
-export function getUtcOffsetMinutes(timeZone: string, timestamp: number): number {
+function computeUtcOffsetMinutes(timeZone: string, timestamp: number): number {
   const formatter =
     offsetFormatters.get(timeZone) ?? new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
   offsetFormatters.set(timeZone, formatter);
   const [, sign, offset = '00:00'] = /GMT([+-])(\d\d:\d\d)/.exec(formatter.format(timestamp)) ?? [];
   return toMinuteOfDay(offset) * (sign === '-' ? -1 : 1);
+}
+
+export function getUtcOffsetMinutes(timeZone: string, timestamp: number): number {
+  const key = `${timeZone}|${Math.floor(timestamp / MINUTE_MS)}`;
+  const offsetMinutes = cachedOffsets.get(key) ?? computeUtcOffsetMinutes(timeZone, timestamp);
+  cachedOffsets.set(key, offsetMinutes);
+  return offsetMinutes;
 }
 
 export function toLocalDateTime(timeZone: string, timestamp: number): LocalDateTime {

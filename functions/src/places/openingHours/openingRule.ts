@@ -6,11 +6,12 @@ export interface OpeningRule extends Coordinates {
   /** OpenStreetMap `opening_hours` syntax, or null for the daylight rule. */
   openingHours: string | null;
   timeZone: string;
-  /** Selects the public holidays. */
+  /** Selects the holidays. Empty when the hours name none, so that countries share parsed hours. */
   countryCode: string;
 }
 
 const DAYLIGHT_CATEGORIES: Category[] = ['playground', 'park', 'beach'];
+const HOLIDAY_PATTERN = /\b[PS]H\b/i;
 
 /** Half a degree moves sunrise and sunset by about a minute. */
 function roundToHalfDegree(degrees: number): number {
@@ -21,5 +22,5 @@ function roundToHalfDegree(degrees: number): number {
 export function getOpeningRule(place: Place): OpeningRule | null {
   const { openingHours, timeZone, countryCode, category, lat, lng } = applyCorrections(place);
   if (openingHours === null && !DAYLIGHT_CATEGORIES.includes(category)) return null;
-  return { openingHours, timeZone, countryCode, lat: roundToHalfDegree(lat), lng: roundToHalfDegree(lng) };
+  return { openingHours, timeZone, countryCode: HOLIDAY_PATTERN.test(openingHours ?? '') ? countryCode : '', lat: roundToHalfDegree(lat), lng: roundToHalfDegree(lng) };
 }

@@ -46,17 +46,25 @@ export function getOpeningSchedule(
   return expandOpeningRule(getOpeningRule(place), startDate, dayCount);
 }
 
-// The rows of a cached leaf share rule objects, so each rule is evaluated once a minute.
-const latestOpenStates = new WeakMap<OpeningRule, { epochMinute: number; openState: OpenState }>();
+interface Evaluation {
+  epochMinute: number;
+  localDate: string;
+  schedule: OpeningSchedule | null;
+  openState: OpenState;
+}
+
+// The rows of a cached leaf share rule objects, so each rule is expanded once a day and evaluated once a minute.
+const latestEvaluations = new WeakMap<OpeningRule, Evaluation>();
 
 export function getOpenState(rule: OpeningRule | null, timestamp: number): OpenState {
   if (rule === null) return UNKNOWN_OPEN_STATE;
   const epochMinute = Math.floor(timestamp / MINUTE_MS);
-  const latest = latestOpenStates.get(rule);
+  const latest = latestEvaluations.get(rule);
   if (latest?.epochMinute === epochMinute) return latest.openState;
 
   const { localDate, minuteOfDay } = toLocalDateTime(rule.timeZone, timestamp);
-  const openState = getOpenStateAt(expandOpeningRule(rule, localDate, 2), localDate, minuteOfDay);
-  latestOpenStates.set(rule, { epochMinute, openState });
+  const schedule = latest?.localDate === localDate ? latest.schedule : expandOpeningRule(rule, localDate, 2);
+  const openState = getOpenStateAt(schedule, localDate, minuteOfDay);
+  latestEvaluations.set(rule, { epochMinute, localDate, schedule, openState });
   return openState;
 }

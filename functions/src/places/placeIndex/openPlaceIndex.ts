@@ -14,7 +14,7 @@ import type { PlaceRow } from './placeRow';
 export const PLACE_INDEX_RUNTIME_OPTIONS = { memory: '512MiB' } satisfies RuntimeOptions;
 
 const MAX_CACHED_POINT_COUNT = 2_000_000;
-const MAX_CACHED_ROW_COUNT = 200_000;
+const MAX_CACHED_ROW_COUNT = 150_000;
 /** A request for at most this many leaves reads their names too, which saves a second read for the pins. */
 const MAX_UNMASKED_LEAF_COUNT = 16;
 /** Bounds the size of one response from Firestore. */

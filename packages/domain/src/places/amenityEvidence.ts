@@ -16,20 +16,23 @@ export type AmenityEvidence = z.infer<typeof amenityEvidenceSchema>;
 type AmenitySources = Pick<Place, 'sourceAmenities' | 'amenityVotes'>;
 
 /** The parents' majority outranks map data, and a tie is disputed. */
-export function getAmenityEvidence(place: AmenitySources, amenity: Amenity): AmenityEvidence {
-  const { yesCount = 0, noCount = 0, lastVotedAt = null } = place.amenityVotes[amenity] ?? {};
-  if (yesCount + noCount > 0) {
-    const majority = yesCount > noCount ? 'yes' : 'no';
-    const state = yesCount === noCount ? 'disputed' : majority;
-    return { amenity, state, source: 'parents', yesCount, noCount, lastVotedAt };
-  }
-
-  const noVotes = { amenity, yesCount: 0, noCount: 0, lastVotedAt: null };
+function getAmenityState(place: AmenitySources, amenity: Amenity): AmenityEvidence['state'] {
+  const { yesCount = 0, noCount = 0 } = place.amenityVotes[amenity] ?? {};
+  if (yesCount !== noCount) return yesCount > noCount ? 'yes' : 'no';
+  if (yesCount > 0) return 'disputed';
   const sourceValue = place.sourceAmenities[amenity];
-  if (sourceValue === undefined) return { ...noVotes, state: 'unknown', source: 'none' };
-  return { ...noVotes, state: sourceValue ? 'yes' : 'no', source: 'map_data' };
+  if (sourceValue === undefined) return 'unknown';
+  return sourceValue ? 'yes' : 'no';
+}
+
+export function getAmenityEvidence(place: AmenitySources, amenity: Amenity): AmenityEvidence {
+  const state = getAmenityState(place, amenity);
+  const { yesCount = 0, noCount = 0, lastVotedAt = null } = place.amenityVotes[amenity] ?? {};
+  if (yesCount + noCount > 0) return { amenity, state, source: 'parents', yesCount, noCount, lastVotedAt };
+  const source = state === 'unknown' ? 'none' : 'map_data';
+  return { amenity, state, source, yesCount: 0, noCount: 0, lastVotedAt: null };
 }
 
 export function listAmenities(place: AmenitySources, state: AmenityEvidence['state']): Amenity[] {
-  return AMENITIES.filter((amenity) => getAmenityEvidence(place, amenity).state === state);
+  return AMENITIES.filter((amenity) => getAmenityState(place, amenity) === state);
 }

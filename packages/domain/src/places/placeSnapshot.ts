@@ -8,7 +8,7 @@ import { AGE_BANDS, type AgeBand } from './vocabulary';
 export const MIN_AGE_BAND_ENDORSEMENTS = 2;
 
 export function applyCorrections(place: Place): Place {
-  return { ...place, ...place.corrections };
+  return Object.keys(place.corrections).length === 0 ? place : { ...place, ...place.corrections };
 }
 
 function listSuitableAgeBands({ ageBands, ageBandEndorsements }: Place): AgeBand[] {
