@@ -21,7 +21,9 @@ test("the schedule covers seven days from the place's own date", async () => {
 
 test('sub-scores appear with the third review', async () => {
   expect((await storeAndGetPlace({ reviewTotals: createReviewTotals(9, 2) })).subScores).toBeNull();
-  const { subScores } = await storeAndGetPlace({ reviewTotals: { ...createReviewTotals(12, 3), safetySum: 14 } });
+  const { subScores } = await storeAndGetPlace({
+    reviewTotals: { ...createReviewTotals(12, 3), safetySum: 14 },
+  });
   expect(subScores).toEqual({ safety: 4.7, cleanliness: 4, kidFun: 4 });
 });
 

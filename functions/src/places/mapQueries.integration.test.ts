@@ -1,8 +1,19 @@
 import { getDistanceMeters, isWithinBounds } from '@kinroam/domain/geo';
-import { EMPTY_FILTERS, matchesPlaceFilters, PLACE_LIST_PAGE_SIZE, queryMapContract, toPlaceSnapshot } from '@kinroam/domain/places';
+import {
+  EMPTY_FILTERS,
+  matchesPlaceFilters,
+  PLACE_LIST_PAGE_SIZE,
+  queryMapContract,
+  toPlaceSnapshot,
+} from '@kinroam/domain/places';
 import { WORLD_BOUNDS } from '@kinroam/domain/spatial';
 import fc from 'fast-check';
-import { coordinatesArbitrary, filtersArbitrary, placeArbitrary, viewportArbitrary } from '../../../packages/domain/test/placeArbitraries';
+import {
+  coordinatesArbitrary,
+  filtersArbitrary,
+  placeArbitrary,
+  viewportArbitrary,
+} from '../../../packages/domain/test/placeArbitraries';
 import { createTestPlace } from '../../../packages/domain/test/placeFixtures';
 import { getPhoneViewport } from '../../../packages/domain/test/viewport';
 import { countDocumentReads } from '../../test/countDocumentReads';
@@ -22,7 +33,12 @@ function indexPlaces(places) {
 }
 
 function callQueryMap(request = {}) {
-  return backend.callOperation(null, queryMap, { bounds: WORLD_BOUNDS, zoom: 0, filters: EMPTY_FILTERS, ...request });
+  return backend.callOperation(null, queryMap, {
+    bounds: WORLD_BOUNDS,
+    zoom: 0,
+    filters: EMPTY_FILTERS,
+    ...request,
+  });
 }
 
 function callListPlaces(request = {}) {
@@ -34,7 +50,12 @@ beforeAll(() => backend.clock.setTime(Date.parse('2027-01-12T12:00Z')));
 
 test('an empty directory gives empty results', async () => {
   await backend.clearFirestore();
-  expect(await callQueryMap()).toEqual({ placeCount: 0, clusters: [], pins: [], mostRestrictiveFilter: null });
+  expect(await callQueryMap()).toEqual({
+    placeCount: 0,
+    clusters: [],
+    pins: [],
+    mostRestrictiveFilter: null,
+  });
   expect(await callListPlaces()).toEqual({ places: [], nextOffset: null });
 });
 
@@ -65,15 +86,22 @@ test('a city costs two reads cold and one warm', async () => {
 
 test('a world of pins with the longest names fits in 20 kB', async () => {
   const createDistantPlace = (_, index) =>
-    createTestPlace({ name: '遊'.repeat(120), lat: (index % 10) * 15 - 70, lng: Math.floor(index / 10) * 30 - 170 });
+    createTestPlace({
+      name: '遊'.repeat(120),
+      lat: (index % 10) * 15 - 70,
+      lng: Math.floor(index / 10) * 30 - 170,
+    });
   await indexPlaces(Array.from({ length: 120 }, createDistantPlace));
   const result = await callQueryMap({ zoom: 20 });
   expect(Buffer.byteLength(JSON.stringify({ result }))).toBeLessThanOrEqual(20_000);
 });
 
-test.each([{ zoom: 21 }, { bounds: { ...WORLD_BOUNDS, north: 91 } }, { filters: {} }])('%j is refused', async (request) => {
-  await expect(callQueryMap(request)).rejects.toMatchObject({ reason: 'invalid_request' });
-});
+test.each([{ zoom: 21 }, { bounds: { ...WORLD_BOUNDS, north: 91 } }, { filters: {} }])(
+  '%j is refused',
+  async (request) => {
+    await expect(callQueryMap(request)).rejects.toMatchObject({ reason: 'invalid_request' });
+  },
+);
 
 describe('on a directory of many leaves', () => {
   let summaries;
@@ -84,9 +112,11 @@ describe('on a directory of many leaves', () => {
 
   beforeAll(async () => {
     const templates = fc.sample(placeArbitrary, 997);
-    const places = fc
-      .sample(coordinatesArbitrary, 30_000)
-      .map((coordinates, index) => ({ ...templates[index % templates.length], ...coordinates, id: `row-${index}` }));
+    const places = fc.sample(coordinatesArbitrary, 30_000).map((coordinates, index) => ({
+      ...templates[index % templates.length],
+      ...coordinates,
+      id: `row-${index}`,
+    }));
     await indexPlaces(places);
     summaries = places.map((place) => ({
       ...toPlaceSnapshot(place),
@@ -129,14 +159,22 @@ describe('on a directory of many leaves', () => {
   test('a list page equals a brute-force sort by distance', async () => {
     const offsetArbitrary = fc.constantFrom(0, 30, 990);
     await fc.assert(
-      fc.asyncProperty(viewportArbitrary, filtersArbitrary, coordinatesArbitrary, offsetArbitrary, async ({ bounds }, filters, origin, offset) => {
-        const getDistance = (place) => getDistanceMeters(origin, place);
-        const expectedDistances = filterByBruteForce(bounds, filters)
-          .map(getDistance)
-          .sort((first, second) => first - second);
-        const { places } = await callListPlaces({ bounds, filters, origin, offset });
-        expect(places.map(getDistance)).toEqual(expectedDistances.slice(offset, offset + PLACE_LIST_PAGE_SIZE));
-      }),
+      fc.asyncProperty(
+        viewportArbitrary,
+        filtersArbitrary,
+        coordinatesArbitrary,
+        offsetArbitrary,
+        async ({ bounds }, filters, origin, offset) => {
+          const getDistance = (place) => getDistanceMeters(origin, place);
+          const expectedDistances = filterByBruteForce(bounds, filters)
+            .map(getDistance)
+            .sort((first, second) => first - second);
+          const { places } = await callListPlaces({ bounds, filters, origin, offset });
+          expect(places.map(getDistance)).toEqual(
+            expectedDistances.slice(offset, offset + PLACE_LIST_PAGE_SIZE),
+          );
+        },
+      ),
       { numRuns: 50 },
     );
   });

@@ -14,7 +14,12 @@ const HOTSPOTS = [
 const offsetArbitrary = fc.noBias(fc.integer({ min: -1e6, max: 1e6 })).map((offset) => offset / 1e6);
 
 export const coordinatesArbitrary = fc
-  .tuple(fc.constantFrom(...HOTSPOTS), fc.constantFrom(0, 0.001, 0.1, 5, 100), offsetArbitrary, offsetArbitrary)
+  .tuple(
+    fc.constantFrom(...HOTSPOTS),
+    fc.constantFrom(0, 0.001, 0.1, 5, 100),
+    offsetArbitrary,
+    offsetArbitrary,
+  )
   .map(([hotspot, spread, latOffset, lngOffset]) => {
     const lng = hotspot.lng + lngOffset * spread;
     return {
@@ -31,7 +36,9 @@ export const placeArbitrary = fc
     ageBands: fc.subarray([...AGE_BANDS]),
     interests: fc.subarray([...INTERESTS]),
     sourceAmenities: fc.dictionary(fc.constantFrom(...AMENITIES), fc.boolean(), { noNullPrototype: true }),
-    reviewTotals: fc.integer({ min: 7, max: 35 }).chain((sum) => fc.constantFrom(createReviewTotals(sum, 7), createReviewTotals(0, 0))),
+    reviewTotals: fc
+      .integer({ min: 7, max: 35 })
+      .chain((sum) => fc.constantFrom(createReviewTotals(sum, 7), createReviewTotals(0, 0))),
     coverPhotoId: fc.constantFrom(null, 'photo-1'),
     openingHours: fc.constantFrom(null, null, '24/7', 'Mo-Fr 09:00-17:00', 'sunrise-sunset', 'ask inside'),
     timeZone: fc.constantFrom('Europe/London', 'Pacific/Fiji'),
@@ -52,7 +59,10 @@ export const filtersArbitrary = fc
     }),
     fc.subarray(Object.keys(EMPTY_FILTERS), { maxLength: 3 }),
   )
-  .map(([values, groups]) => ({ ...EMPTY_FILTERS, ...Object.fromEntries(groups.map((group) => [group, values[group]])) }));
+  .map(([values, groups]) => ({
+    ...EMPTY_FILTERS,
+    ...Object.fromEntries(groups.map((group) => [group, values[group]])),
+  }));
 
 const zoomArbitrary = fc.noBias(fc.integer({ min: 0, max: 200 })).map((tenths) => tenths / 10);
 
@@ -64,7 +74,12 @@ export const phoneViewportArbitrary = fc
 export const viewportArbitrary = fc.oneof(
   phoneViewportArbitrary,
   fc.tuple(coordinatesArbitrary, coordinatesArbitrary, zoomArbitrary).map(([first, second, zoom]) => ({
-    bounds: { west: first.lng, south: Math.min(first.lat, second.lat), east: second.lng, north: Math.max(first.lat, second.lat) },
+    bounds: {
+      west: first.lng,
+      south: Math.min(first.lat, second.lat),
+      east: second.lng,
+      north: Math.max(first.lat, second.lat),
+    },
     zoom,
   })),
 );

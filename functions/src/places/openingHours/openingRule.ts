@@ -22,5 +22,11 @@ function roundToHalfDegree(degrees: number): number {
 export function getOpeningRule(place: Place): OpeningRule | null {
   const { openingHours, timeZone, countryCode, category, lat, lng } = applyCorrections(place);
   if (openingHours === null && !DAYLIGHT_CATEGORIES.includes(category)) return null;
-  return { openingHours, timeZone, countryCode: HOLIDAY_PATTERN.test(openingHours ?? '') ? countryCode : '', lat: roundToHalfDegree(lat), lng: roundToHalfDegree(lng) };
+  return {
+    openingHours,
+    timeZone,
+    countryCode: HOLIDAY_PATTERN.test(openingHours ?? '') ? countryCode : '',
+    lat: roundToHalfDegree(lat),
+    lng: roundToHalfDegree(lng),
+  };
 }

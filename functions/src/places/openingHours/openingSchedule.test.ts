@@ -33,7 +33,9 @@ describe('opening hours', () => {
   });
 
   test('hours past midnight continue on the next date', () => {
-    expect(getIntervalsOn({ openingHours: 'Mo 18:00-02:00' }, '2027-01-12')).toEqual([{ start: 0, end: 120 }]);
+    expect(getIntervalsOn({ openingHours: 'Mo 18:00-02:00' }, '2027-01-12')).toEqual([
+      { start: 0, end: 120 },
+    ]);
   });
 
   test("public holidays are those of the place's country", () => {
@@ -46,7 +48,9 @@ describe('opening hours', () => {
     '%j keeps its ordinary days in a country without holiday dates',
     (openingHours) => {
       jest.spyOn(console, 'error').mockImplementation(() => undefined);
-      expect(getIntervalsOn({ openingHours, countryCode: 'BO' }, '2027-01-12')).toEqual([{ start: 540, end: 1020 }]);
+      expect(getIntervalsOn({ openingHours, countryCode: 'BO' }, '2027-01-12')).toEqual([
+        { start: 540, end: 1020 },
+      ]);
     },
   );
 
@@ -55,15 +59,34 @@ describe('opening hours', () => {
     expect(Math.abs(end - (15 * 60 + 49))).toBeLessThan(5);
   });
 
-  test.each(['ask inside', '"by appointment"', '99:00-17:00', ''])('hours of %j are unknown', (openingHours) => {
-    expect(getStateAt({ ...museum, openingHours }, '2027-01-12T19:00Z').status).toBe('unknown');
-  });
+  test.each(['ask inside', '"by appointment"', '99:00-17:00', ''])(
+    'hours of %j are unknown',
+    (openingHours) => {
+      expect(getStateAt({ ...museum, openingHours }, '2027-01-12T19:00Z').status).toBe('unknown');
+    },
+  );
 
   test('any combination of tokens gives a valid schedule or none', () => {
-    const tokens = ['Mo-Fr', 'PH', 'Jan', 'off', '09:00-17:00', '22:00-03:00', '10:00+', 'dawn-dusk', ';', ',', '||'];
+    const tokens = [
+      'Mo-Fr',
+      'PH',
+      'Jan',
+      'off',
+      '09:00-17:00',
+      '22:00-03:00',
+      '10:00+',
+      'dawn-dusk',
+      ';',
+      ',',
+      '||',
+    ];
     fc.assert(
       fc.property(fc.array(fc.constantFrom(...tokens)), (parts) => {
-        const schedule = getOpeningSchedule(createTestPlace({ openingHours: parts.join(' ') }), '2027-01-11', 3);
+        const schedule = getOpeningSchedule(
+          createTestPlace({ openingHours: parts.join(' ') }),
+          '2027-01-11',
+          3,
+        );
         expect(openingScheduleSchema.nullable().safeParse(schedule).success).toBe(true);
       }),
     );

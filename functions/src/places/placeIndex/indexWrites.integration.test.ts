@@ -112,7 +112,11 @@ describe('row updates', () => {
 describe('a rebuild', () => {
   test('indexes only visible places', async () => {
     const place = createTestPlace();
-    await writeAndQueue(place, createTestPlace({ status: 'hidden' }), createTestPlace({ status: 'pending_review' }));
+    await writeAndQueue(
+      place,
+      createTestPlace({ status: 'hidden' }),
+      createTestPlace({ status: 'pending_review' }),
+    );
     expect(await rebuildPlaceIndex(firestore)).toEqual({ placeCount: 1, leafCount: 1 });
   });
 
@@ -133,7 +137,9 @@ describe('a rebuild', () => {
 
   test('that fails leaves the old index readable', async () => {
     await writeAndApply(createTestPlace());
-    await expect(replacePlaceIndex(firestore, () => Promise.reject(new Error('Interrupted')))).rejects.toThrow();
+    await expect(
+      replacePlaceIndex(firestore, () => Promise.reject(new Error('Interrupted'))),
+    ).rejects.toThrow();
     expect(await listCurrentRows()).toHaveLength(1);
   });
 

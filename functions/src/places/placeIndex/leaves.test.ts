@@ -34,7 +34,12 @@ test('a leaf splits on bytes before it reaches the row limit', () => {
 });
 
 test('more rows at one point than a leaf holds are all kept', () => {
-  const leaves = [...buildLeaves(createRows(MAX_LEAF_ROW_COUNT + 2, () => ({})), '')];
+  const leaves = [
+    ...buildLeaves(
+      createRows(MAX_LEAF_ROW_COUNT + 2, () => ({})),
+      '',
+    ),
+  ];
   expect(leaves.map(({ entry }) => entry.rowCount)).toEqual([2_001, 2_001]);
 });
 

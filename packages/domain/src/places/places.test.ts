@@ -41,10 +41,16 @@ test.each([
   [true, 1, 2, 'no', 'parents'],
   [false, 1, 0, 'yes', 'parents'],
   [true, 2, 2, 'disputed', 'parents'],
-])('map data %s with %i yes and %i no votes is %s from %s', (sourceValue, yesCount, noCount, state, source) => {
-  const place = { sourceAmenities: { fenced: sourceValue }, amenityVotes: { fenced: { yesCount, noCount, lastVotedAt: 1 } } };
-  expect(getAmenityEvidence(place, 'fenced')).toMatchObject({ state, source });
-});
+])(
+  'map data %s with %i yes and %i no votes is %s from %s',
+  (sourceValue, yesCount, noCount, state, source) => {
+    const place = {
+      sourceAmenities: { fenced: sourceValue },
+      amenityVotes: { fenced: { yesCount, noCount, lastVotedAt: 1 } },
+    };
+    expect(getAmenityEvidence(place, 'fenced')).toMatchObject({ state, source });
+  },
+);
 
 describe('matchesPlaceFilters', () => {
   const zoo = { category: 'zoo', ageBands: ['3-5'], sourceAmenities: { step_free: true } };
@@ -58,7 +64,12 @@ describe('matchesPlaceFilters', () => {
     ['toilets are absent by default', { category: 'toilets' }, {}, false],
     ['toilets appear when asked for', { category: 'toilets' }, { categories: ['toilets'] }, true],
     ['a minimum score excludes New', { reviewTotals: createReviewTotals(10, 2) }, { minScore: 1 }, false],
-    ['a mean of 3.96 meets a minimum of 4', { reviewTotals: createReviewTotals(99, 25) }, { minScore: 4 }, true],
+    [
+      'a mean of 3.96 meets a minimum of 4',
+      { reviewTotals: createReviewTotals(99, 25) },
+      { minScore: 4 },
+      true,
+    ],
   ])('%s', (_title, place, filters, isMatch) => {
     expect(matchesPlaceFilters(createSummary(place), { ...EMPTY_FILTERS, ...filters })).toBe(isMatch);
   });
@@ -106,7 +117,10 @@ describe('getOpenStateAt', () => {
     ['always open', allDay, 0, 'open', null],
     ['closed for days', [], 600, 'closed', null],
   ])('%s', (_title, intervals, minuteOfDay, status, changesAt) => {
-    const schedule = { source: 'hours', intervalsByDate: { '2027-01-11': intervals, '2027-01-12': intervals } };
+    const schedule = {
+      source: 'hours',
+      intervalsByDate: { '2027-01-11': intervals, '2027-01-12': intervals },
+    };
     expect(getOpenStateAt(schedule, '2027-01-11', minuteOfDay)).toEqual({ status, changesAt });
   });
 });

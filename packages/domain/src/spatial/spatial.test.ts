@@ -44,7 +44,9 @@ test("a cluster's bounds hold all of its places", () => {
     fc.property(viewportArbitrary, (viewport) => {
       const { clusters, visiblePoints } = clusterViewport(viewport);
       for (const { bounds, count } of clusters) {
-        expect(visiblePoints.filter((point) => isWithinBounds(point, bounds)).length).toBeGreaterThanOrEqual(count);
+        expect(visiblePoints.filter((point) => isWithinBounds(point, bounds)).length).toBeGreaterThanOrEqual(
+          count,
+        );
       }
     }),
     { numRuns: 40 },
@@ -55,7 +57,10 @@ test('a pan leaves the markers in the middle of the screen unchanged', () => {
   const center = { lat: 37.76, lng: -122.43 };
   const middle = getPhoneViewport(center, 13);
   const listMiddleMarkers = (lng) => {
-    const { clusters, pins } = clusterViewport({ bounds: getPhoneViewport({ ...center, lng }, 11), zoom: 11 });
+    const { clusters, pins } = clusterViewport({
+      bounds: getPhoneViewport({ ...center, lng }, 11),
+      zoom: 11,
+    });
     return [...clusters, ...pins].filter((marker) => isWithinBounds(marker, middle));
   };
   expect(listMiddleMarkers(center.lng)).not.toEqual([]);
