@@ -20,9 +20,10 @@ export async function signInTestUser({ family = {}, ...overrides } = {}) {
     ...overrides,
   };
   const children = [{ ageBand: '3-5', interests: [], needs: [] }];
-  await writeStoredValue(getUserStorageKey(user.id, 'family'), {
-    family: family && { home: null, children, savedFilters: null, ...family },
-  });
+  await writeStoredValue(
+    getUserStorageKey(user.id, 'family'),
+    family === null ? 'absent' : { home: null, children, savedFilters: null, ...family },
+  );
   useCurrentUserStore.setState({ userId: user.id });
   useSessionStore.setState({ user });
   return user;

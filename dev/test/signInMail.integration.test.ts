@@ -6,10 +6,13 @@ import { once } from 'node:events';
 import { setUpTestBackend } from '../../functions/test/testBackend';
 import { createSmtpServer } from '../backend/mailServer';
 
+jest.mock('firebase-functions/logger');
+
 const { auth, clock, settings, callOperation } = setUpTestBackend();
 const mailbox = [];
 const smtpServer = createSmtpServer((mail) => mailbox.push(mail));
-smtpServer.onRcptTo = ({ address }, _session, done) => done(address.startsWith('refused') ? new Error('No such user') : null);
+smtpServer.onRcptTo = ({ address }, _session, done) =>
+  done(address.startsWith('refused') ? new Error('No such user') : null);
 
 function requestLink(email) {
   return callOperation(null, requestSignInLink, { email, purpose: 'sign_in' });
@@ -29,7 +32,9 @@ test('the e-mail goes to the normalised address, with a link that signs in', asy
 
   expect(recipients).toEqual(['ana@kinroam.test']);
   expect(html).toContain(token);
-  await expect(callOperation(null, redeemSignInLink, { token, email: 'ana@kinroam.test' })).resolves.toBeDefined();
+  await expect(
+    callOperation(null, redeemSignInLink, { token, email: 'ana@kinroam.test' }),
+  ).resolves.toBeDefined();
 });
 
 test('the reply is the same for a known and an unknown address', async () => {

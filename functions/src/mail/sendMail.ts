@@ -1,5 +1,5 @@
 import { OperationError } from '@kinroam/domain/callable';
-import { logger } from 'firebase-functions';
+import { error as logError } from 'firebase-functions/logger';
 import type { ServerSettings } from '../core/dependencies';
 import { renderMailHtml, renderMailText, type LinkMail } from './linkMail';
 
@@ -16,7 +16,7 @@ export async function sendMail(settings: ServerSettings, recipient: string, mail
       html: renderMailHtml(mail),
     });
   } catch (error) {
-    logger.error('SMTP delivery failed.', error);
+    logError('SMTP delivery failed.', error);
     throw new OperationError('mail_not_sent', 'The SMTP server did not accept the message.');
   }
 }

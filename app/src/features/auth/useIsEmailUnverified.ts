@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../services/services';
+import { getSignedInAccount } from './getSignedInAccount';
 import { useSession } from './useSession';
 
 export const EMAIL_VERIFICATION_QUERY_KEY = ['emailVerification'];
@@ -13,9 +14,9 @@ export function useIsEmailUnverified(): boolean {
     queryKey: [...EMAIL_VERIFICATION_QUERY_KEY, user?.id],
     enabled: isPending,
     queryFn: async () => {
-      await auth.authStateReady();
-      await auth.currentUser?.reload();
-      return auth.currentUser?.emailVerified ?? null;
+      const account = await getSignedInAccount(auth);
+      await account.reload();
+      return account.emailVerified;
     },
   });
   return isPending && isVerified === false;

@@ -1,7 +1,7 @@
 import { ensureUserContract } from '@kinroam/domain/accounts';
 import { userSchema } from '@kinroam/domain/membership';
 import { signOut } from 'firebase/auth';
-import { doc, onSnapshot } from 'firebase/firestore';
+import { doc, onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
 import { useEffect } from 'react';
 import { useUserId } from '../../services/currentUser';
 import { useServices, type Services } from '../../services/services';
@@ -12,16 +12,27 @@ function subscribeToUser({ auth, firestore, callFunction }: Services, userId: st
     if (auth.currentUser?.uid === userId) void signOut(auth);
   }
 
+  // Read once, because the reply of ensureUser can overtake an older snapshot without the document.
+  let hasExisted = useSessionStore.getState().user !== null;
+
+  function handleSnapshot(snapshot: DocumentSnapshot): void {
+    if (snapshot.metadata.fromCache) return;
+    if (snapshot.exists()) {
+      hasExisted = true;
+      storeUser(userSchema.parse(snapshot.data()));
+    } else if (hasExisted) {
+      // The account has been deleted.
+      endSession();
+    } else {
+      // The sign-up is under way, or was interrupted.
+      callFunction(ensureUserContract, {}).catch(console.warn);
+    }
+  }
+
   return onSnapshot(
     doc(firestore, 'users', userId),
     { includeMetadataChanges: true },
-    (snapshot) => {
-      if (snapshot.metadata.fromCache) return;
-      if (snapshot.exists()) storeUser(userSchema.parse(snapshot.data()));
-      // A document that existed has been deleted with its account. Otherwise a sign-up was interrupted.
-      else if (useSessionStore.getState().user !== null) endSession();
-      else callFunction(ensureUserContract, {}).catch(console.warn);
-    },
+    handleSnapshot,
     // The rules refuse a session that was revoked.
     (error) => (error.code === 'permission-denied' ? endSession() : console.warn(error)),
   );

@@ -45,7 +45,7 @@ export function ProfileHeader({ user }: { user: User }): ReactElement {
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  picture: { height: 120 },
+  picture: { height: 160 },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   text: { flex: 1, gap: 2 },
 }));

@@ -2,6 +2,7 @@ import type { PlaceSnapshot } from '@kinroam/domain/places';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { playHaptic } from '../../components/haptics';
 import { IconButton } from '../../components/IconButton';
 import { showErrorNotice, showNotice } from '../../components/Notice';
 import { useGatedAction } from '../auth/useGatedAction';
@@ -18,7 +19,7 @@ export function SavePlaceButton({ place, variant }: SavePlaceButtonProps): React
   const isSaved = savedPlaces.some((savedPlace) => savedPlace.place.id === place.id);
 
   function handleSave(): void {
-    savePlace(place).then(() => showNotice({ message: t('savedPlaces.saved') }), showErrorNotice);
+    savePlace(place).then(() => playHaptic('success'), showErrorNotice);
   }
 
   function handleRemove(): void {

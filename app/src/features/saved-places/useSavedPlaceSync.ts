@@ -56,15 +56,16 @@ function useSavedPlaceDownload(userId: string | undefined): void {
 /** Sends the queued edits one at a time. An edit stays in storage until the server has answered. */
 function useSavedPlaceUpload(userId: string | undefined): void {
   const { firestore } = useServices();
-  const { value: syncedPlaces, setValue: setSyncedPlaces } = useStoredState(SYNCED_PLACES_STATE);
-  const { value: edits, setValue: setEdits } = useStoredState(QUEUED_EDITS_STATE);
+  const { updateValue: updateSyncedPlaces } = useStoredState(SYNCED_PLACES_STATE);
+  const { value: edits, updateValue: updateEdits } = useStoredState(QUEUED_EDITS_STATE);
   const [nextEdit] = edits;
   useReportUnsyncedEdits(edits.length);
 
   const settleEdit = useEffectEvent((edit: SavedPlaceEdit, isAccepted: boolean) => {
-    if (isAccepted) setSyncedPlaces(applySavedPlaceEdits(syncedPlaces ?? [], [edit])).catch(console.warn);
+    if (isAccepted)
+      updateSyncedPlaces((places) => applySavedPlaceEdits(places ?? [], [edit])).catch(console.warn);
     else showNotice({ type: 'error', message: t('savedPlaces.refused') });
-    setEdits(edits.filter((queuedEdit) => queuedEdit !== edit)).catch(console.warn);
+    updateEdits((queuedEdits) => queuedEdits.filter((queuedEdit) => queuedEdit !== edit)).catch(console.warn);
   });
 
   useEffect(() => {

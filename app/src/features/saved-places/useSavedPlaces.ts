@@ -5,6 +5,7 @@ import {
   enqueueSavedPlaceEdit,
   MAX_SAVED_PLACE_COUNT,
   type SavedPlace,
+  type SavedPlaceEdit,
 } from '@kinroam/domain/savedPlaces';
 import { useMemo } from 'react';
 import { useUserId } from '../../services/currentUser';
@@ -24,22 +25,27 @@ export interface SavedPlaces {
 export function useSavedPlaces(): SavedPlaces {
   const userId = useUserId();
   const { value: syncedPlaces } = useStoredState(SYNCED_PLACES_STATE);
-  const { value: edits, setValue: setEdits } = useStoredState(QUEUED_EDITS_STATE);
+  const { value: edits, updateValue: updateEdits } = useStoredState(QUEUED_EDITS_STATE);
   const savedPlaces = useMemo(() => applySavedPlaceEdits(syncedPlaces ?? [], edits), [syncedPlaces, edits]);
 
+  function enqueueEdit(edit: SavedPlaceEdit): Promise<void> {
+    return updateEdits((queuedEdits) => enqueueSavedPlaceEdit(queuedEdits, edit));
+  }
+
   async function savePlace(place: PlaceSnapshot): Promise<void> {
-    if (savedPlaces.length >= MAX_SAVED_PLACE_COUNT) {
+    const otherPlaces = savedPlaces.filter((savedPlace) => savedPlace.place.id !== place.id);
+    if (otherPlaces.length >= MAX_SAVED_PLACE_COUNT) {
       throw new OperationError('saved_place_limit', `At most ${MAX_SAVED_PLACE_COUNT} places can be saved.`);
     }
     // Parsing drops the extra fields of a `PlaceDetail`, which the rules would refuse.
     const savedPlace = { place: placeSnapshotSchema.parse(place), savedAt: Date.now() };
-    await setEdits(enqueueSavedPlaceEdit(edits, { placeId: place.id, savedPlace }));
+    await enqueueEdit({ placeId: place.id, savedPlace });
   }
 
   return {
     savedPlaces,
     isLoading: userId !== null && syncedPlaces === null,
     savePlace,
-    removePlace: (placeId) => setEdits(enqueueSavedPlaceEdit(edits, { placeId, savedPlace: null })),
+    removePlace: (placeId) => enqueueEdit({ placeId, savedPlace: null }),
   };
 }

@@ -23,6 +23,8 @@ export const profile = {
     },
   },
   sections: { places: 'Your places', appearance: 'Appearance', account: 'Account', about: 'About' },
+  notificationSettings: 'Notification settings',
+  blockedMembers: 'Blocked members',
   changePassword: 'Change password',
   about: {
     title: 'About and credits',

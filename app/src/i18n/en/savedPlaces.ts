@@ -5,7 +5,6 @@ export const savedPlaces = {
   count_other: '{{count}} places',
   save: 'Save {{name}}',
   remove: 'Remove {{name}} from saved places',
-  saved: 'Saved for later',
   removed: 'Removed from saved places',
   refused: 'A change to your saved places couldn’t be made.',
   purpose: 'Sign in to save places',

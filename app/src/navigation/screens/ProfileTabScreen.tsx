@@ -1,7 +1,9 @@
 import type { User } from '@kinroam/domain/membership';
+import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/Banner';
@@ -11,16 +13,21 @@ import { Section } from '../../components/SectionHeader';
 import { EmailVerificationBanner } from '../../features/auth/EmailVerificationBanner';
 import { GuestInvitation } from '../../features/auth/GuestInvitation';
 import { SignOutRow } from '../../features/auth/SignOutRow';
+import { useAccess } from '../../features/auth/useAccess';
 import { useSession } from '../../features/auth/useSession';
 import { FamilySummary } from '../../features/family/FamilySummary';
 import { AppearanceSection } from '../../features/profile/AppearanceSection';
 import { MemberStatusBanner } from '../../features/profile/MemberStatusBanner';
 import { ProfileHeader } from '../../features/profile/ProfileHeader';
+import { OwnReviewsRow } from '../../features/reviews/OwnReviewsRow';
 import { SavedPlacesRow } from '../../features/saved-places/SavedPlacesRow';
+import { useSavedPlaces } from '../../features/saved-places/useSavedPlaces';
+import { ExportSavedPlacesRow } from '../../features/trips/sharing/ExportSavedPlacesRow';
 import { useAppNavigation } from '../routes';
 
 function MemberSections({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
+  const { savedPlaces } = useSavedPlaces();
   return (
     <>
       <OfflineBanner />
@@ -31,6 +38,8 @@ function MemberSections({ user }: { user: User }): ReactElement {
       <Section title={t('profile.sections.places')}>
         <ListGroup>
           <SavedPlacesRow />
+          {savedPlaces.length > 0 && <ExportSavedPlacesRow />}
+          <OwnReviewsRow />
         </ListGroup>
       </Section>
     </>
@@ -40,9 +49,24 @@ function MemberSections({ user }: { user: User }): ReactElement {
 function AccountSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isAllowed: isMember } = useAccess('reader');
   return (
     <Section title={t('profile.sections.account')}>
       <ListGroup>
+        {isMember && (
+          <ListRow
+            icon={Bell}
+            title={t('profile.notificationSettings')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
+        {isMember && (
+          <ListRow
+            icon={UserX}
+            title={t('profile.blockedMembers')}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
+        )}
         <ListRow
           icon={KeyRound}
           title={t('profile.changePassword')}
