@@ -9,7 +9,7 @@ import { getPhotosCollection } from './photoDocuments';
 import { createPhotoStore } from './photoStore';
 import type { RedactedImage } from './redactImage';
 
-export const PHOTO_UPLOAD_LIMIT: RateLimit = { name: 'photoUploads', maxCount: 120, windowMs: DAY_MS };
+const PHOTO_UPLOAD_LIMIT: RateLimit = { name: 'photoUploads', maxCount: 120, windowMs: DAY_MS };
 
 /** Stores the original with status `processing`. Returns false when an earlier attempt already completed. */
 function startProcessing(

@@ -10,7 +10,7 @@ import {
 import type { DisplaySize } from './BlurPreview';
 
 /** In points: half of a touch target. */
-export const HANDLE_TOUCH_RADIUS = 22;
+const HANDLE_TOUCH_RADIUS = 22;
 
 export interface BoxSelection {
   blurBoxes: BlurBox[];

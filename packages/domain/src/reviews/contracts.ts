@@ -12,10 +12,10 @@ export const REVIEW_PAGE_SIZE = 10;
 export const PLACE_PHOTO_PAGE_SIZE = 8;
 
 /** The last item of the previous page, in a list that is ordered newest first. */
-export const pageCursorSchema = z.object({ createdAt: timestampSchema, id: documentIdSchema });
+const pageCursorSchema = z.object({ createdAt: timestampSchema, id: documentIdSchema });
 export type PageCursor = z.infer<typeof pageCursorSchema>;
 
-export const reviewPageSchema = z.object({
+const reviewPageSchema = z.object({
   reviews: z.array(reviewViewSchema),
   nextCursor: pageCursorSchema.nullable(),
 });

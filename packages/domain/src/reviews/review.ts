@@ -36,7 +36,7 @@ export interface Review extends ReviewContent, PhotoAttachments {
   editedAt: number | null;
 }
 
-export const reviewAuthorSchema = z.discriminatedUnion('type', [
+const reviewAuthorSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('member'), id: documentIdSchema, displayName: z.string() }),
   z.object({ type: z.literal('former_member') }),
   /** What a guest sees of any current member. */
