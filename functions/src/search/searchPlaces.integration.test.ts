@@ -57,12 +57,12 @@ beforeAll(async () => {
   await rebuildPlaceIndex(backend.firestore);
 });
 
-function search(query, origin = null, scope = 'all') {
+function callSearch(query, origin = null, scope = 'all') {
   return backend.callOperation(null, searchPlaces, { query, origin, scope });
 }
 
 async function searchPlaceIds(query, origin, scope) {
-  const { results } = await search(query, origin, scope);
+  const { results } = await callSearch(query, origin, scope);
   return results.map(({ place }) => place.id);
 }
 
@@ -127,5 +127,5 @@ test('a query without letters or digits has no results', async () => {
 });
 
 test.each([' a ', 'a'.repeat(121)])('a query outside the length limits is refused', async (query) => {
-  await expect(search(query)).rejects.toMatchObject({ reason: 'invalid_request' });
+  await expect(callSearch(query)).rejects.toMatchObject({ reason: 'invalid_request' });
 });
