@@ -14,9 +14,9 @@ function doRectanglesOverlap(first: DOMRect, second: DOMRect): boolean {
   );
 }
 
-/** Shows each caption that overlaps neither a marker nor a caption of higher priority. */
+/** Shows each caption that is wholly in view and overlaps neither the header, a marker nor a caption of higher priority. */
 export function hideOverlappingCaptions(): void {
-  const occupiedRectangles = [...document.querySelectorAll('.disc')].map((disc) =>
+  const occupiedRectangles = [...document.querySelectorAll('.disc, #header-scrim')].map((disc) =>
     disc.getBoundingClientRect(),
   );
   const captions = CAPTION_SELECTORS.flatMap((selector) => [...document.querySelectorAll(selector)]).map(
@@ -24,7 +24,8 @@ export function hideOverlappingCaptions(): void {
   );
 
   for (const { element, rectangle } of captions) {
-    const hasRoom = !occupiedRectangles.some((other) => doRectanglesOverlap(rectangle, other));
+    const isInView = rectangle.left >= 0 && rectangle.right <= window.innerWidth;
+    const hasRoom = isInView && !occupiedRectangles.some((other) => doRectanglesOverlap(rectangle, other));
     element.classList.toggle('visible', hasRoom);
     if (hasRoom) occupiedRectangles.push(rectangle);
   }

@@ -45,6 +45,8 @@ const mapSceneSchema = z.object({
   palette: mapPaletteSchema,
   /** Markers of kind `stop` are joined by a line, in this order. */
   markers: z.array(mapMarkerSchema),
+  /** The height that the app's header covers, in points. The map fades out under it. */
+  topInset: z.number(),
   /** Raises the Mapbox logo and the attribution, in points. */
   bottomInset: z.number(),
 });

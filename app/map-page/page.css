@@ -15,6 +15,14 @@ body.dark {
   inset: 0;
   font-family: system-ui, sans-serif;
 }
+#header-scrim {
+  position: fixed;
+  inset: 0 0 auto;
+  height: calc(var(--topInset) * 1.15);
+  background: linear-gradient(var(--land) 55%, transparent);
+  opacity: 0.85;
+  pointer-events: none;
+}
 .mapboxgl-canvas:focus:not(:focus-visible) {
   outline: none;
 }

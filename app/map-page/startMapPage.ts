@@ -36,9 +36,9 @@ function createMap(style: StyleSpecification, { center, zoom }: MapCamera): Mapb
   return map;
 }
 
-function applyCssVariables({ palette, bottomInset }: MapScene): void {
+function applyCssVariables({ palette, topInset, bottomInset }: MapScene): void {
   const { isDark, categories, ...colors } = palette;
-  const variables = { ...colors, ...categories, bottomInset: `${bottomInset}px` };
+  const variables = { ...colors, ...categories, topInset: `${topInset}px`, bottomInset: `${bottomInset}px` };
   for (const [name, value] of Object.entries(variables)) document.body.style.setProperty(`--${name}`, value);
   document.body.classList.toggle('dark', isDark);
 }

@@ -44,6 +44,7 @@ export async function writeMapPage(options: MapPageOptions): Promise<void> {
 </head>
 <body>
 <div id="map"></div>
+<div id="header-scrim"></div>
 <script>${libraryScript}</script>
 <script>${pageScript}</script>
 </body>

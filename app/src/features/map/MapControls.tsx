@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { LocationPermissionSheet } from '../../components/LocationPermissionSheet';
 import { showErrorNotice, showNotice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { useDevicePosition } from '../../services/useDevicePosition';
 import { formatPlaceCount } from './formatPlaceCount';
+import { MapCard } from './MapCard';
 import { ATTRIBUTION_HEIGHT } from './MapView';
 
 interface MapControlsProps {
@@ -30,15 +30,14 @@ function DestinationPrompt({ onLocate }: { onLocate(): void }): ReactElement {
   const { t } = useTranslation();
   const isDenied = useDevicePosition().permission === 'denied';
   return (
-    <Card isFloating>
-      <Text role="heading" variant="heading">
-        {t('map.start.title')}
-      </Text>
-      <Text variant="label" tone="secondary">
-        {t(isDenied ? 'map.start.deniedMessage' : 'map.start.message')}
-      </Text>
-      {!isDenied && <Button icon={LocateFixed} label={t('map.start.nearMe')} onPress={onLocate} />}
-    </Card>
+    <MapCard>
+      <EmptyState
+        isCompact
+        title={t('map.start.title')}
+        message={t(isDenied ? 'map.start.deniedMessage' : 'map.start.message')}
+        action={isDenied ? undefined : { label: t('map.start.nearMe'), icon: LocateFixed, onPress: onLocate }}
+      />
+    </MapCard>
   );
 }
 

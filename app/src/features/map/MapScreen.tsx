@@ -6,15 +6,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { useIsSheetOpen } from '../../components/SheetProvider';
 import { useAndroidBack } from '../../components/useAndroidBack';
 import { useDevicePosition } from '../../services/useDevicePosition';
 import { formatPlaceCount } from './formatPlaceCount';
 import { MapBanner } from './MapBanner';
+import { MapCard } from './MapCard';
 import { MapControls } from './MapControls';
 import { MapHeader } from './MapHeader';
 import { createMapMarkers } from './mapMarkers';
-import { MapView } from './MapView';
+import { ATTRIBUTION_HEIGHT, MapView } from './MapView';
 import { NoResults } from './results/NoResults';
 import { PlaceList } from './results/PlaceList';
 import { PlacePreview } from './results/PlacePreview';
@@ -46,6 +47,8 @@ export function MapScreen({ renderPrimaryAction, renderAddPlaceAction }: MapScre
   const isFocused = useIsFocused();
   const { position } = useDevicePosition({ isWatching: isFocused });
   const [size, handleLayout] = useLayoutSize();
+  const [headerSize, handleHeaderLayout] = useLayoutSize();
+  const isSheetOpen = useIsSheetOpen();
   const { status, reloadCount, setStatus, reloadMap } = useMapStatus();
   const explorer = useMapExplorer(size, status !== 'failed');
   const { camera, filtersState, results, selection, isListOpen } = explorer;
@@ -53,9 +56,15 @@ export function MapScreen({ renderPrimaryAction, renderAddPlaceAction }: MapScre
 
   const currentResponse = results.map.isOutdated ? undefined : results.map.response;
   const placeCount = currentResponse?.placeCount ?? null;
+  // The empty state of an area carries its own error and Retry.
+  const isAreaEmpty = placeCount === 0 && currentResponse?.mostRestrictiveFilter === null;
   const error = results.map.error ?? (isListOpen ? results.list.error : null);
   const selectedPin = selection.kind === 'place' ? selection.pin : null;
   const addPlaceAction = camera && renderAddPlaceAction?.(camera.center);
+
+  const topInset = headerSize?.height ?? 0;
+  // A sheet covers the bottom of the map, so the Mapbox logo and attribution move up to the header.
+  const bottomInset = isSheetOpen && size ? size.height - topInset - ATTRIBUTION_HEIGHT : 0;
 
   const noResults = currentResponse && (
     <NoResults
@@ -72,11 +81,7 @@ export function MapScreen({ renderPrimaryAction, renderAddPlaceAction }: MapScre
   const card = selectedPin ? (
     <PlacePreview key={selectedPin.id} pin={selectedPin} filters={filters} position={position} />
   ) : (
-    placeCount === 0 && (
-      <Card isFloating isPadded={false}>
-        {noResults}
-      </Card>
-    )
+    placeCount === 0 && <MapCard>{noResults}</MapCard>
   );
 
   return (
@@ -89,11 +94,13 @@ export function MapScreen({ renderPrimaryAction, renderAddPlaceAction }: MapScre
           filtersState={filtersState}
           placeCount={placeCount}
           center={camera?.center ?? null}
+          isFetching={results.map.isFetching}
           onSearchResult={explorer.showSearchResult}
+          onLayout={handleHeaderLayout}
         />
         <MapBanner
           mapStatus={status}
-          isShowingCachedPlaces={error !== null}
+          isShowingCachedPlaces={error !== null && !isAreaEmpty}
           onReloadMap={reloadMap}
           onRetry={results.retry}
         />
@@ -138,6 +145,8 @@ export function MapScreen({ renderPrimaryAction, renderAddPlaceAction }: MapScre
             label={t('map.label')}
             camera={camera}
             markers={createMapMarkers(results.map.response, selectedPin, position)}
+            topInset={topInset}
+            bottomInset={bottomInset}
             onCameraChange={explorer.moveCamera}
             onMarkerPress={explorer.selectMarker}
             onMapPress={explorer.clearSelection}
@@ -150,10 +159,10 @@ export function MapScreen({ renderPrimaryAction, renderAddPlaceAction }: MapScre
   );
 }
 
-const styles = StyleSheet.create(({ colors, spacing }, runtime) => ({
+const styles = StyleSheet.create(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.mapLand },
   // The overlay comes first in the tree, so that a screen reader reaches the controls before the markers.
-  overlay: { flex: 1, zIndex: 1, gap: spacing.sm, paddingTop: runtime.insets.top + spacing.sm },
+  overlay: { flex: 1, zIndex: 1, gap: spacing.sm },
   listOverlay: { backgroundColor: colors.canvas },
   map: { position: 'absolute', inset: 0 },
   showMapButton: { position: 'absolute', alignSelf: 'center', bottom: spacing.lg },

@@ -28,6 +28,8 @@ interface MapViewProps {
   /** The map moves whenever this is a new object that `onCameraChange` did not supply. */
   camera: MapCamera;
   markers: MapMarker[];
+  /** The height that a header covers, in points. */
+  topInset?: number;
   /** Raises the logo and the attribution, in points. */
   bottomInset?: number;
   onCameraChange?(camera: MapCamera): void;
@@ -39,7 +41,7 @@ interface MapViewProps {
 
 /** A Mapbox map that fills its parent. Each mount is a billed map load. */
 export function MapView(props: MapViewProps): ReactElement {
-  const { label, camera, markers, bottomInset = 0, onStatusChange } = props;
+  const { label, camera, markers, topInset = 0, bottomInset = 0, onStatusChange } = props;
   const { Host } = useServices().platform.map;
   const palette = useMapPalette();
   const hostRef = useRef<MapHostHandle>(null);
@@ -69,7 +71,7 @@ export function MapView(props: MapViewProps): ReactElement {
   // A string, so that an equal scene is not sent twice.
   const sceneJson = JSON.stringify({
     type: 'setScene',
-    scene: { label, palette, markers, bottomInset },
+    scene: { label, palette, markers, topInset, bottomInset },
   } satisfies MapCommand);
   useEffect(() => {
     if (pageLoadCount > 0) hostRef.current?.postMessage(sceneJson);

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useSessionStore } from '../../features/auth/sessionStore';
 import { MapScreen } from '../../features/map/MapScreen';
+import { AddPlaceButton } from '../../features/reviews/add-place/AddPlaceButton';
 import { useUserId } from '../../services/currentUser';
 
 /** Rises when a member leaves. A guest who signs in is the same person, and keeps the map as it is. */
@@ -20,7 +21,8 @@ function DeferredMapScreen(): ReactNode {
   const isVisible = useIsFocused() && hasPassedWelcome;
   const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
   if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
-  return hasBeenVisible ? <MapScreen /> : null;
+  if (!hasBeenVisible) return null;
+  return <MapScreen renderAddPlaceAction={(center) => <AddPlaceButton center={center} />} />;
 }
 
 export function MapTabScreen(): ReactNode {
