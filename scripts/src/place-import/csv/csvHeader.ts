@@ -1,6 +1,6 @@
 import { CommandError } from '../../support/runCommand';
 
-const REQUIRED_COLUMNS = ['id', 'name', 'category', 'latitude', 'longitude'];
+export const REQUIRED_COLUMNS = ['id', 'name', 'category', 'latitude', 'longitude'];
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A spreadsheet may have a title and notes above its header. */
 const MAX_HEADER_LINE_NUMBER = 20;

@@ -9,6 +9,7 @@ import {
   MAX_OPENING_HOURS_LENGTH,
   truncateText,
 } from '../placeText';
+import { REQUIRED_COLUMNS } from './csvHeader';
 
 const MAX_SOURCE_ID_LENGTH = 200;
 const MAX_PHOTO_COUNT = 10;
@@ -25,7 +26,7 @@ function createDegreesSchema(maxDegrees: number): z.ZodType<number, string> {
   const rangeMessage = `must be between -${maxDegrees} and ${maxDegrees}`;
   return z
     .string()
-    .transform((text) => text.replace(',', '.').replace(/^[−–]/, '-').replace(/ ?°$/, ''))
+    .transform((text) => text.normalize('NFKC').replace(',', '.').replace(/^[−–]/, '-').replace(/ ?°$/, ''))
     .refine((text) => DECIMAL_PATTERN.test(text), 'must be a number of decimal degrees')
     .transform(Number)
     .refine((degrees) => Math.abs(degrees) <= maxDegrees, rangeMessage);
@@ -123,7 +124,7 @@ export function parseCsvRow(columns: string[], cells: string[]): CsvRowResult {
   const values: Record<string, string> = {};
   for (const column of COLUMN_NAMES) {
     const text = cleanText(cells[columns.indexOf(column)] ?? '');
-    values[column] = EMPTY_CELL_PATTERN.test(text) ? '' : text;
+    values[column] = !REQUIRED_COLUMNS.includes(column) && EMPTY_CELL_PATTERN.test(text) ? '' : text;
   }
 
   const { data: row, error } = rowSchema.safeParse(values);

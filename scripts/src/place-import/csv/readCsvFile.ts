@@ -11,7 +11,9 @@ async function readText(filePath: string, encoding: string): Promise<string> {
   const decoder = new TextDecoder(encoding, { fatal: true });
   const bytes = await readFile(filePath);
   try {
-    return decoder.decode(bytes).replace(/\r\n?/g, '\n');
+    // Without `stream`, Node 20 decodes windows-1252 as Latin-1, which loses curly quotes and dashes.
+    const text = decoder.decode(bytes, { stream: true }) + decoder.decode();
+    return text.replace(/\r\n?/g, '\n');
   } catch {
     throw new CommandError(
       `it is not ${encoding} text. Save it as "CSV UTF-8", or pass --encoding windows-1252 or utf-16le`,
