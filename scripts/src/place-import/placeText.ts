@@ -1,7 +1,7 @@
 export const MAX_ADDRESS_LENGTH = 200;
 export const MAX_DESCRIPTION_LENGTH = 1_000;
 export const MAX_OPENING_HOURS_LENGTH = 255;
-export const MAX_ALTERNATE_NAME_COUNT = 8;
+const MAX_ALTERNATE_NAME_COUNT = 8;
 
 /** Composes accents, removes zero-width spaces, and turns each run of white space into one space. */
 export function cleanText(text: string): string {

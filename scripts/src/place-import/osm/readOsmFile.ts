@@ -26,7 +26,8 @@ function isRelevant(tags: OsmTags): boolean {
 function isRestrictedArea(tags: OsmTags): boolean {
   const isPrivatePark =
     matchesAnyTag(tags, { leisure: ['park', 'garden', 'playground'] }) && hasRestrictedAccess(tags);
-  return isPrivatePark || matchesAnyTag(tags, SCHOOL_TAGS);
+  const isPrivateIsland = /private island/i.test(tags.name ?? '');
+  return isPrivatePark || isPrivateIsland || matchesAnyTag(tags, SCHOOL_TAGS);
 }
 
 export function convertOsmFeatures(features: OsmFeature[], summary: ImportSummary): SourceData {
