@@ -23,7 +23,11 @@ export function createTestServices({ functions = {}, platform = {}, ...overrides
         openSettings: jest.fn(),
         isGoogleMapsInstalled: async () => true,
       },
-      location: { getPermission: async () => 'denied', requestPermission: async () => 'denied' },
+      location: {
+        getPermission: async () => 'denied',
+        requestPermission: async () => 'denied',
+        getPosition: () => Promise.reject(new Error('The location permission is denied.')),
+      },
       sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
       ...platform,
     },
