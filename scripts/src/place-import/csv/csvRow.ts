@@ -1,5 +1,6 @@
 import { AMENITIES, CATEGORIES, getCategoryDefaults, MAX_PLACE_NAME_LENGTH } from '@kinroam/domain/places';
 import { z } from 'zod';
+import { internValue } from '../internValue';
 import { parseWikidataId, type PlaceCandidate } from '../placeCandidate';
 import { inferInterests } from '../placeInterests';
 import {
@@ -98,17 +99,17 @@ function toCandidate(row: z.output<typeof rowSchema>): PlaceCandidate {
     wikidataId: parseWikidataId(row.id),
     name: row.name,
     isNameGenerated: false,
-    alternateNames: [],
+    alternateNames: internValue([]),
     category: row.category,
     lat: row.latitude,
     lng: row.longitude,
     address: truncateText(row.address, MAX_ADDRESS_LENGTH),
     countryCode: row.countrycode,
     description: truncateText(row.description, MAX_DESCRIPTION_LENGTH),
-    sourceAmenities: row.amenities,
-    photoUrls: row.photourls,
-    ageBands: getCategoryDefaults(row.category).ageBands,
-    interests: inferInterests(row.category, `${row.name} ${row.description}`),
+    sourceAmenities: internValue(row.amenities),
+    photoUrls: row.photourls.length > 0 ? row.photourls : internValue([]),
+    ageBands: internValue(getCategoryDefaults(row.category).ageBands),
+    interests: internValue(inferInterests(row.category, `${row.name} ${row.description}`)),
     openingHours: row.openinghours || null,
     outline: null,
     requiresNearbyPlayground: false,
