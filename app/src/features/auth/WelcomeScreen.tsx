@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -21,6 +23,7 @@ const BENEFITS = [
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
 
   function continueAsGuest(): void {
     recordGuestChoice();
@@ -29,6 +32,8 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.scrollContent}>
+      {/* The sky is pale in both themes. */}
+      {isFocused && <StatusBar style="dark" />}
       <View style={styles.hero}>
         <Scene category="welcome" style={styles.scene} />
       </View>

@@ -137,7 +137,7 @@ describe('useGatedAction', () => {
 });
 
 describe('a snapshot without the user document', () => {
-  function subscribe(user) {
+  function subscribeToUser(user) {
     signOut.mockClear();
     renderHookWithServices(useUserDocumentSync, {
       auth: { currentUser: { uid: user.id } },
@@ -148,7 +148,7 @@ describe('a snapshot without the user document', () => {
   }
 
   test('ends the session of a deleted account', async () => {
-    const deliverSnapshot = subscribe(await signInTestUser());
+    const deliverSnapshot = subscribeToUser(await signInTestUser());
     await deliverSnapshot();
     expect(signOut).toHaveBeenCalled();
   });
@@ -156,7 +156,7 @@ describe('a snapshot without the user document', () => {
   test('keeps the session when it arrives after the reply to a sign-up', async () => {
     const user = await signInTestUser();
     useSessionStore.setState({ user: null });
-    const deliverSnapshot = subscribe(user);
+    const deliverSnapshot = subscribeToUser(user);
     storeUser(user);
     await deliverSnapshot();
     expect(signOut).not.toHaveBeenCalled();

@@ -41,7 +41,7 @@ export const auth = {
     message: 'We’ve sent a link to {{email}}. Open it on this phone within {{minutes}} minutes.',
     hint: 'Nothing yet? Look in your spam folder.',
     resend: 'Send it again',
-    sent: 'Link sent to {{email}}',
+    sent: 'We’ve e-mailed {{email}}. Open the link to confirm it’s you.',
   },
   link: {
     redeeming: 'Signing you in…',
