@@ -1,0 +1,2 @@
+export * from './evaluatePlace';
+export * from './score';
