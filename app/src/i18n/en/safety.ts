@@ -3,6 +3,7 @@ import { DAILY_LIMITS } from '@kinroam/domain/safety';
 export const safety = {
   formerMember: 'Former member',
   unknownMember: 'A member',
+  memberPrivacy: 'Members see each other’s display names and nothing else. Families and home areas stay private.',
   signInToReport: 'Sign in to report this',
   reasons: {
     child_privacy: 'A child’s privacy',
