@@ -129,6 +129,18 @@ describe('results', () => {
     expect(listPinNames()).toEqual(['Swings']);
   });
 
+  test('the list appends the next page at its end, without repeating a row', async () => {
+    await renderMap({
+      queryMap: () => createResponse([SWINGS, SLIDES]),
+      listPlaces: ({ offset }) =>
+        offset === 0 ? { places: [SWINGS], nextOffset: 30 } : { places: [SWINGS, SLIDES], nextOffset: null },
+    });
+    fireEvent.press(await screen.findByText('2 places'));
+    fireEvent(await screen.findByText('Swings'), 'endReached');
+    await screen.findByText('Slides');
+    expect(screen.getAllByText('Swings')).toHaveLength(1);
+  });
+
   test('an empty result names the most restrictive filter, and clears only that one', async () => {
     await storeValue('placeFilters', { ...EMPTY_FILTERS, needs: ['quiet_space'], isFree: true });
     await renderMap({ queryMap: () => createResponse([], 'needs') });

@@ -23,7 +23,7 @@ import { useLayoutSize } from './useLayoutSize';
 import { useMapExplorer, type MapSelection } from './useMapExplorer';
 import { useMapStatus } from './useMapStatus';
 
-/** The actions belong to later features. Each receives the centre of the map. */
+/** Slots for features that this one may not import. Each receives the centre of the map. */
 interface MapScreenProps {
   /** At the bottom left of the map. */
   renderPrimaryAction?(center: Coordinates): ReactNode;

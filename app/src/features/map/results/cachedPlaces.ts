@@ -16,8 +16,8 @@ import { MINUTE_MS, timestampSchema } from '@kinroam/domain/time';
 import { z } from 'zod';
 
 /** About a quarter of the offline cache's budget. */
-export const MAX_CACHED_PLACE_COUNT = 500;
-export const OPEN_STATE_LIFETIME_MS = 30 * MINUTE_MS;
+const MAX_CACHED_PLACE_COUNT = 500;
+const OPEN_STATE_LIFETIME_MS = 30 * MINUTE_MS;
 export const UNKNOWN_OPEN_STATE: OpenState = { status: 'unknown', changesAt: null };
 
 /** Most recently seen first. `fetchedAt` is the time of `place.openState`. */
