@@ -2,6 +2,7 @@ import { listDayStops, listTripDates, type Trip } from '@kinroam/domain/trips';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAppNavigation, useRouteParams } from '../../../navigation/routes';
 import { RouteMap } from '../../map/RouteMap';
@@ -40,7 +41,9 @@ function DayMap({ trip, initialDayIndex }: { trip: Trip; initialDayIndex: number
         />
       </View>
       <RouteMap stops={stops} onStopPress={openPlace} />
-      <EditorFooter trip={trip} dayIndex={dayIndex} />
+      <ScreenFooter>
+        <EditorFooter trip={trip} dayIndex={dayIndex} />
+      </ScreenFooter>
     </View>
   );
 }

@@ -8,7 +8,6 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { ScreenFooter } from '../../../components/ScreenFooter';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../services/connectivity';
 import { DirectionsSheet } from '../sharing/DirectionsSheet';
@@ -44,7 +43,7 @@ export function EditorFooter({ trip, dayIndex }: { trip: Trip; dayIndex: number 
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const places = dayIndex === null ? [] : listDayStops(trip, dayIndex).map(({ place }) => place);
   return (
-    <ScreenFooter>
+    <>
       <SaveStatus tripId={trip.id} />
       {places.length > 0 && (
         <Button icon={Navigation} label={t('places.openInGoogleMaps')} onPress={() => setIsSheetOpen(true)} />
@@ -56,7 +55,7 @@ export function EditorFooter({ trip, dayIndex }: { trip: Trip; dayIndex: number 
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </ScreenFooter>
+    </>
   );
 }
 

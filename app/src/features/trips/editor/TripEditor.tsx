@@ -1,8 +1,10 @@
 import { countTripDays, getTodayIndex, listDayStops, type Trip } from '@kinroam/domain/trips';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
+import { HeroScreen } from '../../../components/HeroScreen';
 import { TripCover } from '../TripCover';
 import { TripSyncBanners } from '../TripSyncBanners';
 import { useToday } from '../useTrips';
@@ -10,7 +12,6 @@ import { DayChips, type EditorPage } from './DayChips';
 import { DayPage } from './DayPage';
 import { EditorFooter } from './EditorFooter';
 import type { TripEditorSlots } from './editorSlots';
-import { EditorTopBar } from './EditorTopBar';
 import { TripMenu } from './TripMenu';
 import { TripOverview } from './TripOverview';
 
@@ -34,33 +35,34 @@ export function TripEditor({ trip, slots }: { trip: Trip; slots: TripEditorSlots
   }
 
   return (
-    <View style={styles.screen}>
-      <EditorTopBar title={trip.title} scrollRef={scrollRef}>
-        <TripMenu trip={trip} extraActions={slots.listTripActions?.(trip) ?? []} />
-      </EditorTopBar>
-      <Animated.ScrollView ref={scrollRef} contentInsetAdjustmentBehavior="never">
+    <HeroScreen
+      isFlush
+      title={trip.title}
+      scrollRef={scrollRef}
+      cover={
         <TripCover trip={trip} titleVariant="largeTitle" style={styles.cover}>
           <View style={styles.topBarSpace} />
         </TripCover>
-        <DayChips trip={trip} pages={pages} selectedPage={page} onSelect={setSelectedPage} />
-        <View style={styles.content}>
-          <TripSyncBanners tripId={trip.id} />
-          {page === 'overview' ? (
-            <TripOverview trip={trip} onOpenDay={openDay}>
-              {slots.renderOverviewActions?.(trip)}
-            </TripOverview>
-          ) : (
-            <DayPage key={String(page)} trip={trip} dayIndex={page} slots={slots} scrollRef={scrollRef} />
-          )}
-        </View>
-      </Animated.ScrollView>
-      <EditorFooter trip={trip} dayIndex={page === 'overview' ? null : page} />
-    </View>
+      }
+      actions={<TripMenu trip={trip} extraActions={slots.listTripActions?.(trip) ?? []} />}
+      footer={<EditorFooter trip={trip} dayIndex={page === 'overview' ? null : page} />}
+    >
+      <DayChips trip={trip} pages={pages} selectedPage={page} onSelect={setSelectedPage} />
+      <View style={styles.content}>
+        <TripSyncBanners tripId={trip.id} />
+        {page === 'overview' ? (
+          <TripOverview trip={trip} onOpenDay={openDay}>
+            {slots.renderOverviewActions?.(trip)}
+          </TripOverview>
+        ) : (
+          <DayPage key={String(page)} trip={trip} dayIndex={page} slots={slots} scrollRef={scrollRef} />
+        )}
+      </View>
+    </HeroScreen>
   );
 }
 
-const styles = StyleSheet.create(({ colors, spacing }, runtime) => ({
-  screen: { flex: 1, backgroundColor: colors.canvas },
+const styles = StyleSheet.create(({ spacing }, runtime) => ({
   cover: { minHeight: runtime.insets.top + COVER_HEIGHT },
   topBarSpace: { height: runtime.insets.top + spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },

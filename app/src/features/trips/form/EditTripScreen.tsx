@@ -26,10 +26,10 @@ function EditTripForm({ trip }: { trip: Trip }): ReactElement {
   const [openedTrip] = useState(trip);
   const { id, title, destination, startDate, endDate } = openedTrip;
 
-  async function saveTrip({ dates, ...fields }: ValidTripDraft): Promise<void> {
+  async function saveTrip({ dates, ...fields }: ValidTripDraft): Promise<string> {
     const changes = buildDetailChanges(openedTrip, { ...openedTrip, ...fields, ...dates });
     announceRelocatedStops(await editTrip(id, () => changes));
-    navigation.goBack();
+    return id;
   }
 
   return (
@@ -38,6 +38,7 @@ function EditTripForm({ trip }: { trip: Trip }): ReactElement {
       submitLabel={t('common.save')}
       initialDraft={{ title, destination, dates: { startDate, endDate } }}
       onSubmit={saveTrip}
+      onSaved={() => navigation.goBack()}
     />
   );
 }

@@ -13,13 +13,12 @@ export function NewTripScreen(): ReactElement {
   const firstPlace = useRouteParams<'NewTrip'>()?.firstPlace;
   const destination = firstPlace ? getPlaceDestination(firstPlace) : null;
 
-  async function saveTrip({ dates, ...fields }: ValidTripDraft): Promise<void> {
+  function saveTrip({ dates, ...fields }: ValidTripDraft): Promise<string> {
     const newStops = firstPlace ? [{ stopId: randomUUID(), place: firstPlace }] : [];
-    const tripId = await createTrip([
+    return createTrip([
       { type: 'createTrip', details: { ...fields, ...dates, settings: DEFAULT_TRIP_SETTINGS } },
       ...buildAppendChanges({ stops: {} }, 0, newStops),
     ]);
-    navigation.replace('TripEditor', { tripId });
   }
 
   return (
@@ -32,6 +31,7 @@ export function NewTripScreen(): ReactElement {
         dates: { startDate: null, endDate: null },
       }}
       onSubmit={saveTrip}
+      onSaved={(tripId) => navigation.replace('TripEditor', { tripId })}
     />
   );
 }

@@ -9,7 +9,7 @@ import {
 } from '@kinroam/domain/trips';
 import { usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/ConfirmDialog';
@@ -45,19 +45,33 @@ interface TripFormProps {
   title: string;
   submitLabel: string;
   initialDraft: TripDraft;
-  /** Saves the draft and leaves the screen. A rejection is shown, and the draft stays. */
-  onSubmit(draft: ValidTripDraft): Promise<void>;
+  /** Resolves to the id of the saved trip. A rejection is shown, and the draft stays. */
+  onSubmit(draft: ValidTripDraft): Promise<string>;
+  /** Leaves the screen. */
+  onSaved(tripId: string): void;
 }
 
-export function TripForm({ title, submitLabel, initialDraft, onSubmit }: TripFormProps): ReactElement {
+export function TripForm({
+  title,
+  submitLabel,
+  initialDraft,
+  onSubmit,
+  onSaved,
+}: TripFormProps): ReactElement {
   const { control, handleSubmit, getValues, setValue, formState } = useForm({
     resolver: zodResolver(tripDraftSchema),
     defaultValues: initialDraft,
   });
   const destination = useController({ control, name: 'destination' });
   const dates = useController({ control, name: 'dates' });
-  const [isSaving, setIsSaving] = useState(false);
-  useDiscardConfirmation(formState.isDirty && !isSaving);
+  const [savedTripId, setSavedTripId] = useState<string | null>(null);
+  useDiscardConfirmation(formState.isDirty && savedTripId === null);
+
+  // An effect, so that the discard confirmation is off before the screen is left.
+  const leaveScreen = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (savedTripId !== null) leaveScreen(savedTripId);
+  }, [savedTripId]);
 
   function changeDestination(newDestination: TripLocation): void {
     const hasOwnTitle = !['', getDefaultTitle(destination.field.value)].includes(getValues('title'));
@@ -65,17 +79,11 @@ export function TripForm({ title, submitLabel, initialDraft, onSubmit }: TripFor
     destination.field.onChange(newDestination);
   }
 
-  async function saveDraft(draft: ValidTripDraft): Promise<void> {
-    setIsSaving(true);
-    try {
-      await onSubmit(draft);
-    } catch (error) {
-      setIsSaving(false);
-      showErrorNotice(error);
-    }
-  }
-
-  const submitForm = handleSubmit(saveDraft, () => playHaptic('error'));
+  const submitForm = handleSubmit(
+    (draft) => onSubmit(draft).then(setSavedTripId, showErrorNotice),
+    () => playHaptic('error'),
+  );
+  const isSaving = formState.isSubmitting || savedTripId !== null;
   return (
     <Screen title={title} footer={<Button label={submitLabel} isLoading={isSaving} onPress={submitForm} />}>
       <DestinationField
