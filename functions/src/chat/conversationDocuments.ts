@@ -1,5 +1,5 @@
 import { OperationError } from '@kinroam/domain/callable';
-import type { Conversation, ConversationSummary, Message } from '@kinroam/domain/chat';
+import { getPeerId, type Conversation, type ConversationSummary, type Message } from '@kinroam/domain/chat';
 import type {
   CollectionReference,
   DocumentReference,
@@ -38,8 +38,8 @@ export function createSummary(
   userId: string,
   updatedAt: number,
 ): ConversationSummary {
-  const { id, kind, title, memberIds, pendingMemberIds } = conversation;
-  const peerId = kind === 'direct' ? (memberIds.find((memberId) => memberId !== userId) ?? null) : null;
+  const { id, kind, title, pendingMemberIds } = conversation;
+  const peerId = getPeerId(conversation, userId);
   const isRequest = pendingMemberIds.includes(userId);
   return { id, kind, title, peerId, isRequest, unreadCount: 0, lastMessage: null, updatedAt };
 }

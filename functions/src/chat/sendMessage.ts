@@ -1,6 +1,6 @@
 import { OperationError } from '@kinroam/domain/callable';
 import {
-  countRemainingRequestMessages,
+  getSendRestriction,
   MAX_MESSAGE_PREVIEW_LENGTH,
   MAX_REQUEST_MESSAGE_COUNT,
   sendMessageContract,
@@ -24,14 +24,12 @@ import { notifyRecipients } from './notifyRecipients';
 const MESSAGE_RATE_LIMIT = { name: 'message', maxCount: 200, windowMs: 10 * MINUTE_MS };
 
 function requireCanSend(conversation: Conversation, senderId: string, hiddenUserIds: string[]): void {
-  const { id, kind, memberIds, pendingMemberIds } = conversation;
-  const hasPeer = memberIds.some((memberId) => memberId !== senderId && !hiddenUserIds.includes(memberId));
-  if (kind === 'direct' && !hasPeer) {
-    throw new OperationError('member_unavailable', `The peer in conversation ${id} cannot be contacted.`);
-  }
-  if (pendingMemberIds.includes(senderId) || countRemainingRequestMessages(conversation) === 0) {
-    throw new OperationError('request_not_accepted', `Conversation ${id} is an unaccepted request.`);
-  }
+  const restriction = getSendRestriction(conversation, senderId, hiddenUserIds);
+  if (restriction === null) return;
+  throw new OperationError(
+    restriction === 'peer_unavailable' ? 'member_unavailable' : 'request_not_accepted',
+    `User ${senderId} cannot send in conversation ${conversation.id}: ${restriction}.`,
+  );
 }
 
 function isSentToPendingMembers({ pendingMemberIds, requestMessageCount }: Conversation): boolean {

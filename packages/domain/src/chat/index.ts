@@ -1,2 +1,4 @@
 export * from './contracts';
 export * from './conversation';
+export * from './sendRestriction';
+export * from './visibility';

@@ -1,0 +1,19 @@
+import { conversationSummarySchema, filterSummaries, type ConversationSummary } from '@kinroam/domain/chat';
+import { useLiveList, type LiveListResult } from '../../services/useLiveList';
+import { useAccess } from '../auth/useAccess';
+import { useHiddenUserIds } from '../safety/useHiddenUserIds';
+import { createSummariesQuery } from './chatQueries';
+
+const SUMMARY_PAGE_SIZE = 30;
+
+export function useConversationSummaries(): LiveListResult<ConversationSummary> {
+  const hiddenUserIds = useHiddenUserIds();
+  const list = useLiveList({
+    name: 'conversationSummaries',
+    createQuery: createSummariesQuery,
+    schema: conversationSummarySchema,
+    pageSize: SUMMARY_PAGE_SIZE,
+    isEnabled: useAccess('reader').isAllowed,
+  });
+  return { ...list, items: list.items && filterSummaries(list.items, hiddenUserIds) };
+}
