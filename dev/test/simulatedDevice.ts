@@ -23,7 +23,7 @@ export class SimulatedDevice {
   remainingWriteCount = Infinity;
   syncError: unknown = null;
   state: ReplicaState = { trips: {}, queue: [], revision: null };
-  // `restart` assigns both before `createSimulatedDevice` returns the device.
+  // `restartApp` assigns both before `createSimulatedDevice` returns the device.
   declare replica: TripReplica;
   declare synchronizer: TripSynchronizer;
 
@@ -34,7 +34,7 @@ export class SimulatedDevice {
   ) {}
 
   /** Discards everything but storage. */
-  async restart(): Promise<void> {
+  async restartApp(): Promise<void> {
     this.replica = await TripReplica.load({
       storage: this.createStorage(),
       now: () => this.dependencies.clock.now() + this.clockOffsetMs,
@@ -52,25 +52,26 @@ export class SimulatedDevice {
     });
   }
 
-  async edit(tripId: string, changes: TripChange[]): Promise<void> {
+  async submitChanges(tripId: string, changes: TripChange[]): Promise<void> {
     await this.replica.submitEdit(tripId, () => changes);
   }
 
-  refresh(): Promise<void> {
-    return this.synchronizer.refresh();
+  pullUpdates(): Promise<void> {
+    return this.synchronizer.pullUpdates();
   }
 
   private createStorage(): KeyValueStorage {
     const { entries } = this;
     return {
       listNames: async (prefix) => [...entries.keys()].filter((name) => name.startsWith(prefix)),
-      read: async (name, schema) => schema.safeParse(JSON.parse(entries.get(name) ?? 'null')).data ?? null,
-      write: async (name, value) => {
+      readValue: async (name, schema) =>
+        schema.safeParse(JSON.parse(entries.get(name) ?? 'null')).data ?? null,
+      writeValue: async (name, value) => {
         if (this.remainingWriteCount-- <= 0)
           throw new OperationError('storage_full', `Cannot write ${name}.`);
         entries.set(name, JSON.stringify(value));
       },
-      remove: async (names) => names.forEach((name) => entries.delete(name)),
+      removeValues: async (names) => names.forEach((name) => entries.delete(name)),
     };
   }
 
@@ -93,6 +94,6 @@ export async function createSimulatedDevice(
   clockOffsetMs = 0,
 ): Promise<SimulatedDevice> {
   const device = new SimulatedDevice(dependencies, userId, clockOffsetMs);
-  await device.restart();
+  await device.restartApp();
   return device;
 }

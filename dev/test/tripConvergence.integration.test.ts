@@ -42,12 +42,12 @@ const CHANGE_BUILDERS = {
 
 const DEVICE_ACTIONS = {
   disconnect: (device) => (device.isOnline = false),
-  synchronize: (device) => Object.assign(device, { isOnline: true }).refresh(),
-  loseReply: (device) => Object.assign(device, { isOnline: true, losesNextReply: true }).refresh(),
-  restart: (device) => device.restart(),
+  syncTrips: (device) => Object.assign(device, { isOnline: true }).pullUpdates(),
+  loseReply: (device) => Object.assign(device, { isOnline: true, losesNextReply: true }).pullUpdates(),
+  restartApp: (device) => device.restartApp(),
   async crashWhileStoring(device, selector) {
-    await Object.assign(device, { isOnline: true, remainingWriteCount: selector % 3 }).refresh();
-    await Object.assign(device, { remainingWriteCount: Infinity }).restart();
+    await Object.assign(device, { isOnline: true, remainingWriteCount: selector % 3 }).pullUpdates();
+    await Object.assign(device, { remainingWriteCount: Infinity }).restartApp();
   },
   deliverDuplicate(device, selector, user) {
     const call = selectItem(device.calls, selector);
@@ -70,7 +70,7 @@ const stepArbitrary = fc.record({
 /** `expectedStopIds` holds, by trip id, the stops that were added and that nobody has deleted. */
 async function submitChanges(device, tripId, changes, expectedStopIds) {
   try {
-    await device.edit(tripId, changes);
+    await device.submitChanges(tripId, changes);
   } catch (error) {
     if (error instanceof OperationError) return;
     throw error;
@@ -125,21 +125,21 @@ async function runScenario(steps, clockOffsetMs) {
   );
   const expectedStopIds = new Map();
   await submitChanges(devices[0], 'shared', buildTestTripChanges([14, 14, 2]), expectedStopIds);
-  for (const device of devices) await device.refresh();
+  for (const device of devices) await device.pullUpdates();
 
   for (const [index, step] of steps.entries()) {
     backend.clock.advanceBy(1_000);
     await runStep({ user, devices, expectedStopIds }, step, 100 + index);
     Object.values(devices[step.deviceIndex].state.trips).forEach(expectLimitsToHold);
   }
-  for (const device of [...devices, devices[0]]) await DEVICE_ACTIONS.synchronize(device);
+  for (const device of [...devices, devices[0]]) await DEVICE_ACTIONS.syncTrips(device);
 
   const serverTrips = await readServerTrips(user);
   Object.values(serverTrips).forEach(expectLimitsToHold);
   for (const device of devices) {
     expect(device.replica.listPendingEdits()).toEqual([]);
     expect(device.state.trips).toEqual(serverTrips);
-    await device.restart();
+    await device.restartApp();
     expect(device.state.trips).toEqual(serverTrips);
   }
   for (const [tripId, stopIds] of expectedStopIds) {

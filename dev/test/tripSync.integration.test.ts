@@ -10,31 +10,31 @@ let user;
 let device;
 
 const createDevice = (clockOffsetMs) => createSimulatedDevice(backend.dependencies, user.id, clockOffsetMs);
-const setNote = (target, note) => target.edit('trip', [{ type: 'setStopNote', stopId, note }]);
+const setNote = (target, note) => target.submitChanges('trip', [{ type: 'setStopNote', stopId, note }]);
 const getNote = (target) => target.state.trips.trip.stops[stopId].note;
 
 async function createSyncedDevice(clockOffsetMs) {
   const newDevice = await createDevice(clockOffsetMs);
-  await newDevice.synchronizer.synchronize();
+  await newDevice.synchronizer.syncTrips();
   return newDevice;
 }
 
 beforeEach(async () => {
   user = await backend.createUser();
   device = await createDevice();
-  await device.edit('trip', buildTestTripChanges([2]));
-  await device.synchronizer.synchronize();
+  await device.submitChanges('trip', buildTestTripChanges([2]));
+  await device.synchronizer.syncTrips();
   device.calls = [];
 });
 
 test('an offline edit survives a restart and a lost reply, and is applied once', async () => {
   await setNote(device, 'Bring hats');
-  await device.restart();
+  await device.restartApp();
   device.losesNextReply = true;
-  await device.synchronizer.synchronize();
-  await device.restart();
+  await device.synchronizer.syncTrips();
+  await device.restartApp();
   device.isOnline = true;
-  await device.synchronizer.synchronize();
+  await device.synchronizer.syncTrips();
 
   expect(device.calls).toHaveLength(2);
   expect(device.state.queue).toEqual([]);
@@ -43,14 +43,14 @@ test('an offline edit survives a restart and a lost reply, and is applied once',
 });
 
 test('a launch with nothing to send shows the stored trips and makes no call', async () => {
-  await device.restart();
-  await device.synchronizer.synchronizeTo(1);
+  await device.restartApp();
+  await device.synchronizer.syncToRevision(1);
   expect(Object.keys(device.state.trips)).toEqual(['trip']);
   expect(device.calls).toEqual([]);
 });
 
 test('a response without trips removes none', async () => {
-  await device.refresh();
+  await device.pullUpdates();
   expect(Object.keys(device.state.trips)).toEqual(['trip']);
 });
 
@@ -63,19 +63,19 @@ test('an edit that cannot be stored is rejected and not shown', async () => {
 test('a full disk during a sync is reported, and the edit stays queued', async () => {
   await setNote(device, 'Kept');
   device.remainingWriteCount = 0;
-  await device.synchronizer.synchronize();
+  await device.synchronizer.syncTrips();
   expect(device.syncError).toMatchObject({ reason: 'storage_full' });
   expect(device.replica.listPendingEdits()).toHaveLength(1);
 });
 
 test('a refused edit is kept across a restart and does not block the queue', async () => {
   const otherDevice = await createSyncedDevice();
-  await otherDevice.edit('trip', [{ type: 'removeStop', stopId }]);
-  await otherDevice.synchronizer.synchronize();
+  await otherDevice.submitChanges('trip', [{ type: 'removeStop', stopId }]);
+  await otherDevice.synchronizer.syncTrips();
   await setNote(device, 'Too late');
-  await device.edit('trip', [{ type: 'setTitle', title: 'Renamed' }]);
-  await device.synchronizer.synchronize();
-  await device.restart();
+  await device.submitChanges('trip', [{ type: 'setTitle', title: 'Renamed' }]);
+  await device.synchronizer.syncTrips();
+  await device.restartApp();
 
   expect(device.state.queue).toMatchObject([{ refusalReason: 'trip_stop_removed' }]);
   expect(device.state.trips.trip.title).toBe('Renamed');
@@ -84,7 +84,7 @@ test('a refused edit is kept across a restart and does not block the queue', asy
 test("a suspended member's queued edit is refused and reverted", async () => {
   await setNote(device, 'Queued');
   await backend.createUser({ id: user.id, memberStatus: 'suspended' });
-  await device.synchronizer.synchronize();
+  await device.synchronizer.syncTrips();
   expect(device.state.queue).toMatchObject([{ refusalReason: 'member_suspended' }]);
   expect(getNote(device)).toBe('');
 });
@@ -92,36 +92,37 @@ test("a suspended member's queued edit is refused and reverted", async () => {
 test('an expired session keeps the edits queued', async () => {
   await setNote(device, 'Queued');
   await backend.createUser({ id: user.id, sessionsValidAfter: backend.clock.now() + HOUR_MS });
-  await device.synchronizer.synchronize();
+  await device.synchronizer.syncTrips();
   expect(device.state.queue).toMatchObject([{ refusalReason: null }]);
 });
 
 test('a device with a slow clock overwrites a note that it has seen', async () => {
   const slowDevice = await createSyncedDevice(-HOUR_MS);
   await setNote(slowDevice, 'From the slow clock');
-  await slowDevice.synchronizer.synchronize();
+  await slowDevice.synchronizer.syncTrips();
   expect(getNote(slowDevice)).toBe('From the slow clock');
 });
 
 test('a new device downloads every page, with places older than its cursor', async () => {
-  for (let index = 0; index < 11; index += 1) await device.edit(`trip-${index}`, buildTestTripChanges([1]));
-  await device.synchronizer.synchronize();
+  for (let index = 0; index < 11; index += 1)
+    await device.submitChanges(`trip-${index}`, buildTestTripChanges([1]));
+  await device.synchronizer.syncTrips();
   await setNote(device, 'Newest revision');
-  await device.synchronizer.synchronize();
+  await device.synchronizer.syncTrips();
   expect((await createSyncedDevice()).state.trips).toEqual(device.state.trips);
 });
 
 test('an unreadable stored trip is downloaded again', async () => {
   const expectedTrips = device.state.trips;
   device.entries.set('trips:places:trip', '"corrupt"');
-  await device.restart();
-  await device.synchronizer.synchronize();
+  await device.restartApp();
+  await device.synchronizer.syncTrips();
   expect(device.state.trips).toEqual(expectedTrips);
 });
 
 test('200 queued edits take two calls', async () => {
   for (let index = 0; index < 200; index += 1) await setNote(device, `Note ${index}`);
-  await device.synchronizer.synchronize();
+  await device.synchronizer.syncTrips();
   expect(device.calls).toHaveLength(2);
   expect(getNote(device)).toBe('Note 199');
 });

@@ -35,7 +35,7 @@ test('the retry delay doubles up to a minute', async () => {
   const attemptSeconds = [];
   const failingCall = createFailingCall('unreachable');
   const listUpdates = () => attemptSeconds.push(Date.now() / 1_000) && failingCall();
-  void setUpSynchronizer({ listUpdates }).synchronizer.synchronize();
+  void setUpSynchronizer({ listUpdates }).synchronizer.syncTrips();
   await jest.advanceTimersByTimeAsync(200_000);
   expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183]);
 });
@@ -43,10 +43,10 @@ test('the retry delay doubles up to a minute', async () => {
 test('a reconnection retries at once and ends the earlier retries', async () => {
   const listUpdates = createFailingCall('timeout');
   const { synchronizer } = setUpSynchronizer({ listUpdates });
-  void synchronizer.synchronize();
+  void synchronizer.syncTrips();
   await jest.advanceTimersByTimeAsync(40_000);
   listUpdates.mockClear().mockResolvedValue(EMPTY_PAGE);
-  await synchronizer.synchronize();
+  await synchronizer.syncTrips();
   await jest.advanceTimersByTimeAsync(200_000);
   expect(listUpdates).toHaveBeenCalledTimes(1);
 });
@@ -59,6 +59,6 @@ test('an invalid edit is refused without the rest of its batch', async () => {
       : { ...EMPTY_PAGE, receipts: edits.map(({ id }) => ({ editId: id, refusalReason: null })) };
   const edits = ['invalid', 'valid'].map((id) => ({ id, tripId: 'trip', changes: [] }));
   const { synchronizer, settledReceipts } = setUpSynchronizer({ sendEdits }, edits);
-  await synchronizer.synchronize();
+  await synchronizer.syncTrips();
   expect(settledReceipts.map(({ refusalReason }) => refusalReason)).toEqual(['invalid_request', null]);
 });

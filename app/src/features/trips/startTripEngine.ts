@@ -21,12 +21,12 @@ function createStorage(userId: string, assertActive: () => void): KeyValueStorag
   return {
     listNames: async (prefix) =>
       (await listStorageKeys(toKey(prefix))).map((key) => key.slice(toKey('').length)),
-    read: (name, schema) => readStoredValue(toKey(name), schema),
-    async write(name, value) {
+    readValue: (name, schema) => readStoredValue(toKey(name), schema),
+    async writeValue(name, value) {
       assertActive();
       await writeStoredValue(toKey(name), value);
     },
-    remove: (names) => removeStoredValues(names.map(toKey)),
+    removeValues: (names) => removeStoredValues(names.map(toKey)),
   };
 }
 

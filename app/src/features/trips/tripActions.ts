@@ -32,7 +32,7 @@ async function submitEdit(
 
   const { replica, synchronizer } = getEngine();
   const outcome = await replica.submitEdit(tripId, buildChanges);
-  void synchronizer.synchronize();
+  void synchronizer.syncTrips();
   return outcome;
 }
 
@@ -80,5 +80,5 @@ export async function dismissRefusedEdits(editIds: string[]): Promise<void> {
 export async function refreshTrips(): Promise<void> {
   const { engine, loadAttemptCount } = useTripStore.getState();
   if (engine === null) useTripStore.setState({ loadAttemptCount: loadAttemptCount + 1 });
-  else await engine.synchronizer.refresh();
+  else await engine.synchronizer.pullUpdates();
 }

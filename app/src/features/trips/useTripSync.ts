@@ -25,7 +25,7 @@ function watchLatestRevision(
   return onSnapshot(
     latestTrip,
     ({ docs: [trip] }) => {
-      if (trip) void synchronizer.synchronizeTo(revisionSchema.parse(trip.get('revision')));
+      if (trip) void synchronizer.syncToRevision(revisionSchema.parse(trip.get('revision')));
     },
     console.warn,
   );
@@ -46,13 +46,13 @@ export function useTripSync(): void {
 
   useEffect(() => {
     if (memberId === null || !synchronizer) return;
-    const synchronize = (): void => void synchronizer.synchronize();
+    const syncTrips = (): void => void synchronizer.syncTrips();
     const unsubscribers = [
-      onlineManager.subscribe(synchronize),
-      focusManager.subscribe(synchronize),
+      onlineManager.subscribe(syncTrips),
+      focusManager.subscribe(syncTrips),
       watchLatestRevision(firestore, memberId, synchronizer),
     ];
-    synchronize();
+    syncTrips();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [firestore, memberId, synchronizer]);
 }

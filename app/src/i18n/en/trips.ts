@@ -123,7 +123,7 @@ export const trips = {
     refused_one: '{{count}} change couldn’t be saved',
     refused_other: '{{count}} changes couldn’t be saved',
     review: 'Review',
-    refusedTitle: 'Changes that weren’t saved',
+    refusedTitle: 'Changes not saved',
     dismiss: 'Dismiss',
     changes: {
       createTrip: 'New trip',

@@ -19,10 +19,10 @@ function toFeature({ name, lat, lng, fields }: Placemark): object {
 
 /** Has one folder, because Google My Maps imports a folder as a layer and allows only ten. */
 export function createKmlFile(title: string, placemarks: Placemark[]): ExportedFile {
-  const folder = { type: 'folder', meta: { name: toExportText(title) }, children: placemarks.map(toFeature) };
+  const layer = { type: 'folder', meta: { name: toExportText(title) }, children: placemarks.map(toFeature) };
   return {
     fileName: toFileName(title, 'kml'),
     mimeType: 'application/vnd.google-earth.kml+xml',
-    content: `<?xml version="1.0" encoding="UTF-8"?>\n${foldersToKML({ type: 'root', children: [folder] })}\n`,
+    content: `<?xml version="1.0" encoding="UTF-8"?>\n${foldersToKML({ type: 'root', children: [layer] })}\n`,
   };
 }

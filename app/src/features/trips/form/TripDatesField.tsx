@@ -1,4 +1,4 @@
-import { countTripDays, getTripDatesErrorReason } from '@kinroam/domain/trips';
+import { countTripDays, getTripDatesErrorReason, type TripDraft } from '@kinroam/domain/trips';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,17 +6,19 @@ import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { formatLocalDate } from '../../../format/dates';
+import { formatLocalDateRange } from '../../../format/dates';
 import { Calendar } from './Calendar';
 import { getMonthStart } from './calendarGrid';
 import { FieldError, PickerField } from './PickerField';
 
-export interface DraftDates {
-  startDate: string | null;
-  endDate: string | null;
-}
+type DraftDates = TripDraft['dates'];
 
 const DATE_NAMES = ['startDate', 'endDate'] as const;
+
+/** A one-day range omits the current year, so that the date fits on a narrow screen. */
+function formatDraftDate(date: string | null): string | null {
+  return date && formatLocalDateRange(date, date);
+}
 
 interface TripDatesFieldProps {
   value: DraftDates;
@@ -61,7 +63,7 @@ export function TripDatesField({ value, isInvalid, onChange }: TripDatesFieldPro
             key={name}
             label={t(`trips.form.${name}`)}
             icon={CalendarIcon}
-            value={value[name] && formatLocalDate(value[name])}
+            value={formatDraftDate(value[name])}
             placeholder={t('trips.form.datePlaceholder')}
             isInvalid={isInvalid}
             onPress={() => setEditedName(name)}

@@ -13,9 +13,9 @@ import { z } from 'zod';
 export interface KeyValueStorage {
   listNames(prefix: string): Promise<string[]>;
   /** Resolves to null when the value is absent or does not match `schema`. */
-  read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null>;
-  write(name: string, value: unknown): Promise<void>;
-  remove(names: string[]): Promise<void>;
+  readValue<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null>;
+  writeValue(name: string, value: unknown): Promise<void>;
+  removeValues(names: string[]): Promise<void>;
 }
 
 export interface TripContent {
@@ -54,14 +54,14 @@ const recordEntrySchema = z.object({ revision: revisionSchema, record: tripRecor
 const placesEntrySchema = z.record(z.string(), tripPlaceSchema);
 
 async function readSyncedTrip(storage: KeyValueStorage, recordName: string): Promise<SyncedTrip | null> {
-  const entry = await storage.read(recordName, recordEntrySchema);
-  const places = entry && (await storage.read(PLACES_PREFIX + entry.record.id, placesEntrySchema));
+  const entry = await storage.readValue(recordName, recordEntrySchema);
+  const places = entry && (await storage.readValue(PLACES_PREFIX + entry.record.id, placesEntrySchema));
   return entry && places && { ...entry, places };
 }
 
 async function readQueue(storage: KeyValueStorage): Promise<QueueEntry[]> {
   const names = await storage.listNames(EDIT_PREFIX);
-  const entries = await Promise.all(names.map((name) => storage.read(name, queueEntrySchema)));
+  const entries = await Promise.all(names.map((name) => storage.readValue(name, queueEntrySchema)));
   return entries.filter((entry) => entry !== null).sort((first, second) => first.sequence - second.sequence);
 }
 
@@ -70,7 +70,8 @@ export async function readStoredTrips(storage: KeyValueStorage): Promise<StoredT
   const entries = await Promise.all(recordNames.map((name) => readSyncedTrip(storage, name)));
   const trips = entries.filter((trip) => trip !== null);
   // Without a revision, the next sync downloads an unreadable trip again.
-  const revision = trips.length === entries.length ? await storage.read(REVISION_NAME, revisionSchema) : null;
+  const revision =
+    trips.length === entries.length ? await storage.readValue(REVISION_NAME, revisionSchema) : null;
   const syncedTrips = new Map(trips.map((trip) => [trip.record.id, trip]));
   return { revision, syncedTrips, queue: await readQueue(storage) };
 }
@@ -81,22 +82,22 @@ export async function writeSyncedTrip(
   { revision, record, places }: SyncedTrip,
   previousTrip: SyncedTrip | undefined,
 ): Promise<void> {
-  if (places !== previousTrip?.places) await storage.write(PLACES_PREFIX + record.id, places);
-  await storage.write(RECORD_PREFIX + record.id, { revision, record });
+  if (places !== previousTrip?.places) await storage.writeValue(PLACES_PREFIX + record.id, places);
+  await storage.writeValue(RECORD_PREFIX + record.id, { revision, record });
 }
 
 export function removeSyncedTrip(storage: KeyValueStorage, tripId: string): Promise<void> {
-  return storage.remove([RECORD_PREFIX + tripId, PLACES_PREFIX + tripId]);
+  return storage.removeValues([RECORD_PREFIX + tripId, PLACES_PREFIX + tripId]);
 }
 
 export function writeRevision(storage: KeyValueStorage, revision: number): Promise<void> {
-  return storage.write(REVISION_NAME, revision);
+  return storage.writeValue(REVISION_NAME, revision);
 }
 
 export function writeQueueEntry(storage: KeyValueStorage, entry: QueueEntry): Promise<void> {
-  return storage.write(EDIT_PREFIX + entry.edit.id, entry);
+  return storage.writeValue(EDIT_PREFIX + entry.edit.id, entry);
 }
 
 export function removeQueueEntries(storage: KeyValueStorage, entries: QueueEntry[]): Promise<void> {
-  return storage.remove(entries.map(({ edit }) => EDIT_PREFIX + edit.id));
+  return storage.removeValues(entries.map(({ edit }) => EDIT_PREFIX + edit.id));
 }

@@ -27,11 +27,11 @@ export interface SynchronizerDependencies {
 
 export interface TripSynchronizer {
   /** Sends the pending edits and stores what is missing, retrying while it can connect. Never rejects. */
-  synchronize(): Promise<void>;
+  syncTrips(): Promise<void>;
   /** Synchronises up to at least `revision`, which the server is known to have. */
-  synchronizeTo(revision: number): Promise<void>;
+  syncToRevision(revision: number): Promise<void>;
   /** Asks the server for updates in one attempt, and leaves any retries running. */
-  refresh(): Promise<void>;
+  pullUpdates(): Promise<void>;
 }
 
 const BACKOFF_OPTIONS: BackoffOptions = {
@@ -102,7 +102,7 @@ export function createTripSynchronizer(dependencies: SynchronizerDependencies): 
   }
 
   /** A new run supersedes one that is waiting, so that a reconnection does not wait out the delay. */
-  async function synchronize(): Promise<void> {
+  async function syncTrips(): Promise<void> {
     const runId = ++latestRunId;
     const attemptIfLatest = async (): Promise<void> => (runId === latestRunId ? attemptSync() : undefined);
     await backOff(() => runExclusively(attemptIfLatest), {
@@ -112,12 +112,12 @@ export function createTripSynchronizer(dependencies: SynchronizerDependencies): 
   }
 
   return {
-    synchronize,
-    synchronizeTo(revision) {
+    syncTrips,
+    syncToRevision(revision) {
       serverRevision = Math.max(serverRevision, revision);
-      return synchronize();
+      return syncTrips();
     },
-    refresh: () =>
+    pullUpdates: () =>
       runExclusively(() => {
         isPullRequested = true;
         return attemptSync();
