@@ -1,1 +1,1 @@
-export const MODERATION_ERROR_REASONS = [] as const;
+export const MODERATION_ERROR_REASONS = ['case_changed', 'own_case'] as const;

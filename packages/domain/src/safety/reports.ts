@@ -18,12 +18,17 @@ export const reportTargetTypeSchema = z.enum([
 ]);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 
-export const reportTargetSchema = z.object({
-  type: reportTargetTypeSchema,
-  id: documentIdSchema,
-  /** The post of a comment, or the conversation of a message; otherwise null. */
-  parentId: documentIdSchema.nullable(),
-});
+export const reportTargetSchema = z
+  .object({
+    type: reportTargetTypeSchema,
+    id: documentIdSchema,
+    /** The post of a comment, or the conversation of a message; otherwise null. */
+    parentId: documentIdSchema.nullable(),
+  })
+  .refine(
+    ({ type, parentId }) => (type === 'comment' || type === 'message') === (parentId !== null),
+    'parentId must be set for a comment or message, and null for any other type',
+  );
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
 /** One member counts once per target, which also makes a retry idempotent. */

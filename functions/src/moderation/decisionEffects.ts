@@ -1,0 +1,151 @@
+import type { RequestOf } from '@kinroam/domain/callable';
+import {
+  getBaseStatus,
+  getReinstatedStatus,
+  isSanction,
+  type CaseAction,
+  type decideCaseContract,
+  type Standing,
+} from '@kinroam/domain/moderation';
+import type { ModerationOutcome } from '@kinroam/domain/notifications';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Dependencies } from '../core/dependencies';
+import { getUserReference } from '../core/users';
+import { setPhotoHidden } from '../photos/attachments';
+import {
+  createOpenReportsQuery,
+  getCaseId,
+  getCasesCollection,
+  getClearanceReference,
+  getStandingReference,
+} from './caseDocuments';
+import type { CaseState } from './caseState';
+import type { AuthorNotice } from './notifyAuthor';
+import { readPhotos } from './readPhotos';
+
+export type Decision = RequestOf<typeof decideCaseContract>;
+
+/** One consequence of a decision. */
+export interface Effect {
+  /** Call it with the transaction's other writes. */
+  writeChanges(): void;
+  /** What the author is told, if anything. */
+  notice?: Pick<AuthorNotice, 'outcome' | 'targetType'>;
+}
+
+/** Only reads. Resolves to null when the decision has no such consequence. */
+type EffectPreparer = (
+  dependencies: Dependencies,
+  transaction: Transaction,
+  state: CaseState,
+  decision: Decision,
+) => Promise<Effect | null>;
+
+const STANDING_STATUSES: Partial<Record<CaseAction, Standing['status']>> = {
+  warn: 'warned',
+  decline: 'declined',
+  suspend: 'suspended',
+  hide_all: 'suspended',
+};
+
+export function isHidingAllContent({ action, shouldHideAllContent }: Decision): boolean {
+  return action === 'hide_all' || shouldHideAllContent;
+}
+
+function getContentOutcome({ target, content, openCase }: CaseState, action: CaseAction): ModerationOutcome | null {
+  const isProposedPlace = target.type === 'place' && content?.status === 'pending_review';
+  if (isSanction(action)) return isProposedPlace ? 'place_declined' : 'content_hidden';
+  if (action === 'release') return isProposedPlace ? 'place_approved' : 'content_released';
+  return action === 'restore' || openCase?.isAutoHidden ? 'content_restored' : null;
+}
+
+/** A sanction hides the target. Any other action shows it, unless something other than this case hid it. */
+const prepareContentStatus: EffectPreparer = async (_dependencies, _transaction, state, { action }) => {
+  const setStatus = state.content?.setStatus;
+  const outcome = getContentOutcome(state, action);
+  if (setStatus === undefined || outcome === null) return null;
+  return {
+    writeChanges: () => setStatus(isSanction(action) ? 'hidden' : 'visible'),
+    notice: { outcome, targetType: state.target.type },
+  };
+};
+
+const preparePhotoRestoration: EffectPreparer = async ({ firestore }, transaction, state, { action }) => {
+  const moderationCase = action === 'restore' ? state.storedCase : state.openCase;
+  if (isSanction(action) || moderationCase === null) return null;
+  const photos = await readPhotos(firestore, transaction, moderationCase.hiddenPhotoIds);
+  if (photos.length === 0) return null;
+  return {
+    writeChanges: () => photos.forEach((photo) => setPhotoHidden(firestore, transaction, photo, false)),
+    notice: action === 'dismiss' && !moderationCase.isAutoHidden ? { outcome: 'content_restored', targetType: 'photo' } : undefined,
+  };
+};
+
+const prepareClearance: EffectPreparer = async ({ firestore }, transaction, { target, content }, { action }) => {
+  const contentVersion = content?.version ?? null;
+  if (contentVersion === null || (action !== 'dismiss' && action !== 'restore')) return null;
+  return {
+    writeChanges: () => transaction.set(getClearanceReference(firestore, getCaseId(target)), { contentVersion }),
+  };
+};
+
+const prepareCaseClosure: EffectPreparer = async ({ firestore }, transaction, { openCase }, { action }) => {
+  // Reinstating a member does not answer reports that were filed since the suspension.
+  if (openCase === null || action === 'reinstate') return null;
+  const state = isSanction(action) ? 'actioned' : 'dismissed';
+  const reports = await transaction.get(createOpenReportsQuery(firestore, openCase.id));
+  return {
+    writeChanges() {
+      transaction.update(getCasesCollection(firestore).doc(openCase.id), { state });
+      reports.docs.forEach(({ ref }) => transaction.update(ref, { state }));
+    },
+  };
+};
+
+const prepareMemberSanction: EffectPreparer = async ({ firestore, clock }, transaction, state, decision) => {
+  const { target, snapshot, author } = state;
+  const status = STANDING_STATUSES[decision.action];
+  if (author === null || status === undefined) return null;
+  const reference = getStandingReference(firestore, author.id);
+  const previousStanding = (await transaction.get(reference)).data();
+
+  return {
+    writeChanges() {
+      transaction.update(getUserReference(firestore, author.id), { memberStatus: status });
+      transaction.set(reference, {
+        status,
+        baseStatus: getBaseStatus(author.memberStatus, previousStanding?.baseStatus),
+        reason: decision.reason,
+        note: decision.note,
+        targetType: target.type,
+        quotedText: target.type === 'user' ? '' : snapshot.text,
+        isAllContentHidden: isHidingAllContent(decision),
+        decidedAt: clock.now(),
+      });
+    },
+    notice: { outcome: `member_${status}`, targetType: target.type },
+  };
+};
+
+const prepareReinstatement: EffectPreparer = async ({ firestore }, transaction, { author }, { action }) => {
+  if (author === null || action !== 'reinstate') return null;
+  const reference = getStandingReference(firestore, author.id);
+  const baseStatus = getBaseStatus(author.memberStatus, (await transaction.get(reference)).data()?.baseStatus);
+  return {
+    writeChanges() {
+      transaction.update(getUserReference(firestore, author.id), { memberStatus: getReinstatedStatus(baseStatus) });
+      transaction.delete(reference);
+    },
+    notice: { outcome: 'member_reinstated', targetType: 'user' },
+  };
+};
+
+/** In the order of their writes: setting a review's status rewrites the `hiddenPhotoIds` that restoration changes. */
+export const EFFECT_PREPARERS = [
+  prepareContentStatus,
+  preparePhotoRestoration,
+  prepareClearance,
+  prepareCaseClosure,
+  prepareMemberSanction,
+  prepareReinstatement,
+];
