@@ -146,3 +146,12 @@ test('a member reacts once however often the request repeats', async () => {
     await callOperation(user, setReaction, { postId, hasReacted: true });
   expect((await readPost(postId)).reactionCount).toBe(2);
 });
+
+test("a member's own reactions list the posts that they still react to", async () => {
+  const [keptPostId, removedPostId] = [await writePost(author), await writePost(author)];
+  await callOperation(reader, setReaction, { postId: keptPostId, hasReacted: true });
+  await callOperation(reader, setReaction, { postId: removedPostId, hasReacted: true });
+  await callOperation(reader, setReaction, { postId: removedPostId, hasReacted: false });
+  const snapshot = await firestore.doc(`users/${reader.id}/activity/reactions`).get();
+  expect(snapshot.data()).toEqual({ postIds: [keptPostId] });
+});

@@ -1,3 +1,5 @@
 export * from './contracts';
+export * from './feed';
 export * from './post';
+export * from './reactions';
 export * from './topicGroups';

@@ -32,9 +32,3 @@ export type Post = z.infer<typeof postSchema>;
 /** The document `posts/{postId}/comments/{id}`. */
 export const commentSchema = authoredContentSchema.extend({ postId: z.string() });
 export type Comment = z.infer<typeof commentSchema>;
-
-/** The document `posts/{postId}/reactions/{userId}`. */
-export interface Reaction {
-  postId: string;
-  userId: string;
-}
