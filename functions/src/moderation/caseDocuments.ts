@@ -7,7 +7,7 @@ import type {
   ReportView,
   Standing,
 } from '@kinroam/domain/moderation';
-import type { ReportReason, ReportTarget } from '@kinroam/domain/safety';
+import type { ReportReason, ReportTarget, ReportTargetType } from '@kinroam/domain/safety';
 import type { CollectionReference, DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import { getCollection } from '../core/collections';
@@ -35,6 +35,7 @@ export interface ModerationCase {
 /** The document `reports/{id}`: one member's latest report on one target. */
 export interface Report extends ReportView {
   caseId: string;
+  targetType: ReportTargetType;
   /** Null once the reporter has deleted their account. */
   reporterId: string | null;
   state: ReportState;
@@ -59,7 +60,9 @@ export function getCaseId({ type, parentId, id }: ReportTarget): string {
   return hashValues([type, parentId, id]);
 }
 
-export function getCasesCollection(firestore: Firestore): CollectionReference<ModerationCase, ModerationCase> {
+export function getCasesCollection(
+  firestore: Firestore,
+): CollectionReference<ModerationCase, ModerationCase> {
   return getCollection<ModerationCase>(firestore, 'moderationCases');
 }
 

@@ -142,6 +142,7 @@ async function fileReport(
   const hiding = await applyAutoHiding(context, transaction, moderationCase, content, request);
   transaction.set(reportReference, {
     caseId,
+    targetType: target.type,
     reporterId: user.id,
     reason,
     detail,
