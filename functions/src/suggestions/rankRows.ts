@@ -20,6 +20,8 @@ export interface RankingQuery {
   radiusMeters: number;
   excludedPlaceIds: ReadonlySet<string>;
   limitPerCategory: number;
+  /** Only rows that rank after it are returned. */
+  cursor?: SuggestionRank | null;
 }
 
 export interface RankedRow extends SuggestionRank {
@@ -72,7 +74,7 @@ function createRowMatcher(
  * first `limitPerCategory` rows are also the best overall.
  */
 export async function rankRows(index: PlaceIndex, query: RankingQuery): Promise<RankedRow[]> {
-  const { children, origin, radiusMeters, excludedPlaceIds, limitPerCategory } = query;
+  const { children, origin, radiusMeters, excludedPlaceIds, limitPerCategory, cursor } = query;
   const matchRow = createRowMatcher(children);
   const topRowsByCategory = new Map<Category, TopRows>();
   const leaves = listLeavesInRadius(index.leaves, origin, radiusMeters).map(({ leaf }) => leaf);
@@ -90,7 +92,9 @@ export async function rankRows(index: PlaceIndex, query: RankingQuery): Promise<
       const score = getSuggestionScore(match, distanceMeters, radiusMeters);
       if (distanceMeters > radiusMeters || score < topRows.minScore || excludedPlaceIds.has(row.id)) continue;
       const { matchedInterestCount } = match;
-      topRows.addRow({ row, placeId: row.id, score, matchedInterestCount, distanceMeters });
+      const rankedRow = { row, placeId: row.id, score, matchedInterestCount, distanceMeters };
+      if (cursor && compareSuggestionRanks(rankedRow, cursor) <= 0) continue;
+      topRows.addRow(rankedRow);
       topRowsByCategory.set(row.category, topRows);
     }
   }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useSessionStore } from '../../features/auth/sessionStore';
 import { MapScreen } from '../../features/map/MapScreen';
 import { AddPlaceButton } from '../../features/reviews/add-place/AddPlaceButton';
+import { MapNeedItNowButton } from '../../features/suggestions/need-it-now/NeedItNowButtons';
 import { useUserId } from '../../services/currentUser';
 
 /** Rises when a member leaves. A guest who signs in is the same person, and keeps the map as it is. */
@@ -22,7 +23,12 @@ function DeferredMapScreen(): ReactNode {
   const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
   if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
   if (!hasBeenVisible) return null;
-  return <MapScreen renderAddPlaceAction={(center) => <AddPlaceButton center={center} />} />;
+  return (
+    <MapScreen
+      renderPrimaryAction={(center) => <MapNeedItNowButton center={center} />}
+      renderAddPlaceAction={(center) => <AddPlaceButton center={center} />}
+    />
+  );
 }
 
 export function MapTabScreen(): ReactNode {

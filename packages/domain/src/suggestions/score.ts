@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Category } from '../places';
+import { documentIdSchema } from '../callable';
 
 export const suggestionModeSchema = z.enum(['weekend', 'holiday']);
 export type SuggestionMode = z.infer<typeof suggestionModeSchema>;
@@ -44,16 +44,13 @@ export function getSuggestionScore(
   return Math.round(score * 1_000) / 1_000;
 }
 
-export function isSuggestedCategory(category: Category): boolean {
-  return category !== 'toilets';
-}
-
-export interface SuggestionRank {
-  placeId: string;
-  score: number;
-  matchedInterestCount: number;
-  distanceMeters: number;
-}
+export const suggestionRankSchema = z.object({
+  placeId: documentIdSchema,
+  score: z.number(),
+  matchedInterestCount: z.int(),
+  distanceMeters: z.number(),
+});
+export type SuggestionRank = z.infer<typeof suggestionRankSchema>;
 
 /** Best first: by score, then matched interests, then distance. The id makes the order total. */
 export function compareSuggestionRanks(first: SuggestionRank, second: SuggestionRank): number {
@@ -61,6 +58,6 @@ export function compareSuggestionRanks(first: SuggestionRank, second: Suggestion
     second.score - first.score ||
     second.matchedInterestCount - first.matchedInterestCount ||
     first.distanceMeters - second.distanceMeters ||
-    (first.placeId < second.placeId ? -1 : 1)
+    first.placeId.localeCompare(second.placeId)
   );
 }

@@ -1,0 +1,101 @@
+import { FACILITY_KINDS, type FacilityKind } from '@kinroam/domain/suggestions';
+import { SECOND_MS } from '@kinroam/domain/time';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Chip } from '../../../components/Chip';
+import type { IconComponent } from '../../../components/Icon';
+import { LocationPermissionSheet } from '../../../components/LocationPermissionSheet';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { AMENITY_ICONS, CATEGORY_ICONS } from '../../../components/vocabularyIcons';
+import { useRouteParams } from '../../../navigation/routes';
+import { useDebouncedValue } from '../../../services/useDebouncedValue';
+import { useDevicePosition } from '../../../services/useDevicePosition';
+import { RadioChips } from '../RadioChips';
+import { FacilityList, FacilityListSkeleton } from './FacilityList';
+
+/** After this long without a fix, the search starts from the first of the route's locations. */
+const POSITION_TIMEOUT_MS = 2 * SECOND_MS;
+
+const KIND_ICONS: Record<FacilityKind, IconComponent> = {
+  toilet: AMENITY_ICONS.toilets,
+  changing_table: AMENITY_ICONS.changing_table,
+  quiet_space: AMENITY_ICONS.quiet_space,
+  playground: CATEGORY_ICONS.playground,
+  food: CATEGORY_ICONS.restaurant,
+};
+
+export function NeedItNowScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { locations } = useRouteParams<'NeedItNow'>();
+  const { position, isLocating } = useDevicePosition({ isWatching: true });
+  const isPositionOverdue = useDebouncedValue(isLocating, POSITION_TIMEOUT_MS, false);
+  const [kind, setKind] = useState<FacilityKind>('toilet');
+  const [locationIndex, setLocationIndex] = useState<number | null>(null);
+  const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(false);
+  const isWaiting = locationIndex === null && isLocating && !isPositionOverdue;
+  const origin = (locationIndex === null ? position : locations[locationIndex]) ?? locations[0];
+
+  function selectPosition(): void {
+    setLocationIndex(null);
+    setIsPermissionSheetOpen(position === null);
+  }
+
+  return (
+    <Screen title={t('suggestions.facilities.title')}>
+      <View role="radiogroup" aria-label={t('suggestions.facilities.kindLabel')} style={styles.kinds}>
+        {FACILITY_KINDS.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            icon={KIND_ICONS[option]}
+            label={t(`suggestions.facilities.kinds.${option}`)}
+            isSelected={option === kind}
+            onPress={() => setKind(option)}
+          />
+        ))}
+      </View>
+      <View>
+        <Text variant="captionStrong" tone="secondary">
+          {t('suggestions.facilities.originLabel')}
+        </Text>
+        <RadioChips label={t('suggestions.facilities.originLabel')}>
+          <Chip
+            role="radio"
+            icon={LocateFixed}
+            label={t('suggestions.facilities.myLocation')}
+            isSelected={isWaiting || origin === position}
+            onPress={selectPosition}
+          />
+          {locations.map((location, index) => (
+            <Chip
+              key={index}
+              role="radio"
+              icon={MapPin}
+              label={location.name}
+              isSelected={!isWaiting && origin === location}
+              onPress={() => setLocationIndex(index)}
+            />
+          ))}
+        </RadioChips>
+      </View>
+      {isWaiting ? (
+        <FacilityListSkeleton />
+      ) : (
+        <FacilityList key={locationIndex} kind={kind} origin={origin} />
+      )}
+      <LocationPermissionSheet
+        isOpen={isPermissionSheetOpen}
+        onClose={() => setIsPermissionSheetOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));
