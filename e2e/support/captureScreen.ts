@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from './test';
 
 const SETTLE_MS = 450;
+const DIALOG_SELECTOR = '[role=dialog], [role=alertdialog]';
 
 const VARIANTS = [
   { suffix: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
@@ -10,7 +11,10 @@ const VARIANTS = [
 ];
 
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
+  const builder = new AxeBuilder({ page });
+  // The screen behind a dialog is dimmed and inactive.
+  if ((await page.locator(DIALOG_SELECTOR).count()) > 0) builder.include(DIALOG_SELECTOR);
+  const { violations } = await builder
     .setLegacyMode()
     .options({ iframes: false, resultTypes: ['violations'] })
     // These rules concern a browser document; the phone's own scroll views take focus by themselves.

@@ -5,6 +5,7 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { SPACING } from '../theme/tokens';
 import { ScreenFooter } from './ScreenFooter';
@@ -67,8 +68,15 @@ function ScrollableBody({
 
 export function Screen(props: ScreenProps): ReactElement {
   const { children, footer, onRefresh, isRefreshing, isScrollable = true, ...headerProps } = props;
+  // The keyboard covers the home indicator, whose inset the footer already has.
+  const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={!isScrollable} style={FILL_STYLE}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      enabled={!isScrollable}
+      style={FILL_STYLE}
+    >
       <View style={styles.screen}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (

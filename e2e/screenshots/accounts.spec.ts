@@ -1,0 +1,104 @@
+import { getPlaceId } from '@kinroam/scripts/place-import/readListings';
+import { MAIN_MEMBER } from '../../dev/seed/members';
+import { createEmail, createMember, openAsGuest, openAsMember } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { waitForMail } from '../support/mail';
+import {
+  addChild,
+  expectHeading,
+  fillCredentials,
+  signInWithPassword,
+  submitDisplayName,
+  tapButton,
+} from '../support/signIn';
+import { backend, expect, test } from '../support/test';
+
+const PLACE_PATH = `/places/${getPlaceId('sample-exploratorium')}`;
+
+test('sign-in by link', async ({ page }) => {
+  const { id, email } = await createMember({ status: 'pending' });
+  await backend.auth.updateUser(id, { emailVerified: false });
+  await page.goto('/');
+  await expectHeading(page, 'Kinroam');
+  await captureScreen(page, 'welcome');
+  await signInWithPassword(page, { email, password: 'not the password' });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-refused');
+  await tapButton(page, 'E-mail me a link');
+  await expectHeading(page, 'Check your mail');
+  await captureScreen(page, 'check-mail');
+
+  const { html, url, appPath } = await waitForMail(email);
+  await page.goto(url);
+  await captureScreen(page, 'sign-in-link-page');
+  await page.setContent(html);
+  await captureScreen(page, 'sign-in-mail');
+  await page.goto(appPath);
+  await expectHeading(page, 'We’ve secured your account');
+  await captureScreen(page, 'account-recovered');
+  await tapButton(page, 'Choose a new password');
+  await captureScreen(page, 'new-password');
+  await page.goto(appPath);
+  await expectHeading(page, 'That link didn’t work');
+  await captureScreen(page, 'sign-in-link-used');
+});
+
+test('sign-up and Family setup', async ({ page }) => {
+  await page.goto('/');
+  await tapButton(page, 'Create an account');
+  await captureScreen(page, 'sign-up');
+  await fillCredentials(page, { email: createEmail(), password: 'first password' });
+  await tapButton(page, 'Create account');
+  await expectHeading(page, 'What should we call you?');
+  await captureScreen(page, 'setup-name');
+  await submitDisplayName(page, 'Puddle Jumpers');
+  await captureScreen(page, 'setup-home');
+  await tapButton(page, 'Skip for now');
+  await addChild(page, '3–5', ['Animals', 'Water', 'Stroller friendly']);
+  await captureScreen(page, 'setup-children');
+  await page.getByRole('button', { name: 'Aged 3–5' }).click();
+  await captureScreen(page, 'setup-child-sheet');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Continue');
+  await captureScreen(page, 'setup-rules');
+  await tapButton(page, 'Accept and join');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByText('Confirm your e-mail address')).toBeVisible();
+  await captureScreen(page, 'profile-pending');
+});
+
+test('guest', async ({ page }) => {
+  await openAsGuest(page, '/profile');
+  await tapButton(page, 'About and credits');
+  await captureScreen(page, 'about');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'profile-guest');
+  await page.goto(PLACE_PATH);
+  await tapButton(page, 'Save Exploratorium');
+  await captureScreen(page, 'access-guest');
+});
+
+test('profile and saved places', async ({ page }) => {
+  const { displayName, home, children } = MAIN_MEMBER;
+  const member = await createMember({ displayName, home, children });
+  await openAsMember(page, member, '/saved');
+  await expectHeading(page, 'Nothing saved yet');
+  await captureScreen(page, 'saved-places-empty');
+  await page.goto(PLACE_PATH);
+  await tapButton(page, 'Save Exploratorium');
+  await page.getByText('Changing table').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'place-family-fit');
+  await page.goto('/profile');
+  await page.getByRole('button', { name: 'Saved places 1 place' }).click();
+  await captureScreen(page, 'saved-places');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Edit your family');
+  await captureScreen(page, 'edit-family');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'profile');
+
+  await backend.firestore.doc(`users/${member.id}`).update({ memberStatus: 'suspended' });
+  await expect(page.getByText('Account suspended')).toBeVisible();
+  await tapButton(page, 'Edit your family');
+  await captureScreen(page, 'access-suspended');
+});
