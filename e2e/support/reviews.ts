@@ -1,7 +1,8 @@
 import { executeAs } from '@kinroam/functions/core/executeAs';
 import { saveReview } from '@kinroam/functions/reviews/saveReview';
 import { createReviewRequest, storePlace } from '../../functions/test/reviewFixtures';
-import { createMember } from './accounts';
+import { createUploadRequest } from '../../functions/test/testImages';
+import { createMember, requestPasswordSignIn } from './accounts';
 import { backend, expect } from './test';
 
 export const REVIEW_TEXT = 'Plenty of shade, and the slide is just right for small legs.';
@@ -16,6 +17,22 @@ export async function postReviewAsNewMember(placeId, overrides) {
   const member = await createMember();
   await executeAs(backend, member.id, saveReview, createReviewRequest(placeId, overrides));
   return member;
+}
+
+export async function getAuthorizationHeaders(member) {
+  return { Authorization: `Bearer ${(await requestPasswordSignIn(member)).idToken}` };
+}
+
+/** Resolves to the draft's id. It goes over HTTP, because Playwright cannot run the operation's dynamic import. */
+export async function uploadDraftPhoto(member, overrides) {
+  const data = await createUploadRequest(overrides);
+  const response = await fetch(`${backend.getSettings().functionsBaseUrl}/uploadPhoto`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...(await getAuthorizationHeaders(member)) },
+    body: JSON.stringify({ data }),
+  });
+  expect(response.status).toBe(200);
+  return data.photoId;
 }
 
 export async function fillReviewForm(page, score) {

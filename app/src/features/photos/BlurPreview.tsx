@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDraftFileUri } from './draftFileQueries';
 
-/** Of the displayed image's longer edge. */
-const BLUR_RADIUS_FRACTION = 0.06;
+const BLUR_RADIUS = 40;
 
 export interface DisplaySize {
   width: number;
@@ -39,7 +38,7 @@ export function BlurPreview({ fileId, blurBoxes, size }: BlurPreviewProps): Reac
         >
           <Image
             {...imageProps}
-            blurRadius={Math.round(Math.max(width, height) * BLUR_RADIUS_FRACTION)}
+            blurRadius={BLUR_RADIUS}
             style={{ ...size, position: 'absolute', left: -x * width, top: -y * height }}
           />
         </View>

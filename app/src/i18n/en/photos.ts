@@ -37,7 +37,7 @@ export const photos = {
     position: '{{number}} of {{count}}',
     canvas_one: 'Your photo, with {{count}} blurred area',
     canvas_other: 'Your photo, with {{count}} blurred areas',
-    hint: 'Drag across any face, name label or school badge to blur it.',
+    hint: 'Drag across faces, name labels and school badges to blur them before you share.',
     addBox: 'Add blur',
     box: 'Blur {{number}}',
     removeBox: 'Remove this blur',

@@ -55,7 +55,7 @@ export const reviews = {
     scoreMissing: 'Choose from 1 to 5 stars.',
     text: 'Your review',
     textPlaceholder: 'What did your children enjoy? What should other parents know?',
-    textHint: 'At least {{minimum}} characters. Leave out children’s names.',
+    textHint: '{{minimum}} characters or more. No children’s names.',
     textInvalid: 'Write between {{minimum}} and {{maximum}} characters.',
     ages: 'Ages of the children who went',
     agesHint: 'Only members see the ages and your display name.',
