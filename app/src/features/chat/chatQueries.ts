@@ -12,3 +12,11 @@ export function createMessagesQuery(firestore: Firestore, conversationId: string
   const messages = collection(firestore, 'conversations', conversationId, 'messages');
   return query(messages, where('status', '==', 'sent'), orderBy('sentAt', 'desc'));
 }
+
+export function createRecentPostsQuery(firestore: Firestore): Query {
+  return query(
+    collection(firestore, 'posts'),
+    where('status', '==', 'visible'),
+    orderBy('createdAt', 'desc'),
+  );
+}

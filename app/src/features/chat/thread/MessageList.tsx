@@ -1,0 +1,113 @@
+import type { Conversation } from '@kinroam/domain/chat';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type NativeScrollEvent } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import type { LiveListResult } from '../../../services/useLiveList';
+import { SPACING } from '../../../theme/tokens';
+import { MessageMenu } from './MessageMenu';
+import { MessageRow } from './MessageRow';
+import { ThreadSkeleton } from './ThreadSkeleton';
+import type { ThreadRow } from './threadRows';
+
+/** In list heights. Within it the list follows new messages; beyond it the reader's position is kept. */
+const AUTOSCROLL_THRESHOLD = 0.3;
+const SCROLL_POSITION = { startRenderingFromBottom: true, autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD };
+// Unistyles does not process the styles of third-party components.
+const CONTENT_STYLE = { paddingBottom: SPACING.md };
+
+interface MessageListProps {
+  conversation: Conversation;
+  list: LiveListResult<ThreadRow>;
+}
+
+function isScrolledUp({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): boolean {
+  const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distanceToEnd > AUTOSCROLL_THRESHOLD * layoutMeasurement.height;
+}
+
+function HistoryStart({ list }: Pick<MessageListProps, 'list'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.historyStart}>
+      {list.hasMore || list.isDisconnected ? (
+        <Button
+          variant="quiet"
+          label={t('chat.thread.loadEarlier')}
+          isDisabled={list.isDisconnected}
+          onPress={list.loadMore}
+        />
+      ) : (
+        <Text variant="caption" tone="secondary" isCentered>
+          {t('chat.thread.privacyTip')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function MessageList({ conversation, list }: MessageListProps): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const [menuMessageId, setMenuMessageId] = useState<string | null>(null);
+  const [showsLatestButton, setShowsLatestButton] = useState(false);
+  const { items: rows } = list;
+
+  const lastRow = rows?.at(-1);
+  const sendingMessageId = lastRow?.deliveryStatus === 'sending' ? lastRow.id : null;
+  useEffect(() => {
+    if (sendingMessageId !== null) listRef.current?.scrollToEnd();
+  }, [sendingMessageId]);
+
+  if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
+  if (rows === undefined) return <ThreadSkeleton />;
+  if (rows.length === 0 && !list.hasMore) {
+    return <EmptyState isCompact title={t('chat.thread.emptyTitle')} message={t('chat.thread.privacyTip')} />;
+  }
+
+  const menuRow = rows.find(({ id }) => id === menuMessageId);
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <MessageRow {...item} isGroup={conversation.kind === 'group'} onOpenMenu={setMenuMessageId} />
+        )}
+        ListHeaderComponent={<HistoryStart list={list} />}
+        contentContainerStyle={CONTENT_STYLE}
+        maintainVisibleContentPosition={SCROLL_POSITION}
+        onStartReached={list.loadMore}
+        onScroll={({ nativeEvent }) => setShowsLatestButton(isScrolledUp(nativeEvent))}
+        keyboardDismissMode="interactive"
+      />
+      {showsLatestButton && (
+        <View style={styles.latestButton}>
+          <IconButton
+            variant="floating"
+            icon={ChevronDown}
+            label={t('chat.thread.scrollToLatest')}
+            onPress={() => listRef.current?.scrollToEnd()}
+          />
+        </View>
+      )}
+      {menuRow && (
+        <MessageMenu conversationId={conversation.id} row={menuRow} onClose={() => setMenuMessageId(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  container: { flex: 1 },
+  historyStart: { minHeight: 60, justifyContent: 'center', paddingHorizontal: spacing.xxl },
+  latestButton: { position: 'absolute', end: spacing.lg, bottom: spacing.lg },
+}));

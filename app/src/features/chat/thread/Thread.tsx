@@ -1,0 +1,91 @@
+import {
+  countRemainingRequestMessages,
+  getPeerId,
+  getSendRestriction,
+  type Conversation,
+} from '@kinroam/domain/chat';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { useAccess } from '../../auth/useAccess';
+import { useHiddenUserIds } from '../../safety/useHiddenUserIds';
+import { useAccessNotice } from '../useAccessNotice';
+import { useConversationTitle } from '../useConversationTitle';
+import { Composer } from './Composer';
+import { ConversationMenu } from './ConversationMenu';
+import { MessageList } from './MessageList';
+import { RequestPanel } from './RequestPanel';
+import { useMarkRead } from './useMarkRead';
+import { useThreadRows } from './useThreadRows';
+
+interface ThreadProps {
+  conversation: Conversation;
+  userId: string;
+}
+
+export function Thread({ conversation, userId }: ThreadProps): ReactElement {
+  const { t } = useTranslation();
+  const hiddenUserIds = useHiddenUserIds();
+  const accessNotice = useAccessNotice();
+  const list = useThreadRows(conversation.id, userId);
+  const peerId = getPeerId(conversation, userId);
+  const title = useConversationTitle(conversation.title, peerId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const canWrite = useAccess('writer').isAllowed;
+  useMarkRead(conversation.id, userId, canWrite && list.items !== undefined && !list.isDisconnected);
+
+  const restriction = getSendRestriction(conversation, userId, hiddenUserIds);
+  const isPeerHidden = peerId !== null && hiddenUserIds.includes(peerId);
+  const isGroup = conversation.kind === 'group';
+  const openMenu = (): void => setIsMenuOpen(true);
+
+  function renderFooter(): ReactElement {
+    if (restriction === 'own_request_pending' && !list.isDisconnected) {
+      return <RequestPanel conversation={conversation} userId={userId} onOpenMenu={openMenu} />;
+    }
+    const restrictionNotice = restriction && t(`chat.thread.restrictions.${restriction}`);
+    return (
+      <Composer
+        conversationId={conversation.id}
+        remainingMessageCount={countRemainingRequestMessages(conversation)}
+        disabledNotice={list.isDisconnected ? t('chat.offline') : (accessNotice ?? restrictionNotice)}
+      />
+    );
+  }
+
+  const menuButton = (
+    <IconButton
+      icon={isGroup ? Users : Ellipsis}
+      label={t(isGroup ? 'chat.menu.members' : 'chat.menu.options')}
+      onPress={openMenu}
+    />
+  );
+  return (
+    <Screen title={title} actions={menuButton} footer={renderFooter()} isScrollable={false}>
+      {list.isDisconnected && <Banner icon={CloudOff} message={t('common.offline')} style={styles.banner} />}
+      {isPeerHidden ? (
+        <EmptyState
+          isCompact
+          title={t('chat.thread.blockedTitle')}
+          message={t('chat.thread.blockedMessage')}
+        />
+      ) : (
+        <MessageList conversation={conversation} list={list} />
+      )}
+      {isMenuOpen && (
+        <ConversationMenu conversation={conversation} userId={userId} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+}));
