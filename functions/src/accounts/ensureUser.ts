@@ -5,6 +5,7 @@ import type { Dependencies } from '../core/dependencies';
 import { authorizeUser } from '../core/guard';
 import { defineAuthenticatedOperation } from '../core/operation';
 import { getUserReference } from '../core/users';
+import { getAccountDeletionsCollection } from './accountDeletions';
 import { findAuthAccount } from './authAccounts';
 
 export async function createUserIfMissing(
@@ -30,10 +31,11 @@ export async function createUserIfMissing(
 
 export const ensureUser = defineAuthenticatedOperation(ensureUserContract, async (context) => {
   const { auth, firestore, identity } = context;
-  // An ID token outlives a deleted account by up to an hour.
+  // An ID token outlives a deleted account by up to an hour. On `not_found` the app clears the user's data.
+  const deletion = await getAccountDeletionsCollection(firestore).doc(identity.userId).get();
   const account = await findAuthAccount(auth, { uid: identity.userId });
-  if (account?.email === undefined) {
-    throw new OperationError('session_expired', `User ${identity.userId} has no Auth account with an email.`);
+  if (deletion.exists || account?.email === undefined) {
+    throw new OperationError('not_found', `The account of user ${identity.userId} has been deleted.`);
   }
   await createUserIfMissing(context, account.uid, account.email);
   return authorizeUser(firestore, identity, 'account');

@@ -40,7 +40,7 @@ describe('ensureUser', () => {
   });
 
   test('does not recreate a deleted account', async () => {
-    await expect(callOperation({ id: 'deleted' }, ensureUser, {})).rejects.toMatchObject({ reason: 'session_expired' });
+    await expect(callOperation({ id: 'deleted' }, ensureUser, {})).rejects.toMatchObject({ reason: 'not_found' });
   });
 });
 

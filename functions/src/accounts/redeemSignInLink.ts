@@ -3,10 +3,10 @@ import { SECOND_MS } from '@kinroam/domain/time';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Dependencies } from '../core/dependencies';
 import { definePublicOperation } from '../core/operation';
-import { getUserReference } from '../core/users';
 import { findAuthAccount } from './authAccounts';
 import { createUserIfMissing } from './ensureUser';
 import { consumeSignInLink, generateSecret } from './signInLinks';
+import { updateUser } from './updateUser';
 
 /** Locks out whoever registered an address without proving that it is theirs. */
 async function revokePasswordAndSessions(
@@ -18,7 +18,10 @@ async function revokePasswordAndSessions(
   // auth_time counts whole seconds. The cut-off is the next second, so that it also covers a password
   // sign-in during this one, and the caller's new session must not start before it.
   const sessionsValidAfter = (Math.floor(clock.now() / SECOND_MS) + 1) * SECOND_MS;
-  await getUserReference(firestore, userId).update({ sessionsValidAfter });
+  await updateUser(firestore, userId, async (user) => ({
+    // A requested deletion has set a later cut-off, which must stay.
+    sessionsValidAfter: Math.max(user.sessionsValidAfter, sessionsValidAfter),
+  }));
   await sleep(Math.max(0, sessionsValidAfter - clock.now()));
   await auth.revokeRefreshTokens(userId);
 }

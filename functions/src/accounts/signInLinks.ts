@@ -19,11 +19,11 @@ interface SignInLink {
   expiresAt: Timestamp;
 }
 
-function getSignInLinksCollection(firestore: Firestore): CollectionReference<SignInLink, SignInLink> {
+export function getSignInLinksCollection(firestore: Firestore): CollectionReference<SignInLink, SignInLink> {
   return getCollection<SignInLink>(firestore, 'signInLinks');
 }
 
-function hashText(text: string): string {
+export function hashText(text: string): string {
   return createHash('sha256').update(text).digest('hex');
 }
 

@@ -76,6 +76,21 @@ const STYLES = html`<style>
   a {
     color: inherit;
   }
+  ul,
+  ol {
+    padding-left: 20px;
+  }
+  li {
+    margin: 8px 0;
+  }
+  nav {
+    margin-top: 24px;
+  }
+  nav a {
+    display: block;
+    padding: 12px 0;
+    border-top: 1px solid var(--divider);
+  }
   .button {
     display: block;
     margin: 24px 0;

@@ -1,3 +1,10 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 
-export const accountScreens: ScreenDefinition[] = [];
+declare module '../../navigation/routes' {
+  interface StackRoutes {
+    DeleteAccount: undefined;
+  }
+}
+
+export const accountScreens: ScreenDefinition[] = [{ name: 'DeleteAccount', component: DeleteAccountScreen }];

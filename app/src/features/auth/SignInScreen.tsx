@@ -14,6 +14,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
+import { PublicPageLinks } from '../../components/PublicPageLinks';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -131,6 +132,7 @@ export function SignInScreen(): ReactElement {
         onPress={switchMode}
         style={styles.switchMode}
       />
+      {mode === 'signUp' && <PublicPageLinks isCompact pageNames={['privacy', 'rules']} />}
     </Screen>
   );
 }

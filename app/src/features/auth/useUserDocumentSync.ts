@@ -1,4 +1,5 @@
 import { ensureUserContract } from '@kinroam/domain/accounts';
+import { getErrorReason } from '@kinroam/domain/callable';
 import { userSchema } from '@kinroam/domain/membership';
 import { signOut } from 'firebase/auth';
 import { doc, onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
@@ -6,10 +7,14 @@ import { useEffect } from 'react';
 import { useUserId } from '../../services/currentUser';
 import { useServices, type Services } from '../../services/services';
 import { storeUser, useSessionStore } from './sessionStore';
+import { signOutDeletedUser } from './signOutDeletedUser';
 
 function subscribeToUser({ auth, firestore, callFunction }: Services, userId: string): () => void {
-  function endSession(): void {
-    if (auth.currentUser?.uid === userId) void signOut(auth);
+  /** The rules refuse a revoked session and a deleted account alike, but only the first keeps its local data. */
+  async function endRefusedSession(): Promise<void> {
+    const reason = await callFunction(ensureUserContract, {}).then(() => null, getErrorReason);
+    if (reason === 'not_found') await signOutDeletedUser(auth, userId);
+    else if (auth.currentUser?.uid === userId) await signOut(auth);
   }
 
   // Read once, because the reply of ensureUser can overtake an older snapshot without the document.
@@ -21,8 +26,7 @@ function subscribeToUser({ auth, firestore, callFunction }: Services, userId: st
       hasExisted = true;
       storeUser(userSchema.parse(snapshot.data()));
     } else if (hasExisted) {
-      // The account has been deleted.
-      endSession();
+      void signOutDeletedUser(auth, userId);
     } else {
       // The sign-up is under way, or was interrupted.
       callFunction(ensureUserContract, {}).catch(console.warn);
@@ -33,8 +37,7 @@ function subscribeToUser({ auth, firestore, callFunction }: Services, userId: st
     doc(firestore, 'users', userId),
     { includeMetadataChanges: true },
     handleSnapshot,
-    // The rules refuse a session that was revoked.
-    (error) => (error.code === 'permission-denied' ? endSession() : console.warn(error)),
+    (error) => (error.code === 'permission-denied' ? void endRefusedSession() : console.warn(error)),
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PublicPageLinks } from '../../components/PublicPageLinks';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { CommunityRuleList } from './CommunityRuleList';
@@ -10,6 +11,7 @@ export function CommunityRulesScreen(): ReactElement {
     <Screen title={t('family.setup.rules.title')}>
       <Text tone="secondary">{t('family.setup.rules.message')}</Text>
       <CommunityRuleList />
+      <PublicPageLinks pageNames={['child-safety', 'privacy', 'contact']} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { PUBLIC_PAGE_NAMES } from '@kinroam/domain/account-data';
 import Constants from 'expo-constants';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../components/Icon';
 import { ListGroup, ListRow } from '../../components/ListRow';
+import { PublicPageLinks } from '../../components/PublicPageLinks';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
@@ -32,6 +34,9 @@ export function AboutScreen(): ReactElement {
         </Text>
       </View>
       <Text tone="secondary">{t('profile.about.accuracy')}</Text>
+      <Section title={t('profile.about.pagesTitle')}>
+        <PublicPageLinks pageNames={PUBLIC_PAGE_NAMES} />
+      </Section>
       <Section title={t('profile.about.creditsTitle')}>
         <ListGroup>
           {CREDITS.map(({ name, url }) => (

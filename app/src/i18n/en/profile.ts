@@ -31,6 +31,7 @@ export const profile = {
     version: 'Version {{version}}',
     accuracy:
       'Places come from open map data and from parents. Things change, so check opening hours, access and allergens with the place before you set off.',
+    pagesTitle: 'Privacy, safety and help',
     creditsTitle: 'Data credits',
     credits: {
       openStreetMap: {

@@ -8,8 +8,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/Banner';
 import { ListGroup, ListRow } from '../../components/ListRow';
+import { PublicPageLinks } from '../../components/PublicPageLinks';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/SectionHeader';
+import { AccountDataSection } from '../../features/account/AccountDataSection';
 import { EmailVerificationBanner } from '../../features/auth/EmailVerificationBanner';
 import { GuestInvitation } from '../../features/auth/GuestInvitation';
 import { SignOutRow } from '../../features/auth/SignOutRow';
@@ -91,6 +93,7 @@ function AboutSection(): ReactElement {
         />
         <ListRow icon={Info} title={t('profile.about.title')} onPress={() => navigation.navigate('About')} />
       </ListGroup>
+      <PublicPageLinks isCompact pageNames={['privacy', 'contact']} />
     </Section>
   );
 }
@@ -111,6 +114,7 @@ export function ProfileTabScreen(): ReactElement {
       )}
       <AppearanceSection />
       {userId !== null && <AccountSection />}
+      {userId !== null && <AccountDataSection />}
       <AboutSection />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { showNotice } from '../../../components/Notice';
+import { PublicPageLinks } from '../../../components/PublicPageLinks';
 import { useServices } from '../../../services/services';
 import { storeUser } from '../../auth/sessionStore';
 import { ChildrenEditor } from '../ChildrenEditor';
@@ -87,6 +88,7 @@ export function RulesStep({ onBack }: SetupStepProps): ReactElement {
     <SetupStepScreen step="rules" onBack={onBack} footer={footer}>
       <CommunityRuleList />
       <Banner tone="neutral" icon={Clock} message={t('family.rules.approval')} />
+      <PublicPageLinks isCompact pageNames={['child-safety', 'privacy']} />
     </SetupStepScreen>
   );
 }

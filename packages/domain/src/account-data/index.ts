@@ -1,0 +1,4 @@
+export * from './accountExport';
+export * from './contracts';
+export * from './deletionSummary';
+export * from './publicPages';
