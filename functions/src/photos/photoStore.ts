@@ -2,7 +2,7 @@ import type { PhotoVariant } from '@kinroam/domain/photos';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 
-export type StoredVariant = PhotoVariant | 'original';
+type StoredVariant = PhotoVariant | 'original';
 
 export const STORED_VARIANTS: StoredVariant[] = ['original', 'full', 'thumbnail'];
 

@@ -80,7 +80,7 @@ async function runStep(placeId, member, { action, content, answer, attemptCount 
   if (action === 'anonymize') member.reviewId = randomUUID();
 }
 
-async function recount(placeId, members) {
+async function recountReviews(placeId, members) {
   const snapshot = await getReviewsCollection(firestore).where('placeId', '==', placeId).get();
   const reviews = snapshot.docs
     .map((document) => document.data())
@@ -124,7 +124,7 @@ test('after any sequence of changes, retries and repeated triggers, the rollup e
       endorsements: AGE_BANDS.map((band) => ageBandEndorsements[band] ?? 0),
       votes: [amenityVotes.fenced?.yesCount ?? 0, amenityVotes.fenced?.noCount ?? 0],
       pinScore: (await listMapPins(place))[0].score,
-    }).toEqual(await recount(place.id, members));
+    }).toEqual(await recountReviews(place.id, members));
   });
   await fc.assert(property, { numRuns: 10 });
 });

@@ -23,20 +23,20 @@ export interface ImagePoint {
   y: number;
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
 /** Returns the nearest box that has the minimum size and lies inside the image. */
 function fitBlurBox(box: BlurBox): BlurBox {
-  const w = clamp(box.w, MIN_BLUR_BOX_SIZE, 1);
-  const h = clamp(box.h, MIN_BLUR_BOX_SIZE, 1);
-  return { x: clamp(box.x, 0, 1 - w), y: clamp(box.y, 0, 1 - h), w, h };
+  const w = clampValue(box.w, MIN_BLUR_BOX_SIZE, 1);
+  const h = clampValue(box.h, MIN_BLUR_BOX_SIZE, 1);
+  return { x: clampValue(box.x, 0, 1 - w), y: clampValue(box.y, 0, 1 - h), w, h };
 }
 
 export function createBlurBox(corner: ImagePoint, oppositeCorner: ImagePoint): BlurBox {
-  const xValues = [corner.x, oppositeCorner.x].map((x) => clamp(x, 0, 1));
-  const yValues = [corner.y, oppositeCorner.y].map((y) => clamp(y, 0, 1));
+  const xValues = [corner.x, oppositeCorner.x].map((x) => clampValue(x, 0, 1));
+  const yValues = [corner.y, oppositeCorner.y].map((y) => clampValue(y, 0, 1));
   const x = Math.min(...xValues);
   const y = Math.min(...yValues);
   return fitBlurBox({ x, y, w: Math.max(...xValues) - x, h: Math.max(...yValues) - y });

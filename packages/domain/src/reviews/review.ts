@@ -21,7 +21,7 @@ export const reviewContentSchema = z.object({
   text: z.string().trim().min(MIN_REVIEW_TEXT_LENGTH).max(MAX_REVIEW_TEXT_LENGTH),
   childAgeBands: ageBandListSchema.transform((bands) => AGE_BANDS.filter((band) => bands.includes(band))),
 });
-export type ReviewContent = z.infer<typeof reviewContentSchema>;
+type ReviewContent = z.infer<typeof reviewContentSchema>;
 
 /** The document `reviews/{id}`. */
 export interface Review extends ReviewContent, PhotoAttachments {

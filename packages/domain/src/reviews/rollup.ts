@@ -4,7 +4,7 @@ import type { Review } from './review';
 const MIN_ENDORSING_SCORE = 4;
 
 /** What one review adds to its place. */
-export interface ReviewContribution {
+interface ReviewContribution {
   totals: ReviewTotals;
   endorsedAgeBands: AgeBand[];
 }
