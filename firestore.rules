@@ -195,6 +195,10 @@ service cloud.firestore {
         allow get: if isOwner(userId);
       }
 
+      match /activity/reactions {
+        allow get: if isOwner(userId);
+      }
+
       match /conversationSummaries/{conversationId} {
         allow read: if isOwner(userId);
         allow update: if isUnsuspendedOwner(userId)
@@ -222,17 +226,11 @@ service cloud.firestore {
     }
 
     match /posts/{postId} {
-      // An open post can be deleted; its listener then sees an absent document.
-      allow get: if isReader() && (resource == null || isVisibleOrOwn(resource.data));
-      allow list: if isReader() && isVisibleOrOwn(resource.data);
+      allow read: if isReader() && isVisibleOrOwn(resource.data);
 
       match /comments/{commentId} {
         allow read: if isReader() && isVisibleOrOwn(resource.data)
           && isVisibleOrOwn(get(/databases/$(database)/documents/posts/$(postId)).data);
-      }
-
-      match /reactions/{userId} {
-        allow get: if isOwner(userId);
       }
     }
 

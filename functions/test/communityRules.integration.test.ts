@@ -29,7 +29,8 @@ describe('posts and comments', () => {
     { owner: ['get'] },
   );
   testAccess('posts/hidden/comments/shown', { authorId: 'other', status: 'visible' }, { owner: ['get'] });
-  testAccess('posts/visible/reactions/owner', { userId: 'owner' }, { owner: ['get'] });
+  testAccess('posts/visible/reactions/owner', { userId: 'owner' }, {});
+  testAccess('users/owner/activity/reactions', { postIds: [] }, { owner: ['get'] });
 
   test.each([
     ['guest', false],

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { IconComponent } from './Icon';
 import { ListGroup, ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -17,12 +17,15 @@ interface ActionSheetProps {
   onClose(): void;
   title: string;
   actions: readonly SheetAction[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** A menu. Choosing an action calls `onClose`, then the action. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <ListGroup>
         {actions.map(({ label, description, onPress, ...rowProps }, index) => (
           <ListRow

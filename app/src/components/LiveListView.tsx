@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement, Ref } from 'react';
+import { useEffect, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LiveListResult } from '../services/useLiveList';
 import { SPACING } from '../theme/tokens';
@@ -12,11 +12,13 @@ import { Skeleton, SkeletonGroup } from './Skeleton';
 import { Spinner } from './Spinner';
 
 // Unistyles does not process the styles of third-party components.
-const CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl };
+export const LIST_CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl };
 const SKELETON_ROW_KEYS = [1, 2, 3, 4];
 
 interface LiveListViewProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   list: LiveListResult<Item>;
+  /** Scrolls with the rows, and is also shown above `emptyState`. */
+  header?: ReactElement;
   emptyState: ReactElement;
   /** The height of a placeholder row while the list loads. */
   skeletonHeight: number;
@@ -25,8 +27,12 @@ interface LiveListViewProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
 
 /** A paged list with its loading, empty, error and offline states. */
 export function LiveListView<Item>(props: LiveListViewProps<Item>): ReactElement {
-  const { list, emptyState, skeletonHeight, ...listProps } = props;
-  const { t } = useTranslation();
+  const { list, header, emptyState, skeletonHeight, ...listProps } = props;
+
+  // A filter, such as blocks, can empty a whole page, and an empty list never scrolls to its end.
+  useEffect(() => {
+    if (list.items?.length === 0 && list.hasMore) list.loadMore();
+  }, [list]);
 
   function renderBody(): ReactElement {
     if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
@@ -39,12 +45,20 @@ export function LiveListView<Item>(props: LiveListViewProps<Item>): ReactElement
         </SkeletonGroup>
       );
     }
-    if (list.items.length === 0 && !list.hasMore) return emptyState;
+    if (list.items.length === 0 && !list.hasMore) {
+      return (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+          {header}
+          {emptyState}
+        </ScrollView>
+      );
+    }
     return (
       <FlashList
         data={list.items}
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={LIST_CONTENT_STYLE}
         onEndReached={list.loadMore}
+        ListHeaderComponent={header}
         ListFooterComponent={list.hasMore && !list.isDisconnected ? <LoadingFooter /> : null}
         {...listProps}
       />
@@ -53,12 +67,15 @@ export function LiveListView<Item>(props: LiveListViewProps<Item>): ReactElement
 
   return (
     <>
-      {list.isDisconnected && list.items !== undefined && (
-        <Banner icon={CloudOff} message={t('common.offline')} style={styles.banner} />
-      )}
+      {list.isDisconnected && list.items !== undefined && <DisconnectedBanner />}
       {renderBody()}
     </>
   );
+}
+
+export function DisconnectedBanner(): ReactElement {
+  const { t } = useTranslation();
+  return <Banner icon={CloudOff} message={t('common.offline')} style={styles.banner} />;
 }
 
 function LoadingFooter(): ReactElement {
@@ -71,6 +88,7 @@ function LoadingFooter(): ReactElement {
 
 const styles = StyleSheet.create(({ spacing }) => ({
   inset: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.lg },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   footer: { padding: spacing.lg },
 }));

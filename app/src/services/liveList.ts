@@ -3,11 +3,11 @@ import {
   limit,
   onSnapshot,
   query,
+  snapshotEqual,
   startAfter,
   type Query,
   type QueryConstraint,
   type QueryDocumentSnapshot,
-  type QuerySnapshot,
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
@@ -25,10 +25,18 @@ export interface LiveList {
   stop(): void;
 }
 
+interface Entry<Item> {
+  document: QueryDocumentSnapshot;
+  /** Undefined for a document that `schema` rejects, as one from a newer version of the server can be. */
+  item: Item | undefined;
+}
+
 interface Page<Item> {
   /** Null until the server has answered. */
-  items: Map<string, Item> | null;
-  lastDocument: QueryDocumentSnapshot | undefined;
+  entries: Entry<Item>[] | null;
+  startCursor: QueryDocumentSnapshot | null;
+  /** The `startCursor` of the next page, once there is one. */
+  endCursor: QueryDocumentSnapshot | null;
   isFromCache: boolean;
   stop(): void;
 }
@@ -44,40 +52,48 @@ export function startLiveList<Item>(
   let error: Error | null = null;
 
   function getNextCursor(): QueryDocumentSnapshot | undefined {
-    const lastPage = pages.at(-1);
-    return lastPage?.items?.size === pageSize ? lastPage.lastDocument : undefined;
+    return pages.at(-1)?.entries?.[pageSize - 1]?.document;
   }
 
   function publishState(): void {
-    // A deletion pulls the next page's first document into a page, so pages can overlap.
-    const itemsById = new Map(pages.flatMap((page) => [...(page.items ?? [])]));
+    // A document that moves between pages is in both until each listener has reported it.
+    const entries = pages.flatMap((page) => page.entries ?? []);
+    const itemsById = new Map(entries.map(({ document, item }) => [document.id, item]));
     onChange({
-      items: pages[0]?.items ? [...itemsById.values()] : null,
-      hasMore: getNextCursor() !== undefined || pages.at(-1)?.items === null,
+      items: pages[0]?.entries ? [...itemsById.values()].filter((item) => item !== undefined) : null,
+      hasMore: getNextCursor() !== undefined || pages.at(-1)?.entries === null,
       isFromCache: pages.some((page) => page.isFromCache),
       error,
     });
   }
 
-  function applySnapshot(page: Page<Item>, snapshot: QuerySnapshot): void {
-    for (const { type, doc } of snapshot.docChanges()) if (type === 'modified') page.items?.delete(doc.id);
-    page.isFromCache = snapshot.metadata.fromCache;
-    // The SDK's cache holds only what this session has read, so its first answer can be incomplete.
-    if (page.isFromCache && page.items === null) return;
-
-    const previousItems = page.items;
-    page.items = new Map(
-      snapshot.docs.map((doc) => [doc.id, previousItems?.get(doc.id) ?? schema.parse(doc.data())]),
-    );
-    page.lastDocument = snapshot.docs.at(-1);
+  function updateEntries(page: Page<Item>, documents: QueryDocumentSnapshot[]): void {
+    const previousEntries = new Map(page.entries?.map((entry) => [entry.document.id, entry]));
+    page.entries = documents.map((document) => {
+      const previousEntry = previousEntries.get(document.id);
+      if (previousEntry && snapshotEqual(previousEntry.document, document)) return previousEntry;
+      return { document, item: schema.safeParse(document.data()).data };
+    });
   }
 
-  function listenToPage(page: Page<Item>, ...constraints: QueryConstraint[]): void {
+  function listenToPage(page: Page<Item>, endConstraint: QueryConstraint): void {
+    const startConstraints = page.startCursor ? [startAfter(page.startCursor)] : [];
+    const isLimited = endConstraint.type === 'limit';
+    let hasServerAnswered = false;
     page.stop = onSnapshot(
-      query(orderedQuery, ...constraints),
+      query(orderedQuery, ...startConstraints, endConstraint),
       { includeMetadataChanges: true },
-      (snapshot) => {
-        applySnapshot(page, snapshot);
+      ({ docs: documents, metadata }) => {
+        if (isLimited && page.endCursor && documents.at(-1)?.id !== page.endCursor.id) {
+          // An insertion would leave a gap before the next page, and a deletion an overlap. A range has neither.
+          page.stop();
+          listenToPage(page, endAt(page.endCursor));
+          return;
+        }
+        page.isFromCache = metadata.fromCache;
+        hasServerAnswered ||= !metadata.fromCache;
+        // The SDK's cache holds only what this session has read, so its first answer can be incomplete.
+        if (hasServerAnswered) updateEntries(page, documents);
         publishState();
       },
       (listenerError) => {
@@ -87,31 +103,26 @@ export function startLiveList<Item>(
     );
   }
 
-  function addPage(...constraints: QueryConstraint[]): void {
+  function addPage(startCursor: QueryDocumentSnapshot | null): void {
     const page: Page<Item> = {
-      items: null,
-      lastDocument: undefined,
+      entries: null,
+      startCursor,
+      endCursor: null,
       isFromCache: false,
       stop: () => undefined,
     };
     pages.push(page);
-    listenToPage(page, ...constraints, limit(pageSize));
+    listenToPage(page, limit(pageSize));
   }
 
   function loadMore(): void {
     const cursor = getNextCursor();
-    const [firstPage] = pages;
-    if (cursor === undefined || firstPage === undefined) return;
-
-    // New documents enter the first page. With a limit they would push its last ones into a gap before the second.
-    if (pages.length === 1) {
-      const stopLimitedListener = firstPage.stop;
-      listenToPage(firstPage, endAt(cursor));
-      stopLimitedListener();
-    }
-    addPage(startAfter(cursor));
+    const lastPage = pages.at(-1);
+    if (cursor === undefined || lastPage === undefined) return;
+    lastPage.endCursor = cursor;
+    addPage(cursor);
   }
 
-  addPage();
+  addPage(null);
   return { loadMore, stop: () => pages.forEach((page) => page.stop()) };
 }

@@ -13,7 +13,7 @@ import { useServices } from './services';
 /** A healthy listener also answers from cache for a moment, when it starts or a document leaves it. */
 const DISCONNECT_DELAY_MS = 3 * SECOND_MS;
 
-interface LiveListOptions<Item> {
+export interface LiveListOptions<Item> {
   /** Identifies the query: the list restarts when it changes. */
   name: string;
   /** An ordered query without a limit, for the signed-in `userId`. */
@@ -68,8 +68,12 @@ export function useLiveList<Item>(options: LiveListOptions<Item>): LiveListResul
   );
   useEffect(() => {
     if (!isEnabled || userId === null) return;
-    listRef.current = startList(userId);
-    return listRef.current.stop;
+    const list = startList(userId);
+    listRef.current = list;
+    return () => {
+      list.stop();
+      listRef.current = null;
+    };
   }, [isEnabled, userId, key]);
 
   const state = isEnabled && latest?.key === key ? latest.state : undefined;

@@ -43,7 +43,7 @@ export function useInbox(): Inbox {
   const items = list.items?.filter(
     ({ event }) => !('actorId' in event && hiddenUserIds.includes(event.actorId)),
   );
-  const unreadItems = items?.filter(({ createdAt }) => createdAt > readAt) ?? [];
+  const unreadItems = items?.filter(({ createdAt }) => marker.isLoaded && createdAt > readAt) ?? [];
 
   async function markAllRead(): Promise<void> {
     const [newestItem] = unreadItems;

@@ -26,6 +26,7 @@ function BlockedMemberRow({ block }: { block: Block }): ReactElement {
       trailing={
         <Button
           label={t('safety.unblock.confirm')}
+          aria-label={t('safety.unblock.action', { displayName })}
           variant="secondary"
           isPill
           onPress={() => void setBlock({ id: block.blockedId, displayName }, false)}

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { SheetAction } from '../../components/ActionSheet';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { Avatar } from '../../components/Avatar';
-import { ListGroup, ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSafetyActions } from './useSafetyActions';
 import type { MemberIdentity } from './useSetBlock';
@@ -25,29 +23,14 @@ export function MemberSheet({ member, messageAction, ...sheetProps }: MemberShee
   const safetyActions = useSafetyActions({ type: 'user', id: member.id, parentId: null }, member);
   const actions = messageAction ? [messageAction, ...safetyActions] : safetyActions;
   return (
-    <Sheet {...sheetProps} title={member.displayName}>
+    <ActionSheet {...sheetProps} title={member.displayName} actions={actions}>
       <View style={styles.summary}>
         <Avatar name={member.displayName} size={64} />
         <Text variant="label" tone="secondary" style={styles.note}>
           {t('safety.memberPrivacy')}
         </Text>
       </View>
-      <ListGroup>
-        {actions.map(({ label, description, onPress, ...rowProps }) => (
-          <ListRow
-            key={label}
-            {...rowProps}
-            title={label}
-            subtitle={description}
-            trailing={null}
-            onPress={() => {
-              sheetProps.onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </ListGroup>
-    </Sheet>
+    </ActionSheet>
   );
 }
 

@@ -7,15 +7,14 @@ import {
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CheckboxRow } from '../../components/CheckboxRow';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListGroup } from '../../components/ListRow';
 import { showNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 
@@ -35,7 +34,8 @@ export function ReportScreen(): ReactElement {
       // A report can hide its target at once.
       void queryClient.invalidateQueries();
       showNotice({ message: t('safety.report.done'), type: 'success' });
-      navigation.goBack();
+      // The member may have left while the report was under way.
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
 
@@ -44,7 +44,7 @@ export function ReportScreen(): ReactElement {
       title={t(`safety.report.titles.${target.type}`)}
       footer={
         <>
-          {report.isError && <Banner tone="danger" message={getErrorMessage(report.error)} />}
+          <ErrorBanner error={report.error} />
           <Button
             label={t('safety.report.send')}
             isDisabled={reason === null || detail.length > MAX_REPORT_DETAIL_LENGTH}

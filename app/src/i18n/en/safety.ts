@@ -3,7 +3,8 @@ import { DAILY_LIMITS } from '@kinroam/domain/safety';
 export const safety = {
   formerMember: 'Former member',
   unknownMember: 'A member',
-  memberPrivacy: 'Members see each other’s display names and nothing else. Families and home areas stay private.',
+  memberPrivacy:
+    'Members see each other’s display names and nothing else. Families and home areas stay private.',
   signInToReport: 'Sign in to report this',
   reasons: {
     child_privacy: 'A child’s privacy',
@@ -41,6 +42,7 @@ export const safety = {
     done: '{{displayName}} is blocked.',
   },
   unblock: {
+    action: 'Unblock {{displayName}}',
     title: 'Unblock {{displayName}}?',
     message: 'You’ll be able to see and message each other again.',
     confirm: 'Unblock',

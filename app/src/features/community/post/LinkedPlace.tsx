@@ -1,0 +1,46 @@
+import type { PlaceSnapshot } from '@kinroam/domain/places';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '../../../components/Icon';
+import { ScoreLabel } from '../../../components/ScoreLabel';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useAppNavigation } from '../../../navigation/routes';
+import { CategoryLabel } from '../../places/CategoryLabel';
+import { PlaceCover } from '../../places/PlaceCover';
+
+export function LinkedPlace({ place }: { place: PlaceSnapshot }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Touchable onPress={() => navigation.push('PlaceDetail', { placeId: place.id })} style={styles.place}>
+      <PlaceCover place={place} style={styles.thumbnail} />
+      <View style={styles.text}>
+        <Text variant="labelStrong" numberOfLines={2}>
+          {place.name}
+        </Text>
+        {place.score === null ? (
+          <CategoryLabel category={place.category} detail={place.locality} />
+        ) : (
+          <ScoreLabel score={place.score} reviewCount={place.reviewCount} />
+        )}
+      </View>
+      <Icon icon={ChevronRight} size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
+  place: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.control,
+  },
+  thumbnail: { width: 52, height: 52, borderRadius: radii.thumbnail },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+}));
