@@ -1,0 +1,98 @@
+import { MAIN_MEMBER } from '../../dev/seed/members';
+import { toTestId } from '../../packages/domain/test/tripFixtures';
+import { createMember, openAsGuest } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/test';
+import {
+  chooseSingleDate,
+  chooseTripOption,
+  getCalendarDay,
+  getStopButton,
+  openNewMembersTrip,
+  openTripDay,
+  openTripsTab,
+  saveStopNote,
+  sendTripChanges,
+} from '../support/trips';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+
+async function closeSheet(page) {
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+test('trips of a guest', async ({ page }) => {
+  await openAsGuest(page);
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await captureScreen(page, 'trips-guest');
+});
+
+test('new trip', async ({ page }) => {
+  await openTripsTab(page, await createMember());
+  await page.getByText('No trips yet').waitFor();
+  await captureScreen(page, 'trips-empty');
+  await pressButton(page, 'Create a trip');
+  await chooseSingleDate(page, 'Start date', 10);
+  await chooseSingleDate(page, 'End date', 8);
+  await pressButton(page, 'Create trip');
+  await captureScreen(page, 'trip-form-errors');
+  await pressButton(page, 'Destination:');
+  await pressButton(page, 'Your home area');
+  await getCalendarDay(page, 19).click();
+  await getCalendarDay(page, 26).click();
+  await captureScreen(page, 'trip-form');
+  await pressButton(page, 'Create trip');
+  await page.getByRole('tab', { name: 'Day 1 ·' }).click();
+  await captureScreen(page, 'trip-day-empty');
+  await pressButton(page, 'Add stop');
+  await page.getByRole('heading', { name: 'Near San Francisco' }).waitFor();
+  await captureScreen(page, 'trip-add-stop');
+});
+
+test('trip editor', async ({ page }) => {
+  await openTripsTab(page, MAIN_MEMBER);
+  await page.getByText('Coming up').waitFor();
+  await captureScreen(page, 'trips-list');
+  await openTripDay(page, 1);
+  await captureScreen(page, 'trip-day');
+  await getStopButton(page, 1).click();
+  await captureScreen(page, 'trip-stop');
+  await pressButton(page, 'Planned time:');
+  await captureScreen(page, 'trip-stop-time');
+  await closeSheet(page);
+  await page.getByRole('tab', { name: 'Overview' }).click();
+  await captureScreen(page, 'trip-overview');
+});
+
+test('trip sheets and map', async ({ page }) => {
+  await openTripsTab(page, MAIN_MEMBER);
+  await openTripDay(page, 1);
+  await chooseTripOption(page, 'Share trip');
+  await captureScreen(page, 'trip-share');
+  await closeSheet(page);
+  await chooseTripOption(page, 'Duplicate trip');
+  await captureScreen(page, 'trip-duplicate');
+  await closeSheet(page);
+  await pressButton(page, 'Show on map');
+  await captureScreen(page, 'trip-day-map');
+  await pressButton(page, 'Back');
+  await getStopButton(page, 1).click();
+  await pressButton(page, 'View place');
+  await pressButton(page, 'Add to trip');
+  await captureScreen(page, 'trip-add-place');
+});
+
+test('directions and sync states', async ({ page, context }) => {
+  const member = await openNewMembersTrip(page, [12]);
+  await pressButton(page, 'Open in Google Maps');
+  await captureScreen(page, 'trip-directions');
+  await closeSheet(page);
+  await context.setOffline(true);
+  await saveStopNote(page, 1, 'Park behind the library');
+  await captureScreen(page, 'trip-offline');
+  await sendTripChanges(member, 'trip', [{ type: 'removeStop', stopId: toTestId(1) }]);
+  await context.setOffline(false);
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'trip-refused-edits');
+});
