@@ -1,3 +1,4 @@
+import { useOutboxSender } from '../features/chat/useOutboxSender';
 import { useFamilySync } from '../features/family/useFamily';
 import { useInboxMarkerSync } from '../features/notifications/useInbox';
 import { useDraftPhotoCleanup } from '../features/photos/useDraftPhotoCleanup';
@@ -15,5 +16,6 @@ export function BackgroundTasks(): null {
   useHiddenUsersSync();
   useInboxMarkerSync();
   useDraftPhotoCleanup();
+  useOutboxSender();
   return null;
 }
