@@ -1,3 +1,6 @@
+import { useQueueCounts } from './moderationQueries';
+
+/** Zero for anybody but a moderator. */
 export function useOpenCaseCount(): number {
-  return 0;
+  return Object.values(useQueueCounts()).reduce((sum, count) => sum + count, 0);
 }

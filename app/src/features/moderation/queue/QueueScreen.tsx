@@ -1,0 +1,90 @@
+import { MAX_QUEUE_COUNT, QUEUE_NAMES, type QueueName } from '@kinroam/domain/moderation';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Chip } from '../../../components/Chip';
+import { EmptyState } from '../../../components/EmptyState';
+import { LiveListView } from '../../../components/LiveListView';
+import { Screen } from '../../../components/Screen';
+import { joinDetails } from '../../../format/lists';
+import { CardSeparator } from '../../reviews/ListLayout';
+import { useQueue, useQueueCounts, useRefreshModeration } from '../moderationQueries';
+import { QueueCard } from './QueueCard';
+
+const EMPTY_SCENES = {
+  reports: 'park',
+  held: 'library',
+  members: 'playground',
+  places: 'beach',
+  restricted: 'park',
+} as const;
+
+function formatQueueCount(count = 0): string {
+  if (count === 0) return '';
+  return count < MAX_QUEUE_COUNT ? `${count}` : `${MAX_QUEUE_COUNT}+`;
+}
+
+function QueueTabs({ value, onChange }: { value: QueueName; onChange(queue: QueueName): void }): ReactElement {
+  const { t } = useTranslation();
+  const counts = useQueueCounts();
+  return (
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="tablist" style={styles.tabs}>
+          {QUEUE_NAMES.map((queue) => (
+            <Chip
+              key={queue}
+              role="tab"
+              label={joinDetails([t(`moderation.queues.${queue}.label`), formatQueueCount(counts[queue])])}
+              isSelected={queue === value}
+              onPress={() => onChange(queue)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+function QueueList({ queue }: { queue: QueueName }): ReactElement {
+  const { t } = useTranslation();
+  const refresh = useMutation({ mutationFn: useRefreshModeration() });
+  return (
+    <LiveListView
+      list={useQueue(queue)}
+      keyExtractor={({ target }) => `${target.type}/${target.parentId}/${target.id}`}
+      renderItem={({ item }) => <QueueCard entry={item} />}
+      ItemSeparatorComponent={CardSeparator}
+      // A new urgent case enters at the top, and must not be left above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onRefresh={() => refresh.mutate()}
+      refreshing={refresh.isPending}
+      skeletonHeight={150}
+      emptyState={
+        <EmptyState
+          scene={EMPTY_SCENES[queue]}
+          title={t(`moderation.queues.${queue}.emptyTitle`)}
+          message={t(`moderation.queues.${queue}.emptyMessage`)}
+          action={{ label: t('moderation.refresh'), onPress: () => refresh.mutate() }}
+        />
+      }
+    />
+  );
+}
+
+export function QueueScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [queue, setQueue] = useState<QueueName>('reports');
+  return (
+    <Screen title={t('moderation.title')} isScrollable={false}>
+      <QueueTabs value={queue} onChange={setQueue} />
+      <QueueList key={queue} queue={queue} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  tabs: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));
