@@ -11,7 +11,11 @@ import { useAccessPromptStore } from '../auth/accessPromptStore';
 import { useSession } from '../auth/useSession';
 import { StandingSheet } from './StandingSheet';
 
-const STANDING_ERROR_REASONS: AccessErrorReason[] = ['warning_unacknowledged', 'member_suspended', 'membership_declined'];
+const STANDING_ERROR_REASONS: AccessErrorReason[] = [
+  'warning_unacknowledged',
+  'member_suspended',
+  'membership_declined',
+];
 
 /** The `decidedAt` of the last notice that the member closed. */
 const CLOSED_NOTICE: StoredStateDefinition<number> = {

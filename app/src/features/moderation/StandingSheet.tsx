@@ -17,7 +17,13 @@ import { useServices } from '../../services/services';
 
 const QUOTE_LINE_COUNT = 6;
 
-function AcknowledgeButton({ decidedAt, onSuccess }: { decidedAt: number; onSuccess(): Promise<unknown> }): ReactElement {
+function AcknowledgeButton({
+  decidedAt,
+  onSuccess,
+}: {
+  decidedAt: number;
+  onSuccess(): Promise<unknown>;
+}): ReactElement {
   const { t } = useTranslation();
   const { callFunction } = useServices();
   const acknowledgement = useMutation({
@@ -43,7 +49,12 @@ interface StandingSheetProps {
   onAcknowledged(): Promise<unknown>;
 }
 
-export function StandingSheet({ standing, contactEmail, onClose, onAcknowledged }: StandingSheetProps): ReactElement {
+export function StandingSheet({
+  standing,
+  contactEmail,
+  onClose,
+  onAcknowledged,
+}: StandingSheetProps): ReactElement {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const { status, reason, note, targetType, quotedText, isAllContentHidden, decidedAt } = standing;

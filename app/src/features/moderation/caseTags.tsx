@@ -31,7 +31,9 @@ export function ReasonTags({ reasons, holdReason }: CaseSummary): ReactElement {
           icon={reason === 'child_privacy' ? ShieldAlert : Flag}
         />
       ))}
-      {holdReason && <Tag label={t(`moderation.holdReasons.${holdReason}`)} tone="caution" icon={Hourglass} />}
+      {holdReason && (
+        <Tag label={t(`moderation.holdReasons.${holdReason}`)} tone="caution" icon={Hourglass} />
+      )}
     </>
   );
 }
@@ -47,7 +49,10 @@ export function MemberTags({ memberStatus, isEmailVerified }: CaseAuthor): React
   return (
     <>
       {memberStatus && (
-        <Tag label={t(`moderation.memberStatuses.${memberStatus}`)} tone={MEMBER_STATUS_TONES[memberStatus]} />
+        <Tag
+          label={t(`moderation.memberStatuses.${memberStatus}`)}
+          tone={MEMBER_STATUS_TONES[memberStatus]}
+        />
       )}
       {memberStatus === 'pending' && (
         <Tag

@@ -53,7 +53,7 @@ export function useQueue(queue: QueueName): LiveListResult<QueueEntry> {
     items,
     error: items === undefined || !isTransientError(query.error) ? query.error : null,
     hasMore: query.hasNextPage,
-    isDisconnected: !isOnline || isTransientError(query.error) && query.isError,
+    isDisconnected: !isOnline || (isTransientError(query.error) && query.isError),
     loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
     retry: () => void query.refetch(),
   };

@@ -15,7 +15,8 @@ export const moderation = {
     held: {
       label: 'Held',
       emptyTitle: 'Nothing is held',
-      emptyMessage: 'Links from new members, repeated text and listed words wait here before anyone sees them.',
+      emptyMessage:
+        'Links from new members, repeated text and listed words wait here before anyone sees them.',
     },
     members: {
       label: 'New members',
@@ -157,7 +158,8 @@ export const moderation = {
     },
     suspended: {
       title: 'Your account is suspended',
-      message: 'You can still read, block members and delete your account, but you can’t post or make changes.',
+      message:
+        'You can still read, block members and delete your account, but you can’t post or make changes.',
     },
     declined: {
       title: 'Your membership wasn’t approved',

@@ -14,7 +14,8 @@ import { useAppNavigation } from '../../../navigation/routes';
 function ReportRow({ report, caseText }: { report: ReportView; caseText: string }): ReactElement {
   const { t } = useTranslation();
   const { reason, detail, reportedText, createdAt } = report;
-  const otherVersion = reportedText !== caseText && t('moderation.case.reportedVersion', { text: reportedText });
+  const otherVersion =
+    reportedText !== caseText && t('moderation.case.reportedVersion', { text: reportedText });
   return (
     <ListRow
       icon={reason === 'child_privacy' ? ShieldAlert : Flag}

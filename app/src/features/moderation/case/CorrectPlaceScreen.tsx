@@ -1,6 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { correctPlaceContract, placeCorrectionSchema, type PlaceCorrection } from '@kinroam/domain/moderation';
-import { CATEGORIES, MAX_PLACE_NAME_LENGTH } from '@kinroam/domain/places';
+import {
+  correctPlaceContract,
+  placeCorrectionSchema,
+  type PlaceCorrection,
+} from '@kinroam/domain/moderation';
+import { CATEGORIES, MAX_PLACE_NAME_LENGTH, type Category } from '@kinroam/domain/places';
 import { MIN_PLACE_NAME_LENGTH } from '@kinroam/domain/reviews';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -78,7 +82,7 @@ export function CorrectPlaceScreen(): ReactElement {
         autoComplete="off"
         returnKeyType="done"
       />
-      <RadioChips
+      <RadioChips<Category>
         label={t('reviews.addPlace.category')}
         options={CATEGORIES}
         value={categoryField.value}

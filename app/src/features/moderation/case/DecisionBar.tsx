@@ -19,7 +19,8 @@ export function DecisionBar({ detail }: { detail: CaseDetail }): ReactElement {
   const decision = useDecision(detail);
   const [selectedSanction, setSelectedSanction] = useState<Sanction | null>(null);
   // Another moderator's decision can withdraw the sanction whose sheet is open.
-  const sanction = selectedSanction !== null && detail.actions.includes(selectedSanction) ? selectedSanction : null;
+  const sanction =
+    selectedSanction !== null && detail.actions.includes(selectedSanction) ? selectedSanction : null;
 
   function selectChoice(choice: CaseChoice): void {
     decision.reset();

@@ -58,7 +58,9 @@ function MessageExcerpt({ detail }: { detail: CaseDetail }): ReactElement {
 }
 
 function isEdited(before: ContentSnapshot, after: ContentSnapshot): boolean {
-  return before.text !== after.text || before.score !== after.score || `${before.photoIds}` !== `${after.photoIds}`;
+  return (
+    before.text !== after.text || before.score !== after.score || `${before.photoIds}` !== `${after.photoIds}`
+  );
 }
 
 /** The content or member as reported, and any later edit. */

@@ -27,7 +27,7 @@ export function PlaceEvidence({ detail }: { detail: CaseDetail }): ReactNode {
 
   return (
     <>
-      <Card isPadded={false} style={styles.card}>
+      <Card isPadded={false}>
         <View style={styles.map}>
           <RouteMap stops={[place]} />
         </View>
@@ -43,7 +43,11 @@ export function PlaceEvidence({ detail }: { detail: CaseDetail }): ReactNode {
         </View>
       </Card>
       <ListGroup>
-        <ListRow icon={MapPin} title={t('moderation.case.checkOnMap')} onPress={() => openInGoogleMaps(place)} />
+        <ListRow
+          icon={MapPin}
+          title={t('moderation.case.checkOnMap')}
+          onPress={() => openInGoogleMaps(place)}
+        />
         <ListRow
           icon={Pencil}
           title={t('moderation.case.correct')}
@@ -55,7 +59,6 @@ export function PlaceEvidence({ detail }: { detail: CaseDetail }): ReactNode {
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  card: { overflow: 'hidden' },
   map: { height: MAP_HEIGHT },
   text: { gap: spacing.xs, padding: spacing.lg },
 }));

@@ -1,5 +1,5 @@
 import { MAX_DECISION_NOTE_LENGTH, type CaseDetail, type Sanction } from '@kinroam/domain/moderation';
-import { REPORT_REASONS } from '@kinroam/domain/safety';
+import { REPORT_REASONS, type ReportReason } from '@kinroam/domain/safety';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -15,7 +15,13 @@ import { getSuggestedReason, getWordingKey } from './caseChoices';
 import type { DecisionMutation } from './useDecision';
 
 /** Holds the text inside the sheet's portal, whose delayed updates would make a controlled input drop keys. */
-function NoteField({ initialNote, onChange }: { initialNote: string; onChange(note: string): void }): ReactElement {
+function NoteField({
+  initialNote,
+  onChange,
+}: {
+  initialNote: string;
+  onChange(note: string): void;
+}): ReactElement {
   const { t } = useTranslation();
   const [note, setNote] = useState(initialNote);
   return (
@@ -74,7 +80,7 @@ export function SanctionSheet({ detail, sanction, decision, onClose }: SanctionS
         {t(`moderation.sanctions.${sanction}.effect`)}
         {hidesContentToo && ` ${t('moderation.sanctions.alsoHides')}`}
       </Text>
-      <RadioChips
+      <RadioChips<ReportReason>
         label={t('moderation.sanctions.reason')}
         options={REPORT_REASONS}
         value={reason}

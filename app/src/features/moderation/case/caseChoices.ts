@@ -18,7 +18,8 @@ export function listChoices({ target, author, actions }: CaseDetail): CaseChoice
 export function getWordingKey(detail: CaseDetail, choice: CaseChoice): WordingKey {
   const { target, current, isAutoHidden, hasHiddenPhotos } = detail;
   const isProposedPlace = target.type === 'place' && current?.status === 'pending_review';
-  if (choice === 'dismiss' && current !== null && (isAutoHidden || hasHiddenPhotos)) return 'dismiss_and_restore';
+  if (choice === 'dismiss' && current !== null && (isAutoHidden || hasHiddenPhotos))
+    return 'dismiss_and_restore';
   if (choice === 'release' && isProposedPlace) return 'approve_place';
   if (choice === 'hide' && isProposedPlace) return 'decline_place';
   if (choice === 'hide' && current?.status === 'hidden') return 'keep_hidden';

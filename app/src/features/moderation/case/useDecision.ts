@@ -41,7 +41,12 @@ export function useDecision(detail: CaseDetail): DecisionMutation {
   function sendDecision({ choice, details }: DecisionInput): Promise<unknown> {
     if (choice === 'approve_member') return callFunction(approveMemberContract, { userId: target.id });
     const identity = { decisionId: `${idPrefix}-${choice}`, revision };
-    return callFunction(decideCaseContract, { ...identity, target, action: choice, ...(details ?? NO_DETAILS) });
+    return callFunction(decideCaseContract, {
+      ...identity,
+      target,
+      action: choice,
+      ...(details ?? NO_DETAILS),
+    });
   }
 
   return useMutation({

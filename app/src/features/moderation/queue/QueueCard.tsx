@@ -24,10 +24,17 @@ export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
   const hasExcerpt = target.type !== 'user' && target.type !== 'place' && snapshot.text !== '';
   const photoCount = snapshot.photoIds.length;
   const subject = target.type === 'place' ? snapshot.place?.locality : snapshot.place?.name;
-  const detail = joinDetails([t(`moderation.targets.${target.type}`), subject, formatRelativeTime(cursor.queuedAt)]);
+  const detail = joinDetails([
+    t(`moderation.targets.${target.type}`),
+    subject,
+    formatRelativeTime(cursor.queuedAt),
+  ]);
 
   return (
-    <Card onPress={isOwn ? undefined : () => navigation.navigate('ModerationCase', target)} style={styles.card}>
+    <Card
+      onPress={isOwn ? undefined : () => navigation.navigate('ModerationCase', target)}
+      style={styles.card}
+    >
       <Byline summary={entry} detail={detail} />
       {hasExcerpt && <Text numberOfLines={EXCERPT_LINE_COUNT}>{snapshot.text}</Text>}
       <TagList>

@@ -26,7 +26,13 @@ function formatQueueCount(count = 0): string {
   return count < MAX_QUEUE_COUNT ? `${count}` : `${MAX_QUEUE_COUNT}+`;
 }
 
-function QueueTabs({ value, onChange }: { value: QueueName; onChange(queue: QueueName): void }): ReactElement {
+function QueueTabs({
+  value,
+  onChange,
+}: {
+  value: QueueName;
+  onChange(queue: QueueName): void;
+}): ReactElement {
   const { t } = useTranslation();
   const counts = useQueueCounts();
   return (
