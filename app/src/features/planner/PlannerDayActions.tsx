@@ -1,0 +1,54 @@
+import { canReorderStops, listOutdoorStops, listPlannableDates } from '@kinroam/domain/planner';
+import { addDays } from '@kinroam/domain/time';
+import { listDayStops, type Trip } from '@kinroam/domain/trips';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Route from 'lucide-react-native/icons/route';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { showErrorNotice } from '../../components/Notice';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAccess } from '../auth/useAccess';
+import { useToday } from '../trips/useTrips';
+import { RainPlanSheet } from './rain/RainPlanSheet';
+import { tidyRoute } from './tidyRoute';
+
+const PILL_PROPS = { isPill: true, variant: 'secondary' } as const;
+
+export function PlannerDayActions({ trip, dayIndex }: { trip: Trip; dayIndex: number }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [isRainPlanOpen, setIsRainPlanOpen] = useState(false);
+  if (!useAccess('writer').isAllowed) return null;
+
+  const stops = listDayStops(trip, dayIndex);
+  const date = addDays(trip.startDate, dayIndex);
+  return (
+    <>
+      {listPlannableDates(trip, today).includes(date) && (
+        <Button
+          {...PILL_PROPS}
+          icon={Sparkles}
+          label={t('planner.plan.planDay')}
+          onPress={() => navigation.navigate('PlanDays', { tripId: trip.id, dates: [date] })}
+        />
+      )}
+      {canReorderStops(stops) && (
+        <Button
+          {...PILL_PROPS}
+          icon={Route}
+          label={t('planner.route.action')}
+          onPress={() => tidyRoute(trip, dayIndex).catch(showErrorNotice)}
+        />
+      )}
+      {listOutdoorStops(stops).length > 0 && (
+        <Button {...PILL_PROPS} icon={CloudRain} label={t('planner.rain.title')} onPress={() => setIsRainPlanOpen(true)} />
+      )}
+      {isRainPlanOpen && (
+        <RainPlanSheet trip={trip} date={date} stops={listOutdoorStops(stops)} onClose={() => setIsRainPlanOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Child } from '@kinroam/domain/family';
+import type { PlannedStop, StopRole } from '@kinroam/domain/planner';
+import { evaluatePlace, SUGGESTION_RADIUS_METERS } from '@kinroam/domain/suggestions';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Tag, TagList } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { formatLocalTime } from '../../../format/dates';
+import { joinDetails } from '../../../format/lists';
+import { useAppNavigation } from '../../../navigation/routes';
+import { CategoryLabel } from '../../places/CategoryLabel';
+import { PlaceCover } from '../../places/PlaceCover';
+import { ReasonTags } from '../../suggestions/for-you/ReasonTags';
+
+const THUMBNAIL_SIZE = 52;
+
+interface PlannedStopCardProps {
+  stop: PlannedStop;
+  stopRole: StopRole;
+  familyChildren: Child[];
+  onSwap(): void;
+}
+
+export function PlannedStopCard({ stop, stopRole, familyChildren, onSwap }: PlannedStopCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { place, schedule, plannedTime } = stop;
+  // Reasons do not depend on the distance.
+  const { reasons } = evaluatePlace(place, { children: familyChildren, distanceMeters: 0, radiusMeters: SUGGESTION_RADIUS_METERS.weekend });
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <Touchable
+        aria-label={joinDetails([formatLocalTime(plannedTime), place.name, t(`vocabulary.categories.${place.category}`)])}
+        onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
+        style={styles.row}
+      >
+        <PlaceCover place={place} style={styles.thumbnail} />
+        <View style={styles.text}>
+          <CategoryLabel category={place.category} />
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {place.name}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.row}>
+        <View style={styles.reasons}>
+          <Text variant="label" tone="secondary">
+            {t(`planner.plan.roles.${stopRole}`)}
+          </Text>
+          <TagList>
+            <ReasonTags reasons={reasons} />
+            {schedule === null && <Tag icon={Clock} label={t('planner.plan.hoursUnknown')} />}
+          </TagList>
+        </View>
+        <IconButton icon={ArrowLeftRight} label={t('planner.swap.action', { name: place.name })} onPress={onSwap} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create(({ spacing, radii }) => ({
+  card: { gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
+  text: { flex: 1, gap: 2 },
+  reasons: { flex: 1, gap: spacing.xs },
+}));
