@@ -44,10 +44,20 @@ export function PlannerDayActions({ trip, dayIndex }: { trip: Trip; dayIndex: nu
         />
       )}
       {listOutdoorStops(stops).length > 0 && (
-        <Button {...PILL_PROPS} icon={CloudRain} label={t('planner.rain.title')} onPress={() => setIsRainPlanOpen(true)} />
+        <Button
+          {...PILL_PROPS}
+          icon={CloudRain}
+          label={t('planner.rain.title')}
+          onPress={() => setIsRainPlanOpen(true)}
+        />
       )}
       {isRainPlanOpen && (
-        <RainPlanSheet trip={trip} date={date} stops={listOutdoorStops(stops)} onClose={() => setIsRainPlanOpen(false)} />
+        <RainPlanSheet
+          trip={trip}
+          date={date}
+          stops={listOutdoorStops(stops)}
+          onClose={() => setIsRainPlanOpen(false)}
+        />
       )}
     </>
   );

@@ -15,8 +15,6 @@ export function useChildren(): Child[] {
 /** The exclusions are fixed on mount, so that accepting a result does not request another. */
 export function usePlannerInput(trip: Trip): PlannerInput {
   const recentTripPlaceIds = useRecentTripPlaceIds();
-  const [excludedPlaceIds] = useState(() =>
-    mergeExclusions(getTripPlaceIds(trip), recentTripPlaceIds),
-  );
+  const [excludedPlaceIds] = useState(() => mergeExclusions(getTripPlaceIds(trip), recentTripPlaceIds));
   return { settings: trip.settings, children: useChildren(), excludedPlaceIds };
 }

@@ -2,14 +2,14 @@ import type { Coordinates, EstimatedTravelMode } from '../geo';
 import type { PlaceSnapshot } from '../places';
 import { toMinuteOfDay } from '../time';
 import type { TripSettings, TripStop } from '../trips';
-import {
-  excludeRepeats,
-  isIndoor,
-  isMeal,
-  type Candidate,
-  type DayContext,
-} from './candidates';
-import type { IndoorAlternatives, OutdoorStop, PlannedDay, PlannedStop, StopAlternativesRequest } from './contracts';
+import { excludeRepeats, isIndoor, isMeal, type Candidate, type DayContext } from './candidates';
+import type {
+  IndoorAlternatives,
+  OutdoorStop,
+  PlannedDay,
+  PlannedStop,
+  StopAlternativesRequest,
+} from './contracts';
 import type { SearchArea } from './planItinerary';
 import { listOpenIntervals } from './openIntervals';
 import { rescheduleStops } from './scheduling';
@@ -30,14 +30,20 @@ export function getAlternativesArea(origin: Coordinates, { travelMode }: TripSet
   return { origin, radiusMeters: ALTERNATIVE_RADIUS_METERS[travelMode] };
 }
 
-export function getReplacedStop({ day, stopIndex }: Pick<StopAlternativesRequest, 'day' | 'stopIndex'>): PlannedStop {
+export function getReplacedStop({
+  day,
+  stopIndex,
+}: Pick<StopAlternativesRequest, 'day' | 'stopIndex'>): PlannedStop {
   const stop = day.stops[stopIndex];
   if (stop === undefined) throw new RangeError(`day.stops has no index ${stopIndex}.`);
   return stop;
 }
 
 /** Versions of `day` with another place at `stopIndex`, best first. A meal is replaced only by a meal. */
-export function listStopAlternatives(candidates: Candidate[], request: StopAlternativesRequest): PlannedDay[] {
+export function listStopAlternatives(
+  candidates: Candidate[],
+  request: StopAlternativesRequest,
+): PlannedDay[] {
   const { day, stopIndex, settings, children } = request;
   const { date, stops } = day;
   const replacedStop = getReplacedStop(request);
@@ -71,7 +77,11 @@ export function listOutdoorStops(stops: TripStop[]): TripStop[] {
   return stops.filter(({ place }) => place.absentAmenities.includes('indoor'));
 }
 
-function isOpenForStop({ place, getSchedule }: Candidate, { plannedTime }: OutdoorStop, date: string): boolean {
+function isOpenForStop(
+  { place, getSchedule }: Candidate,
+  { plannedTime }: OutdoorStop,
+  date: string,
+): boolean {
   return listOpenIntervals({ place, schedule: getSchedule(date) }, date).some(({ start, end }) => {
     const arrivalMinute = plannedTime === null ? start : toMinuteOfDay(plannedTime);
     return start <= arrivalMinute && arrivalMinute + MIN_INDOOR_VISIT_MINUTES <= end;

@@ -17,7 +17,10 @@ const ANCHOR_BONUSES: Partial<Record<Category, number>> = {
 /** These take too long to follow another stop. */
 const ANCHOR_ONLY_CATEGORIES: Category[] = ['zoo', 'theme_park'];
 const BASE_PENALTY_PER_METER: Record<EstimatedTravelMode, number> = { walking: 0.000015, driving: 0.000005 };
-const NEARBY_RADIUS_METERS: Record<EstimatedTravelMode, number> = { walking: 1_500, driving: 8_000 };
+const WALKING_RADIUS_METERS = 1_500;
+const DRIVING_RADIUS_METERS = 10_000;
+/** With fewer unused places than this within a walk, a family with a car looks further. */
+const MIN_WALKABLE_COUNT = 40;
 const ANCHORS_PER_CATEGORY = 20;
 const NEIGHBOURS_PER_CATEGORY = 6;
 
@@ -59,7 +62,8 @@ export class CandidatePool {
 
   /** The best unused candidates of each category around `anchor`. */
   listNeighbours(anchor: RatedCandidate): RatedCandidate[] {
-    const groups = this.neighbourGroupsByAnchor.get(anchor) ?? groupByCategory(this.rankNeighbours(anchor.place));
+    const groups =
+      this.neighbourGroupsByAnchor.get(anchor) ?? groupByCategory(this.rankNeighbours(anchor.place));
     this.neighbourGroupsByAnchor.set(anchor, groups);
     return groups.flatMap((group) => this.listUnused(group, NEIGHBOURS_PER_CATEGORY));
   }
@@ -83,10 +87,21 @@ export class CandidatePool {
     return unusedCandidates;
   }
 
+  private findNeighbours(origin: Coordinates): RatedCandidate[] {
+    const walkable = this.findWithinRadius(origin, WALKING_RADIUS_METERS);
+    const isSufficient = this.listUnused(walkable, MIN_WALKABLE_COUNT).length === MIN_WALKABLE_COUNT;
+    return this.travelMode === 'walking' || isSufficient
+      ? walkable
+      : this.findWithinRadius(origin, DRIVING_RADIUS_METERS);
+  }
+
   private rankNeighbours(origin: Coordinates): RatedCandidate[] {
-    const neighbours = this.findWithinRadius(origin, NEARBY_RADIUS_METERS[this.travelMode]).filter(
+    const neighbours = this.findNeighbours(origin).filter(
       ({ place }) => !ANCHOR_ONLY_CATEGORIES.includes(place.category),
     );
-    return sortByUtility(neighbours, ({ place, utility }) => utility - getLegPenalty(origin, place, this.travelMode));
+    return sortByUtility(
+      neighbours,
+      ({ place, utility }) => utility - getLegPenalty(origin, place, this.travelMode),
+    );
   }
 }

@@ -48,8 +48,13 @@ export function listUnservedChildren(places: PlaceSnapshot[], children: Child[])
 /** Whether a parent would see `second` as a repeat of `first`. That includes two branches of a chain. */
 export function isRepeat(first: PlaceSnapshot, second: PlaceSnapshot): boolean {
   if (first.name === second.name) return true;
-  if (isAnimalPark(first) && isAnimalPark(second)) return getDistanceMeters(first, second) <= MAX_DUPLICATE_RADIUS_METERS;
-  return first.category === second.category && !isMeal(first) && getDistanceMeters(first, second) <= DUPLICATE_RADIUS_METERS;
+  if (isAnimalPark(first) && isAnimalPark(second))
+    return getDistanceMeters(first, second) <= MAX_DUPLICATE_RADIUS_METERS;
+  return (
+    first.category === second.category &&
+    !isMeal(first) &&
+    getDistanceMeters(first, second) <= DUPLICATE_RADIUS_METERS
+  );
 }
 
 export function excludeRepeats<Item extends Candidate>(candidates: Item[], places: PlaceSnapshot[]): Item[] {

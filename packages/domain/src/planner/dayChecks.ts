@@ -42,7 +42,9 @@ function checkNap(stop: CheckedStop, next: CheckedStop | undefined, { settings }
 function checkWalk(previous: CheckedStop | undefined, stop: CheckedStop, context: DayContext): StopWarning[] {
   if (previous === undefined) return [];
   const leg = estimateTravelLeg(previous.place, stop.place, context.settings.travelMode);
-  return isLongWalk(leg, context.children) ? [{ type: 'long_walk', durationMinutes: leg.durationMinutes }] : [];
+  return isLongWalk(leg, context.children)
+    ? [{ type: 'long_walk', durationMinutes: leg.durationMinutes }]
+    : [];
 }
 
 function checkNeeds({ place }: CheckedStop, context: DayContext): StopWarning[] {

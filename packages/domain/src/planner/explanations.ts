@@ -9,12 +9,18 @@ import { isPlayAfterMuseum } from './utility';
 export type StopRole = 'main' | 'lunch' | 'play_after_museum' | 'for_other_child' | 'nearby';
 
 /** Why `place` follows `earlierPlaces` in a planned day. */
-export function getStopRole(place: PlaceSnapshot, earlierPlaces: PlaceSnapshot[], children: Child[]): StopRole {
+export function getStopRole(
+  place: PlaceSnapshot,
+  earlierPlaces: PlaceSnapshot[],
+  children: Child[],
+): StopRole {
   if (isMeal(place)) return 'lunch';
   if (earlierPlaces.length === 0) return 'main';
   if (isPlayAfterMuseum(place, earlierPlaces)) return 'play_after_museum';
   const unservedChildren = listUnservedChildren(earlierPlaces, children);
-  return unservedChildren.some(({ ageBand }) => place.ageBands.includes(ageBand)) ? 'for_other_child' : 'nearby';
+  return unservedChildren.some(({ ageBand }) => place.ageBands.includes(ageBand))
+    ? 'for_other_child'
+    : 'nearby';
 }
 
 /** What the planner could not find for a day. */

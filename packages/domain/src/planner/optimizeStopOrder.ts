@@ -36,12 +36,14 @@ function extendRoutes<Stop extends RoutedStop>(
 ): PartialRoute<Stop>[] {
   const routesByState = new Map<number, PartialRoute<Stop>>();
   for (const [stopIndex, stop] of stops.entries()) {
-    const canTakeSlot = stop === currentStop || (stop.plannedTime === null && currentStop.plannedTime === null);
+    const canTakeSlot =
+      stop === currentStop || (stop.plannedTime === null && currentStop.plannedTime === null);
     if (!canTakeSlot) continue;
     for (const route of routes) {
       const visitedBits = route.visitedBits | (1 << stopIndex);
       if (visitedBits === route.visitedBits) continue;
-      const distanceMeters = route.distanceMeters + getLegMeters(route.stops.at(-1)?.place ?? base, stop.place);
+      const distanceMeters =
+        route.distanceMeters + getLegMeters(route.stops.at(-1)?.place ?? base, stop.place);
       const stateKey = visitedBits * stops.length + stopIndex;
       if (distanceMeters >= (routesByState.get(stateKey)?.distanceMeters ?? Infinity)) continue;
       routesByState.set(stateKey, { stops: [...route.stops, stop], visitedBits, distanceMeters });

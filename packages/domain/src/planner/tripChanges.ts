@@ -16,7 +16,9 @@ import { optimizeStopOrder } from './optimizeStopOrder';
 
 /** The dates that have no stops and are not over. */
 export function listPlannableDates(trip: Trip, today: string): string[] {
-  return listTripDates(trip).filter((date, dayIndex) => date >= today && listDayStops(trip, dayIndex).length === 0);
+  return listTripDates(trip).filter(
+    (date, dayIndex) => date >= today && listDayStops(trip, dayIndex).length === 0,
+  );
 }
 
 /** Appends the planned stops. It omits a place that has joined the trip since the plan was made. */
@@ -49,7 +51,11 @@ export function buildReplacementChanges(
     return place ? [{ stop, place }] : [];
   });
   return assignPositions(replacements, getLastPosition(trip, null)).flatMap(
-    ({ stop: { id, dayIndex, position, plannedTime }, place, position: unscheduledPosition }): TripChange[] => [
+    ({
+      stop: { id, dayIndex, position, plannedTime },
+      place,
+      position: unscheduledPosition,
+    }): TripChange[] => [
       { type: 'moveStop', stopId: id, dayIndex: null, position: unscheduledPosition },
       { type: 'addStop', stopId: createId(), place, dayIndex, position, plannedTime, note: '' },
     ],

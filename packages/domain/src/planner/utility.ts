@@ -48,7 +48,9 @@ export function rateCandidates(candidates: Candidate[], children: Child[]): Rate
   const isSuitable = ({ place }: Candidate): boolean =>
     (children.length === 0 || listSuitedChildren({ children }, place.ageBands).length > 0) &&
     !needs.some((need) => place.absentAmenities.includes(need));
-  return candidates.filter(isSuitable).map((candidate) => ({ ...candidate, utility: getPlaceUtility(candidate, needs) }));
+  return candidates
+    .filter(isSuitable)
+    .map((candidate) => ({ ...candidate, utility: getPlaceUtility(candidate, needs) }));
 }
 
 export function getLegPenalty(from: Coordinates, to: Coordinates, travelMode: EstimatedTravelMode): number {

@@ -44,13 +44,21 @@ export function PlanPreview({ trip, days, input, onChangeDay }: PlanPreviewProps
         }
         renderItem={({ item: day }) => (
           <View style={styles.section}>
-            <PlannedDaySection trip={trip} day={day} onSwap={(stopIndex) => setSwapTarget({ day, stopIndex })} />
+            <PlannedDaySection
+              trip={trip}
+              day={day}
+              onSwap={(stopIndex) => setSwapTarget({ day, stopIndex })}
+            />
           </View>
         )}
       />
       {swapTarget && (
         <SwapSheet
-          request={{ ...input, ...swapTarget, excludedPlaceIds: mergeExclusions(plannedPlaceIds, input.excludedPlaceIds) }}
+          request={{
+            ...input,
+            ...swapTarget,
+            excludedPlaceIds: mergeExclusions(plannedPlaceIds, input.excludedPlaceIds),
+          }}
           onSelect={(day) => {
             setSwapTarget(null);
             onChangeDay(day);

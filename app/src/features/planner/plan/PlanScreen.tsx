@@ -78,7 +78,10 @@ function PlanContent({ trip, dates }: { trip: Trip; dates: string[] }): ReactEle
         <ErrorState title={t('planner.plan.failed')} error={query.error} onRetry={query.refetch} />
       )}
       {days && (
-        <EmptyState title={t('planner.plan.noPlacesTitle')} message={t('planner.plan.noPlaces', { name: baseName })} />
+        <EmptyState
+          title={t('planner.plan.noPlacesTitle')}
+          message={t('planner.plan.noPlaces', { name: baseName })}
+        />
       )}
     </Screen>
   );

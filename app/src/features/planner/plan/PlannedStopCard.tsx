@@ -28,16 +28,29 @@ interface PlannedStopCardProps {
   onSwap(): void;
 }
 
-export function PlannedStopCard({ stop, stopRole, familyChildren, onSwap }: PlannedStopCardProps): ReactElement {
+export function PlannedStopCard({
+  stop,
+  stopRole,
+  familyChildren,
+  onSwap,
+}: PlannedStopCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { place, schedule, plannedTime } = stop;
   // Reasons do not depend on the distance.
-  const { reasons } = evaluatePlace(place, { children: familyChildren, distanceMeters: 0, radiusMeters: SUGGESTION_RADIUS_METERS.weekend });
+  const { reasons } = evaluatePlace(place, {
+    children: familyChildren,
+    distanceMeters: 0,
+    radiusMeters: SUGGESTION_RADIUS_METERS.weekend,
+  });
   return (
     <Card isPadded={false} style={styles.card}>
       <Touchable
-        aria-label={joinDetails([formatLocalTime(plannedTime), place.name, t(`vocabulary.categories.${place.category}`)])}
+        aria-label={joinDetails([
+          formatLocalTime(plannedTime),
+          place.name,
+          t(`vocabulary.categories.${place.category}`),
+        ])}
         onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
         style={styles.row}
       >
@@ -59,7 +72,11 @@ export function PlannedStopCard({ stop, stopRole, familyChildren, onSwap }: Plan
             {schedule === null && <Tag icon={Clock} label={t('planner.plan.hoursUnknown')} />}
           </TagList>
         </View>
-        <IconButton icon={ArrowLeftRight} label={t('planner.swap.action', { name: place.name })} onPress={onSwap} />
+        <IconButton
+          icon={ArrowLeftRight}
+          label={t('planner.swap.action', { name: place.name })}
+          onPress={onSwap}
+        />
       </View>
     </Card>
   );

@@ -42,7 +42,11 @@ export function SwapSheet({ request, onSelect, onClose }: SwapSheetProps): React
       title={t('planner.swap.title')}
       onClose={onClose}
       footer={
-        <Button variant="secondary" label={t('planner.swap.remove')} onPress={() => onSelect({ ...day, stops: otherStops })} />
+        <Button
+          variant="secondary"
+          label={t('planner.swap.remove')}
+          onPress={() => onSelect({ ...day, stops: otherStops })}
+        />
       }
     >
       <Text tone="secondary">{t('planner.instead', { name: getReplacedStop(request).place.name })}</Text>
@@ -54,7 +58,12 @@ export function SwapSheet({ request, onSelect, onClose }: SwapSheetProps): React
       {data?.days.map((alternativeDay) => {
         const { place, plannedTime } = getReplacedStop({ day: alternativeDay, stopIndex });
         return (
-          <PlaceRow key={place.id} place={place} detail={formatLocalTime(plannedTime)} onPress={() => onSelect(alternativeDay)} />
+          <PlaceRow
+            key={place.id}
+            place={place}
+            detail={formatLocalTime(plannedTime)}
+            onPress={() => onSelect(alternativeDay)}
+          />
         );
       })}
     </Sheet>

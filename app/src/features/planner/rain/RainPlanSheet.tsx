@@ -48,7 +48,9 @@ export function RainPlanSheet({ trip, date, stops, onClose }: RainPlanSheetProps
 
   async function replaceStops(): Promise<void> {
     onClose();
-    const editedTrip = await editTrip(trip.id, (latestTrip) => buildReplacementChanges(latestTrip, selection, randomUUID));
+    const editedTrip = await editTrip(trip.id, (latestTrip) =>
+      buildReplacementChanges(latestTrip, selection, randomUUID),
+    );
     showUndoNotice(editedTrip, t('planner.rain.accepted', { count }));
   }
 
@@ -67,7 +69,9 @@ export function RainPlanSheet({ trip, date, stops, onClose }: RainPlanSheetProps
     >
       <Text tone="secondary">{t('planner.rain.message')}</Text>
       {isFetching && <PlaceListSkeleton />}
-      {error && !isFetching && <ErrorState isCompact title={t('planner.rain.failed')} error={error} onRetry={refetch} />}
+      {error && !isFetching && (
+        <ErrorState isCompact title={t('planner.rain.failed')} error={error} onRetry={refetch} />
+      )}
       {alternatives.map(({ stopId, places }) => {
         const stop = trip.stops[stopId];
         return (

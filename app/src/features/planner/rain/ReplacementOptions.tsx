@@ -23,7 +23,12 @@ interface ReplacementOptionsProps {
   onSelect(place: PlaceSnapshot | undefined): void;
 }
 
-export function ReplacementOptions({ stop, places, selectedPlace, onSelect }: ReplacementOptionsProps): ReactElement {
+export function ReplacementOptions({
+  stop,
+  places,
+  selectedPlace,
+  onSelect,
+}: ReplacementOptionsProps): ReactElement {
   const { t } = useTranslation();
   const title = t('planner.instead', { name: stop.place.name });
   return (
@@ -48,13 +53,20 @@ export function ReplacementOptions({ stop, places, selectedPlace, onSelect }: Re
                 title={place.name}
                 subtitle={joinDetails([
                   t(`vocabulary.categories.${place.category}`),
-                  t('planner.rain.distance', { distance: formatDistance(getDistanceMeters(stop.place, place)) }),
+                  t('planner.rain.distance', {
+                    distance: formatDistance(getDistanceMeters(stop.place, place)),
+                  }),
                 ])}
                 value={place.id === selectedPlace?.id}
                 onChange={() => onSelect(place)}
               />
             ))}
-            <CheckboxRow role="radio" title={t('planner.rain.keep')} value={!selectedPlace} onChange={() => onSelect(undefined)} />
+            <CheckboxRow
+              role="radio"
+              title={t('planner.rain.keep')}
+              value={!selectedPlace}
+              onChange={() => onSelect(undefined)}
+            />
           </ListGroup>
         </View>
       )}

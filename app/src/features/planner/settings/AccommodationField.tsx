@@ -32,7 +32,11 @@ export function AccommodationField({ value, destination, onChange }: Accommodati
         style={styles.field}
       />
       {value !== null && (
-        <IconButton icon={X} label={t('planner.settings.clearAccommodation')} onPress={() => onChange(null)} />
+        <IconButton
+          icon={X}
+          label={t('planner.settings.clearAccommodation')}
+          onPress={() => onChange(null)}
+        />
       )}
       <SearchPicker
         isVisible={isPickerVisible}

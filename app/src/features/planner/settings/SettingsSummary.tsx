@@ -13,7 +13,10 @@ export function formatSettings({ pace, travelMode, napWindow, accommodation }: T
     t(`planner.settings.paces.${pace}`),
     t(`planner.settings.travelModes.${travelMode}`),
     napWindow
-      ? t('planner.settings.napSummary', { start: formatLocalTime(napWindow.start), end: formatLocalTime(napWindow.end) })
+      ? t('planner.settings.napSummary', {
+          start: formatLocalTime(napWindow.start),
+          end: formatLocalTime(napWindow.end),
+        })
       : t('planner.settings.noNap'),
     accommodation?.name,
   ]);

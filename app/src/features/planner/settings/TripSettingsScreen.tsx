@@ -78,8 +78,16 @@ function SettingsForm({ trip }: { trip: Trip }): ReactElement {
         getLabel={(option) => t(`planner.settings.travelModes.${option}`)}
         onChange={(option) => travelMode.onChange(option)}
       />
-      <AccommodationField value={accommodation.value} destination={trip.destination} onChange={accommodation.onChange} />
-      <NapField value={napWindow.field.value} isInvalid={napWindow.fieldState.invalid} onChange={napWindow.field.onChange} />
+      <AccommodationField
+        value={accommodation.value}
+        destination={trip.destination}
+        onChange={accommodation.onChange}
+      />
+      <NapField
+        value={napWindow.field.value}
+        isInvalid={napWindow.fieldState.invalid}
+        onChange={napWindow.field.onChange}
+      />
     </Screen>
   );
 }
