@@ -9,7 +9,7 @@ import { checkRateLimit, type RateLimit } from '../core/rateLimits';
 import { createSectionReaders } from './exportSections';
 
 /** Most exports are one page. */
-export const EXPORT_PAGE_LIMIT: RateLimit = { name: 'exportPages', maxCount: 300, windowMs: DAY_MS };
+const EXPORT_PAGE_LIMIT: RateLimit = { name: 'exportPages', maxCount: 300, windowMs: DAY_MS };
 
 /** Reads the sections in order from the cursor, and stops at the first that has more records than fit. */
 export const exportAccountData = defineMemberOperation(

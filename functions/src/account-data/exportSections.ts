@@ -5,6 +5,7 @@ import { joinTripPlaces } from '@kinroam/domain/trips';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { MemberContext } from '../core/operation';
 import { getUserReference } from '../core/users';
+import { listOwnReports } from '../moderation/listOwnReports';
 import { getInboxCollection } from '../notifications/notifyUser';
 import { isPhotoVisible, type Photo } from '../photos/photoDocuments';
 import { getBlocksCollection } from '../safety/blocks';
@@ -68,5 +69,7 @@ export function createSectionReaders(context: MemberContext): Record<ExportSecti
       getInboxCollection(firestore, user.id),
       ({ expiresAt, ...notification }) => notification,
     ),
+    reports: async () => ({ records: await listOwnReports(firestore, user.id), lastPath: null }),
+    sanctions: createSectionReader(userReference.collection('moderation')),
   };
 }

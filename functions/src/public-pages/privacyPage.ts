@@ -1,3 +1,4 @@
+import { EVIDENCE_RETENTION_MS } from '@kinroam/domain/moderation';
 import { ORIGINAL_RETENTION_MS } from '@kinroam/domain/photos';
 import { DAY_MS } from '@kinroam/domain/time';
 import { html, type Html } from '../html/html';
@@ -68,9 +69,10 @@ const RECIPIENTS = html`<h2>Who else receives data</h2>
 
 const RETENTION = html`<h2>How long we keep it</h2>
   <p>
-    We keep your data until you delete it or your account. Notifications and copies of reported content are
-    deleted after 90 days. The log of moderators’ decisions is kept, and refers to members by an account
-    number, never by name or address.
+    We keep your data until you delete it or your account. Copies of reported content are deleted
+    ${EVIDENCE_RETENTION_MS / DAY_MS} days after the last report, even if the account has gone by then. The
+    log of moderators’ decisions is kept, and refers to members by an account number, never by name or
+    address.
   </p>`;
 
 /** Describes what this code does. Change it together with any change to what is stored or sent. */

@@ -2,11 +2,11 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { findAuthAccount } from '../../accounts/authAccounts';
 import { getPublicProfileReference } from '../../accounts/profiles';
 import { getSignInLinksCollection, hashText } from '../../accounts/signInLinks';
+import { deleteMatches } from '../../core/drainQuery';
 import { getRateCountersCollection } from '../../core/rateLimits';
 import { getUserReference } from '../../core/users';
 import { getBlocksCollection, getHiddenUserIds, getHiddenUsersReference } from '../../safety/blocks';
 import type { DeletionContext } from './deletionContext';
-import { deleteMatches } from './drainQuery';
 
 function deleteRateCounters(firestore: Firestore, subjectId: string): Promise<void> {
   return deleteMatches(getRateCountersCollection(firestore).where('subjectId', '==', subjectId));

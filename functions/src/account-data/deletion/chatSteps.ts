@@ -1,9 +1,9 @@
 import type { ConversationSummary } from '@kinroam/domain/chat';
 import { getConversationsCollection, getMessagesCollection } from '../../chat/conversationDocuments';
 import { removeMember } from '../../chat/leaveConversation';
+import { deleteMatches, drainQueryInTransactions } from '../../core/drainQuery';
 import { getCollectionGroup } from '../memberQueries';
 import type { DeletionContext } from './deletionContext';
-import { deleteMatches, drainQueryInTransactions } from './drainQuery';
 
 export function deleteMessages({ queries }: DeletionContext): Promise<void> {
   return deleteMatches(queries.messages);

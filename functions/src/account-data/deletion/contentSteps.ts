@@ -3,10 +3,10 @@ import { deletePostOfAuthor } from '../../community/deletePost';
 import { getPostsCollection } from '../../community/postDocuments';
 import { writeReaction } from '../../community/setReaction';
 import { removeComment } from '../../community/writeComment';
+import { drainQuery, drainQueryInTransactions } from '../../core/drainQuery';
 import { deletePhotos } from '../../photos/attachments';
 import { anonymizeReview, removeReview } from '../../reviews/reviewChanges';
 import type { DeletionContext } from './deletionContext';
-import { drainQuery, drainQueryInTransactions } from './drainQuery';
 
 export function deleteOwnPhotos({ firestore, queries }: DeletionContext): Promise<void> {
   return drainQueryInTransactions(queries.photos, (transaction, { id }) =>

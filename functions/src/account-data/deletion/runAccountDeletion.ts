@@ -1,6 +1,7 @@
 import { error as logError } from 'firebase-functions/logger';
 import { getAccountDeletionsCollection } from '../../accounts/accountDeletions';
 import type { Dependencies } from '../../core/dependencies';
+import { anonymizeReports } from '../../moderation/retention';
 import { createMemberQueries } from '../memberQueries';
 import {
   deleteAuthAccount,
@@ -40,6 +41,7 @@ const DELETION_STEPS: ((context: DeletionContext) => Promise<void>)[] = [
   leaveConversations,
   clearConversationSummaries,
   deleteSentNotifications,
+  ({ firestore, userId }) => anonymizeReports(firestore, userId),
   // After the content, which a lifted block would show again.
   deleteBlocks,
   deletePrivateData,

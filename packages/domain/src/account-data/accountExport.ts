@@ -20,6 +20,8 @@ export const EXPORT_SECTION_NAMES = [
   'messages',
   'blocks',
   'notifications',
+  'reports',
+  'sanctions',
 ] as const;
 const exportSectionNameSchema = z.enum(EXPORT_SECTION_NAMES);
 export type ExportSectionName = z.infer<typeof exportSectionNameSchema>;

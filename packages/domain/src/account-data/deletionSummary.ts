@@ -1,3 +1,6 @@
+import { EVIDENCE_RETENTION_MS } from '../moderation';
+import { DAY_MS } from '../time';
+
 /** What account deletion removes and keeps. The app and the public page both show this text. */
 export const DELETION_SUMMARY = {
   removed: {
@@ -25,7 +28,7 @@ export const DELETION_SUMMARY = {
     },
     reports: {
       title: 'Moderation records',
-      body: 'A copy of anything that was reported is kept for up to 90 days. Moderators’ decisions are kept without your name or address.',
+      body: `A copy of anything that was reported is kept for ${EVIDENCE_RETENTION_MS / DAY_MS} days after the last report. Moderators’ decisions are kept without your name or address.`,
     },
   },
 } as const;
