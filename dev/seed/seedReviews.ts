@@ -2,25 +2,28 @@ import { CATEGORIES, type Amenity } from '@kinroam/domain/places';
 import { DAY_MS } from '@kinroam/domain/time';
 import type { Dependencies } from '@kinroam/functions/core/dependencies';
 import { executeAs } from '@kinroam/functions/core/executeAs';
-import { uploadPhoto } from '@kinroam/functions/photos/uploadPhoto';
 import { applyPlaceIndexUpdates } from '@kinroam/functions/places/placeIndex/applyPlaceIndexUpdates';
-import { openPlaceIndex } from '@kinroam/functions/places/placeIndex/openPlaceIndex';
 import type { PlaceRow } from '@kinroam/functions/places/placeIndex/placeRow';
-import { findNearestRows } from '@kinroam/functions/places/placeIndex/rowQueries';
 import { refreshPlaceCover } from '@kinroam/functions/reviews/placeCovers';
 import { saveReview } from '@kinroam/functions/reviews/saveReview';
-import { MAX_PHOTO_EDGE_PIXELS } from '@kinroam/domain/photos';
 import path from 'node:path';
-import sharp from 'sharp';
+import { listCityPlaces } from './listCityPlaces';
 import { ESTABLISHED_MEMBERS, MAIN_MEMBER } from './members';
 import type { MemberDescription } from './registerMember';
 import { CATEGORY_REVIEWS, CLOSINGS_BY_SCORE, FEATURED_PLACES } from './reviewTexts';
+import { uploadSeedPhoto } from './uploadSeedPhoto';
 
-const SAN_FRANCISCO = { lat: 37.7694, lng: -122.4467 };
-const CITY_RADIUS_METERS = 9_000;
 const FEATURED_SCORES = [5, 5, 5, 4];
 /** The scores of one place each. The short row leaves a place "New". */
-const SCORE_ROWS = [[5, 4, 5], [4, 4, 5], [5, 5, 4, 5], [4, 3, 4], [5, 4, 4], [5, 5, 5], [5, 4]];
+const SCORE_ROWS = [
+  [5, 4, 5],
+  [4, 4, 5],
+  [5, 5, 4, 5],
+  [4, 3, 4],
+  [5, 4, 4],
+  [5, 5, 5],
+  [5, 4],
+];
 
 interface PlannedReview {
   placeId: string;
@@ -77,18 +80,6 @@ function planCategoryReviews(places: PlaceRow[]): PlannedReview[] {
   );
 }
 
-async function uploadReviewPhoto(dependencies: Dependencies, authorId: string, filePath: string): Promise<string> {
-  const photoId = `seed-${path.parse(filePath).name}`;
-  const jpeg = await sharp(filePath)
-    .rotate()
-    .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .jpeg()
-    .toBuffer();
-  const request = { photoId, jpegBase64: jpeg.toString('base64'), blurBoxes: [], confirmedNoIdentifiableChild: true };
-  await executeAs(dependencies, authorId, uploadPhoto, request);
-  return photoId;
-}
-
 async function postReview(
   dependencies: Dependencies,
   placeDataDirectory: string | null,
@@ -97,7 +88,8 @@ async function postReview(
 ): Promise<void> {
   const postedAt = dependencies.clock.now() - ageDays * DAY_MS;
   const backdatedDependencies = { ...dependencies, clock: { now: () => postedAt } };
-  const photoPaths = placeDataDirectory && photoName ? [path.join(placeDataDirectory, 'photos/playgrounds', photoName)] : [];
+  const photoPaths =
+    placeDataDirectory && photoName ? [path.join(placeDataDirectory, 'photos/playgrounds', photoName)] : [];
 
   await executeAs(backdatedDependencies, author.id, saveReview, {
     reviewId: `seed-review-${index}`,
@@ -110,23 +102,24 @@ async function postReview(
       text,
       childAgeBands: author.children.map(({ ageBand }) => ageBand),
     },
-    photoIds: await Promise.all(photoPaths.map((filePath) => uploadReviewPhoto(backdatedDependencies, author.id, filePath))),
+    photoIds: await Promise.all(
+      photoPaths.map((filePath) => uploadSeedPhoto(backdatedDependencies, author.id, filePath)),
+    ),
     amenityAnswers: Object.fromEntries(amenities.map((amenity) => [amenity, 'yes'])),
   });
 }
 
-export async function seedReviews(dependencies: Dependencies, placeDataDirectory: string | null): Promise<void> {
-  const nearbyRows = await findNearestRows(await openPlaceIndex(dependencies.firestore), {
-    origin: SAN_FRANCISCO,
-    radiusMeters: CITY_RADIUS_METERS,
-    limit: Infinity,
-    isMatch: () => true,
-  });
-  const places = nearbyRows.map(({ row }) => row);
+export async function seedReviews(
+  dependencies: Dependencies,
+  placeDataDirectory: string | null,
+): Promise<void> {
+  const places = await listCityPlaces(dependencies.firestore);
   const featuredReviews = planFeaturedReviews(places);
   const featuredPlaceIds = new Set(featuredReviews.map(({ placeId }) => placeId));
   const otherReviews = planCategoryReviews(places.filter(({ id }) => !featuredPlaceIds.has(id)));
-  const reviews = [...featuredReviews, ...otherReviews].sort((first, second) => second.ageDays - first.ageDays);
+  const reviews = [...featuredReviews, ...otherReviews].sort(
+    (first, second) => second.ageDays - first.ageDays,
+  );
 
   // One member's reviews go in sequence, because they contend for that member's counters.
   await Promise.all(

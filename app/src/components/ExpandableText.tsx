@@ -18,7 +18,7 @@ export function ExpandableText({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.collapsedText}>
       <Text numberOfLines={COLLAPSED_LINE_COUNT}>{text}</Text>
-      <Button variant="quiet" label={t('reviews.card.readMore')} onPress={() => setIsExpanded(true)} />
+      <Button variant="quiet" label={t('common.readMore')} onPress={() => setIsExpanded(true)} />
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import { SUB_SCORE_NAMES, type ReviewAuthor, type ReviewView } from '@kinroam/domain/reviews';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ExpandableText } from '../../components/ExpandableText';
 import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -18,23 +18,6 @@ import { PhotoGrid } from '../photos/PhotoGrid';
 import { ContentStatusBanner } from '../safety/ContentStatusBanner';
 import { OtherReviewMenu, OwnReviewMenu } from './ReviewMenu';
 import { StarRating } from './Stars';
-
-const COLLAPSED_LINE_COUNT = 6;
-/** A text beyond this length does not fit in the collapsed lines on any phone. */
-const MAX_UNCOLLAPSED_LENGTH = 400;
-
-function ReviewText({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const isLong = text.length > MAX_UNCOLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;
-  if (!isLong || isExpanded) return <Text>{text}</Text>;
-  return (
-    <View style={styles.collapsedText}>
-      <Text numberOfLines={COLLAPSED_LINE_COUNT}>{text}</Text>
-      <Button variant="quiet" label={t('reviews.card.readMore')} onPress={() => setIsExpanded(true)} />
-    </View>
-  );
-}
 
 function AuthorHeading({
   author,
@@ -99,7 +82,7 @@ export function ReviewCard({ review, renderHeading }: ReviewCardProps): ReactEle
         {childAgeBands.length > 0 && <Tag label={formatAgeBands(childAgeBands)} />}
       </View>
       {/* The key resets the expansion when a list recycles this card. */}
-      <ReviewText key={review.id} text={review.text} />
+      <ExpandableText key={review.id} text={review.text} />
       <PhotoGrid photoIds={review.photoIds} ownerId={authorId} requiresToken={status !== 'visible'} />
       <Text variant="caption" tone="secondary">
         {joinDetails(subScores)}
@@ -120,5 +103,4 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
   },
   name: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  collapsedText: { alignItems: 'flex-start' },
 }));

@@ -1,36 +1,16 @@
 import { deleteReviewContract, type ReviewView } from '@kinroam/domain/reviews';
 import { useMutation } from '@tanstack/react-query';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { confirmAction } from '../../components/ConfirmDialog';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { showErrorNotice, showNotice } from '../../components/Notice';
 import { useServices } from '../../services/services';
 import { useSafetyActions } from '../safety/useSafetyActions';
 import { useRefreshReviews } from './reviewQueries';
 import { useWriteReviewAction } from './useWriteReviewAction';
-
-function Menu({ actions, isLoading }: { actions: SheetAction[]; isLoading?: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const label = t('reviews.card.options');
-  return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        variant="plain"
-        label={label}
-        isLoading={isLoading}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} actions={actions} />
-    </>
-  );
-}
 
 export function OwnReviewMenu({ review }: { review: ReviewView }): ReactElement {
   const { t } = useTranslation();
@@ -65,13 +45,14 @@ export function OwnReviewMenu({ review }: { review: ReviewView }): ReactElement 
       onPress: () => void confirmDeletion(),
     },
   ];
-  return <Menu actions={actions} isLoading={deletion.isPending} />;
+  return <MenuButton label={t('reviews.card.options')} actions={actions} isLoading={deletion.isPending} />;
 }
 
 export function OtherReviewMenu({ review: { id, author } }: { review: ReviewView }): ReactElement {
+  const { t } = useTranslation();
   const actions = useSafetyActions(
     { type: 'review', id, parentId: null },
     author.type === 'member' ? author : null,
   );
-  return <Menu actions={actions} />;
+  return <MenuButton label={t('reviews.card.options')} actions={actions} />;
 }

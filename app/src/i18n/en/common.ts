@@ -7,6 +7,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
+  readMore: 'Read more',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',

@@ -18,7 +18,6 @@ export const reviews = {
     withheldAuthor: 'A parent',
     edited: 'Edited',
     subScore: '{{label}} {{score}}',
-    readMore: 'Read more',
     options: 'Review options',
     delete: 'Delete review',
     deleteTitle: 'Delete your review?',

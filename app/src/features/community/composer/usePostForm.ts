@@ -2,13 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { savePostContract, type Post, type TopicGroupId } from '@kinroam/domain/community';
 import { listVisiblePhotoIds } from '@kinroam/domain/photos';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../../../components/ConfirmDialog';
-import { showErrorNotice, showNotice } from '../../../components/Notice';
-import { useAppNavigation } from '../../../navigation/routes';
+import { showNotice } from '../../../components/Notice';
 import { useServices } from '../../../services/services';
+import { useFormDraft } from '../../photos/useFormDraft';
 import { usePhotoField, type PhotoFieldState } from '../../photos/usePhotoField';
 import { confirmPersonalDetails } from '../../safety/confirmPersonalDetails';
 import { useFeedFilter } from '../feed/useFeedFilter';
@@ -34,32 +32,24 @@ export interface PostForm {
 /** Edits `post`, or writes a new post in `initialGroupId`. Mount it once the draft has loaded. */
 export function usePostForm(post: Post | null, initialGroupId: TopicGroupId | null): PostForm {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { callFunction } = useServices();
   const feedFilter = useFeedFilter();
-  const { value: draft, setValue: storeDraft, resetValue: resetDraft } = usePostDraft(post);
+  const storedDraft = usePostDraft(post);
   const photos = usePhotoField(getDraftName(post), post ? listVisiblePhotoIds(post) : []);
   const { control, handleSubmit, subscribe } = useForm<PostFormValues>({
     resolver: zodResolver(postFormSchema),
-    defaultValues: draft ?? createFormValues(post, initialGroupId),
+    defaultValues: storedDraft.value ?? createFormValues(post, initialGroupId),
   });
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ type, values }) {
-          if (type === 'change') storeDraft(values).catch(showErrorNotice);
-        },
-      }),
-    [subscribe, storeDraft],
-  );
-
-  async function closeForm(): Promise<void> {
-    // The member may have left while the post was under way.
-    if (navigation.isFocused()) navigation.goBack();
-    await Promise.all([resetDraft(), photos.discardDraft()]);
-  }
+  const { hasDraft, closeForm, confirmDiscard } = useFormDraft({
+    subscribe,
+    storedDraft,
+    photos,
+    discardConfirmation: {
+      title: t('community.composer.discardTitle'),
+      message: t('community.composer.discardMessage'),
+      confirmLabel: t('community.composer.discard'),
+    },
+  });
 
   const save = useMutation({
     mutationFn: async ({ place, ...fields }: PostFormValues) =>
@@ -82,23 +72,13 @@ export function usePostForm(post: Post | null, initialGroupId: TopicGroupId | nu
     if (await confirmPersonalDetails(values.text)) save.mutate(values);
   });
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('community.composer.discardTitle'),
-      message: t('community.composer.discardMessage'),
-      confirmLabel: t('community.composer.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await closeForm();
-  }
-
   return {
     control,
     photos,
-    hasDraft: draft !== null || photos.hasChanges,
+    hasDraft,
     isSaving: save.isPending,
     error: save.error,
     submitPost: () => void submitForm(),
-    confirmDiscard: () => void confirmDiscard().catch(showErrorNotice),
+    confirmDiscard,
   };
 }

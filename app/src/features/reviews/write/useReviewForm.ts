@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { saveReviewContract, type ReviewView } from '@kinroam/domain/reviews';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../../../components/ConfirmDialog';
 import { playHaptic } from '../../../components/haptics';
-import { showErrorNotice, showNotice } from '../../../components/Notice';
-import { useAppNavigation } from '../../../navigation/routes';
+import { showNotice } from '../../../components/Notice';
 import { useServices } from '../../../services/services';
+import { useFormDraft } from '../../photos/useFormDraft';
 import { usePhotoField, type PhotoFieldState } from '../../photos/usePhotoField';
 import { confirmPersonalDetails } from '../../safety/confirmPersonalDetails';
 import { useRefreshReviews } from '../reviewQueries';
@@ -35,33 +33,25 @@ export interface ReviewForm {
 /** Mount it once the draft has loaded. */
 export function useReviewForm(placeId: string, ownReview: ReviewView | null): ReviewForm {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { callFunction } = useServices();
   const refreshReviews = useRefreshReviews(placeId);
   const familyAgeBands = useFamilyAgeBands();
-  const { value: draft, setValue: storeDraft, resetValue: resetDraft } = useReviewDraft(placeId);
+  const storedDraft = useReviewDraft(placeId);
   const photos = usePhotoField(`review:${placeId}`, ownReview?.photoIds ?? []);
   const { control, handleSubmit, subscribe, formState } = useForm<ReviewFormValues>({
     resolver: zodResolver(reviewFormSchema),
-    defaultValues: draft ?? createFormValues(ownReview, familyAgeBands),
+    defaultValues: storedDraft.value ?? createFormValues(ownReview, familyAgeBands),
   });
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ type, values }) {
-          if (type === 'change') storeDraft(values).catch(showErrorNotice);
-        },
-      }),
-    [subscribe, storeDraft],
-  );
-
-  async function closeForm(): Promise<void> {
-    // The member may have left while the post was under way.
-    if (navigation.isFocused()) navigation.goBack();
-    await Promise.all([resetDraft(), photos.discardDraft()]);
-  }
+  const { hasDraft, closeForm, confirmDiscard } = useFormDraft({
+    subscribe,
+    storedDraft,
+    photos,
+    discardConfirmation: {
+      title: t('reviews.form.discardTitle'),
+      message: t('reviews.form.discardMessage'),
+      confirmLabel: t('reviews.form.discard'),
+    },
+  });
 
   const post = useMutation({
     mutationFn: async ({ newReviewId, amenityAnswers, ...content }: ReviewFormValues) => {
@@ -84,24 +74,14 @@ export function useReviewForm(placeId: string, ownReview: ReviewView | null): Re
     if (await confirmPersonalDetails(values.text)) post.mutate(values);
   });
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('reviews.form.discardTitle'),
-      message: t('reviews.form.discardMessage'),
-      confirmLabel: t('reviews.form.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await closeForm();
-  }
-
   return {
     control,
     photos,
-    hasDraft: draft !== null || photos.hasChanges,
+    hasDraft,
     hasFieldErrors: Object.keys(formState.errors).length > 0,
     isPosting: post.isPending,
     postError: post.error,
     postReview: () => void submitForm(),
-    confirmDiscard: () => void confirmDiscard().catch(showErrorNotice),
+    confirmDiscard,
   };
 }
