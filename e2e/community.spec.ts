@@ -1,6 +1,8 @@
 import { openDirectConversation } from '@kinroam/functions/chat/openDirectConversation';
+import { getPostsCollection } from '@kinroam/functions/community/postDocuments';
 import { executeAs } from '@kinroam/functions/core/executeAs';
 import { getUserReference } from '@kinroam/functions/core/users';
+import sharp from 'sharp';
 import { createEmail, createMember, openAsMember } from './support/accounts';
 import {
   confirmDialog,
@@ -10,8 +12,19 @@ import {
   getArticle,
   selectMenuAction,
 } from './support/community';
+import { confirmPhoto, providePhotos } from './support/reviews';
 import { completeFamilySetup, expectHeading, signUp, tapButton } from './support/signIn';
 import { backend, expect, test } from './support/test';
+
+// Other specs expect the seeded posts at the top of the feed.
+let startTime;
+test.beforeEach(() => {
+  startTime = Date.now();
+});
+test.afterEach(async () => {
+  const { docs } = await getPostsCollection(backend.firestore).where('createdAt', '>=', startTime).get();
+  await Promise.all(docs.map(({ ref }) => backend.firestore.recursiveDelete(ref)));
+});
 
 test('acceptance 1: a new member reads the feed and awaits approval', async ({ page }) => {
   const post = await createPost(await createMember());
@@ -49,7 +62,7 @@ test('acceptance 9: a blocked member vanishes and cannot start a conversation', 
   await expect(getArticle(page, post.text)).toBeVisible();
 });
 
-test('a draft survives a restart, and is posted, edited and deleted', async ({ page }) => {
+test('a draft survives a restart, and is posted with a photo, edited and deleted', async ({ page }) => {
   const text = createUniqueText('Call me on 415 555 0132 about the picnic');
   const editedText = createUniqueText('Message me about the picnic');
   const field = page.getByRole('textbox', { name: 'Your post' });
@@ -62,9 +75,13 @@ test('a draft survives a restart, and is posted, edited and deleted', async ({ p
   await page.goto('/community');
   await tapButton(page, 'New post');
   await expect(field).toHaveValue(text);
+  const photo = sharp({ create: { width: 400, height: 300, channels: 3, background: 'green' } });
+  await providePhotos(page, 'Choose photos', await photo.jpeg().toBuffer());
+  await confirmPhoto(page);
   await tapButton(page, 'Post');
   await confirmDialog(page, 'Share anyway');
   await expect(getArticle(page, text)).toContainText('Days out');
+  await expect(getArticle(page, text).locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 
   await selectMenuAction(page, text, 'Edit post');
   await field.fill(editedText);

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { Screen } from '../../components/Screen';
 import { useAccess } from '../auth/useAccess';
 import { MessagesButton } from '../chat/MessagesButton';
@@ -36,10 +38,10 @@ export function CommunityScreen(): ReactElement {
   }
 
   const actions = (
-    <>
+    <View style={styles.actions}>
       <InboxButton />
       <MessagesButton />
-    </>
+    </View>
   );
   return (
     <Screen isTab title={title} actions={actions} isScrollable={false}>
@@ -47,3 +49,8 @@ export function CommunityScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  // The negative margin leaves the title room on a 320-point screen.
+  actions: { flexDirection: 'row', gap: spacing.sm, marginStart: -spacing.md },
+}));

@@ -17,8 +17,9 @@ import { NewPostButton } from './NewPostButton';
 import { useFeed } from './useFeed';
 import { isTopicGroup, type FeedFilter } from './useFeedFilter';
 
-/** The last post scrolls clear of the floating button. */
-const CONTENT_STYLE = { ...LIST_CONTENT_STYLE, paddingBottom: 88 };
+/** The end of the content scrolls clear of the floating button. */
+const BOTTOM_PADDING = 80;
+const CONTENT_STYLE = { ...LIST_CONTENT_STYLE, paddingBottom: BOTTOM_PADDING };
 
 function FeedHeader({ groupId }: { groupId: TopicGroupId | null }): ReactElement {
   const hasContent = useIsEmailUnverified() || groupId !== null;
@@ -57,7 +58,9 @@ export function Feed({ filter, groupIds }: { filter: FeedFilter; groupIds: Topic
         header={<FeedHeader groupId={groupId} />}
         skeletonHeight={170}
         emptyState={
-          <EmptyState title={t('community.feed.emptyTitle')} message={t('community.feed.emptyMessage')} />
+          <View style={styles.empty}>
+            <EmptyState title={t('community.feed.emptyTitle')} message={t('community.feed.emptyMessage')} />
+          </View>
         }
       />
       {feed.hasNewPosts && (
@@ -81,6 +84,7 @@ export function Feed({ filter, groupIds }: { filter: FeedFilter; groupIds: Topic
 const styles = StyleSheet.create(({ spacing }) => ({
   feed: { flex: 1, overflow: 'hidden' },
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  empty: { flexGrow: 1, paddingBottom: BOTTOM_PADDING },
   separator: { height: spacing.md },
   newPosts: { position: 'absolute', top: spacing.xs, alignSelf: 'center' },
   newPost: { position: 'absolute', end: spacing.lg, bottom: spacing.lg, maxWidth: '85%' },
