@@ -75,10 +75,7 @@ async function seedRequest(dependencies: Dependencies): Promise<void> {
   await sendMessages(dependencies, conversationId, REQUEST_MESSAGES);
 }
 
-export async function seedConversations(
-  dependencies: Dependencies,
-  _placeDataDirectory: string | null,
-): Promise<void> {
+export async function seedConversations(dependencies: Dependencies): Promise<void> {
   await seedDirectConversation(dependencies);
   await seedGroup(dependencies);
   await seedRequest(dependencies);

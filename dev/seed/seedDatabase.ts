@@ -23,7 +23,7 @@ export async function seedDatabase(
     reviews: () => seedReviews(dependencies, placeDataDirectory),
     trips: () => seedTrips(dependencies),
     posts: () => seedPosts(dependencies, placeDataDirectory),
-    conversations: () => seedConversations(dependencies, placeDataDirectory),
+    conversations: () => seedConversations(dependencies),
     reports: () => seedReports(dependencies, placeDataDirectory),
   };
 
