@@ -150,6 +150,9 @@ export const moderation = {
     addressInvalid: `Use at most ${MAX_CORRECTED_ADDRESS_LENGTH} characters.`,
     note: 'Your corrections are kept when the directory is updated.',
     done: 'Details corrected.',
+    discardTitle: 'Discard your corrections?',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
   },
   standing: {
     warned: {

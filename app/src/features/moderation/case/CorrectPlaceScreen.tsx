@@ -18,6 +18,7 @@ import { showNotice } from '../../../components/Notice';
 import { RadioChips } from '../../../components/RadioChips';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
 import { CATEGORY_ICONS } from '../../../components/vocabularyIcons';
 import { useAppNavigation, useRouteParams } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
@@ -40,6 +41,11 @@ export function CorrectPlaceScreen(): ReactElement {
       callFunction(correctPlaceContract, { decisionId, revision, placeId, correction }),
     // Awaited, so that the case behind this screen has its new revision before it is decided.
     onSettled: () => queryClient.invalidateQueries(),
+  });
+  useDiscardConfirmation(formState.isDirty && !submission.isPending && !submission.isSuccess, {
+    title: t('moderation.correction.discardTitle'),
+    confirmLabel: t('moderation.correction.discard'),
+    cancelLabel: t('moderation.correction.keepEditing'),
   });
 
   function leaveScreen(): void {

@@ -1,0 +1,64 @@
+import { executeAs } from '@kinroam/functions/core/executeAs';
+import { uploadPhoto } from '@kinroam/functions/photos/uploadPhoto';
+import { MODERATOR, PENDING_MEMBER } from '../../dev/seed/members';
+import { createUploadRequest } from '../../functions/test/testImages';
+import { createMember, openAsMember } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { createPost } from '../support/community';
+import { decideTarget, fileReport, getQueueCard, selectQueue, toPostTarget } from '../support/moderation';
+import { tapButton } from '../support/signIn';
+import { backend, expect, test } from '../support/test';
+
+async function captureCase(page, text, name) {
+  await getQueueCard(page, text).click();
+  await expect(page.getByRole('heading', { name: 'Their record' })).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('reports', async ({ page }) => {
+  await openAsMember(page, MODERATOR, '/moderation');
+  await expect(getQueueCard(page, 'HALF PRICE')).toBeVisible();
+  await captureScreen(page, 'moderation-queue');
+
+  await captureCase(page, 'Only a lazy parent', 'moderation-message');
+  await tapButton(page, 'Back');
+  await captureCase(page, 'HALF PRICE', 'moderation-post');
+  await tapButton(page, 'Suspend');
+  await captureScreen(page, 'moderation-suspend');
+});
+
+test('members and places', async ({ page }) => {
+  await openAsMember(page, MODERATOR, '/moderation');
+  await selectQueue(page, 'New members');
+  await captureCase(page, PENDING_MEMBER.displayName, 'moderation-member');
+  await tapButton(page, 'Back');
+
+  await selectQueue(page, 'Places');
+  await captureCase(page, 'Story Corner', 'moderation-place');
+  await tapButton(page, 'Correct the details');
+  await captureScreen(page, 'moderation-correct-place');
+});
+
+test('a hidden photo, and the sanctioned member’s notices', async ({ page }) => {
+  const author = await createMember({ displayName: 'Sunday Wanderers' });
+  const upload = await createUploadRequest();
+  await executeAs(backend, author.id, uploadPhoto, upload);
+  const post = await createPost(author, { photoIds: [upload.photoId] });
+  await fileReport(toPostTarget(post), 'child_privacy');
+  await openAsMember(page, MODERATOR, '/moderation');
+  await captureCase(page, post.text, 'moderation-photo');
+
+  await decideTarget(
+    toPostTarget(post),
+    'warn',
+    'child_privacy',
+    'Please blur every child’s face, not only your own.',
+  );
+  await openAsMember(page, author, '/profile');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'moderation-warned');
+
+  await decideTarget({ type: 'user', id: author.id, parentId: null }, 'suspend', 'child_privacy');
+  await expect(page.getByRole('dialog', { name: 'Your account is suspended' })).toBeVisible();
+  await captureScreen(page, 'moderation-suspended');
+});
