@@ -61,6 +61,7 @@ export const suggestions = {
     emptyTitle: 'None that we know of',
     emptyMessage:
       'Nothing is listed within {{distance}}, or it’s closed right now. A café or library may be able to help.',
+    showToilets: 'Show the nearest toilets',
     notSavedTitle: 'Nothing saved for this area',
     notSavedMessage: 'While you’re online, we save what’s near you and near your trips’ stops.',
   },

@@ -6,8 +6,8 @@ import { FACILITY_SCHEDULE_DAYS, type FacilityTarget } from './facilities';
 /** An area serves every origin within this distance of its own. */
 export const FACILITY_AREA_RADIUS_METERS = 300;
 
-/** About a month of full days. The storage budget holds fewer in a dense city. */
-export const MAX_STOP_TARGETS = 120;
+/** Four stops a day for a month. The storage budget holds fewer in a dense city. */
+const MAX_STOP_TARGETS = 120;
 
 export interface StopTarget extends FacilityTarget {
   placeId: string;

@@ -1,21 +1,26 @@
 import { getDistanceMeters, type Coordinates } from '@kinroam/domain/geo';
-import { UNKNOWN_OPEN_STATE } from '@kinroam/domain/places';
 import type { Suggestion } from '@kinroam/domain/suggestions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Card } from '../../../components/Card';
+import { ScoreLabel } from '../../../components/ScoreLabel';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { TagList } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
 import { formatDistance } from '../../../format/numbers';
 import { useAppNavigation } from '../../../navigation/routes';
+import { CategoryLabel } from '../../places/CategoryLabel';
 import { OpenStateLabel } from '../../places/OpenStateLabel';
 import { PlaceCard } from '../../places/PlaceCard';
-import { PlaceRow } from '../../places/PlaceRow';
+import { PlaceCover } from '../../places/PlaceCover';
 import { SavePlaceButton } from '../../saved-places/SavePlaceButton';
 import { AddToTripButton } from '../../trips/AddToTripButton';
 import { ReasonTags } from './ReasonTags';
 
-const HIGHLIGHT_WIDTH = 312;
+const HIGHLIGHT_WIDTH = 264;
+const HIGHLIGHT_COVER_HEIGHT = 104;
 
 interface CardContext {
   origin: Coordinates;
@@ -49,26 +54,47 @@ export function SuggestionCard(props: CardContext & { suggestion: Suggestion }):
   );
 }
 
+function HighlightCard(props: CardContext & { suggestion: Suggestion }): ReactElement {
+  const { place, reasons } = props.suggestion;
+  const navigation = useAppNavigation();
+  return (
+    <Card
+      isPadded={false}
+      onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
+      style={styles.highlight}
+    >
+      <PlaceCover place={place} style={styles.highlightCover} />
+      <View style={styles.highlightText}>
+        <View style={styles.highlightFacts}>
+          <CategoryLabel
+            category={place.category}
+            detail={formatDistance(getDistanceMeters(props.origin, place))}
+          />
+          <ScoreLabel score={place.score} reviewCount={place.reviewCount} />
+        </View>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {place.name}
+        </Text>
+        {!props.isShowingSavedData && <OpenStateLabel openState={place.openState} />}
+        <TagList>
+          <ReasonTags reasons={reasons} />
+        </TagList>
+      </View>
+    </Card>
+  );
+}
+
 /** The best place of each category, which the ranking alone would bury under the most common one. */
 export function Highlights(props: CardContext & { highlights: Suggestion[] }): ReactElement {
-  const { highlights, origin, isShowingSavedData } = props;
+  const { highlights, ...context } = props;
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   return (
     <View style={styles.highlights}>
       <SectionHeader title={t('suggestions.highlights')} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.carousel}>
         <View style={styles.carouselContent}>
-          {highlights.map(({ place, reasons }) => (
-            <View key={place.id} style={styles.highlight}>
-              <PlaceRow
-                place={isShowingSavedData ? { ...place, openState: UNKNOWN_OPEN_STATE } : place}
-                detail={formatDistance(getDistanceMeters(origin, place))}
-                onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-              >
-                <ReasonTags reasons={reasons} />
-              </PlaceRow>
-            </View>
+          {highlights.map((suggestion) => (
+            <HighlightCard key={suggestion.place.id} suggestion={suggestion} {...context} />
           ))}
         </View>
       </ScrollView>
@@ -76,11 +102,19 @@ export function Highlights(props: CardContext & { highlights: Suggestion[] }): R
   );
 }
 
-const styles = StyleSheet.create(({ spacing }, runtime) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   actions: { flexDirection: 'row', gap: spacing.sm },
   openState: { width: '100%', paddingBottom: 2 },
   highlights: { gap: spacing.sm, paddingTop: spacing.md },
   carousel: { marginHorizontal: -spacing.lg },
   carouselContent: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  highlight: { width: Math.min(HIGHLIGHT_WIDTH, runtime.screen.width - 3 * spacing.lg) },
+  highlight: { width: HIGHLIGHT_WIDTH },
+  highlightCover: { height: HIGHLIGHT_COVER_HEIGHT },
+  highlightText: { gap: spacing.xs, padding: spacing.md },
+  highlightFacts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 }));

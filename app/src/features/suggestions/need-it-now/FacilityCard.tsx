@@ -53,20 +53,20 @@ export function FacilityCard({ nearby, kind, origin, isNearest }: FacilityCardPr
       >
         {isNearest && <Scene category={facility.category} seed={facility.id} style={styles.picture} />}
         <View style={styles.text}>
-          <CategoryLabel
-            category={facility.category}
-            detail={joinDetails([journey, formatDistance(distanceMeters)])}
-          />
+          <CategoryLabel category={facility.category} detail={formatDistance(distanceMeters)} />
           <Text variant={isNearest ? 'heading' : 'bodyStrong'} numberOfLines={3}>
             {facility.name}
           </Text>
-          {openState.status === 'unknown' ? (
-            <Text variant="label" tone="secondary">
-              {t('suggestions.facilities.hoursUnknown')}
-            </Text>
-          ) : (
-            <OpenStateLabel openState={openState} />
-          )}
+          <View style={styles.facts}>
+            <Text variant="labelStrong">{journey}</Text>
+            {openState.status === 'unknown' ? (
+              <Text variant="label" tone="secondary">
+                {t('suggestions.facilities.hoursUnknown')}
+              </Text>
+            ) : (
+              <OpenStateLabel openState={openState} />
+            )}
+          </View>
           {evidence !== null && (
             <Text variant="caption" tone="secondary">
               {evidence}
@@ -104,5 +104,6 @@ const styles = StyleSheet.create(({ spacing, radii }) => ({
     borderRadius: radii.thumbnail,
   },
   text: { flex: 1, gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   button: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
 }));

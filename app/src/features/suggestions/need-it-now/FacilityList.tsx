@@ -37,7 +37,13 @@ export function FacilityListSkeleton(): ReactElement {
   );
 }
 
-export function FacilityList({ kind, origin }: { kind: FacilityKind; origin: Coordinates }): ReactElement {
+interface FacilityListProps {
+  kind: FacilityKind;
+  origin: Coordinates;
+  onKindChange(kind: FacilityKind): void;
+}
+
+export function FacilityList({ kind, origin, onKindChange }: FacilityListProps): ReactElement {
   const { t } = useTranslation();
   const { areas, offsetMeters, isShowingSavedData, error, retry } = useFacilityAreas(origin);
   const timestamp = useCurrentTime();
@@ -55,6 +61,11 @@ export function FacilityList({ kind, origin }: { kind: FacilityKind; origin: Coo
     );
   }
 
+  // Few places state a changing table, and a toilet is the likeliest to have one.
+  const toiletAction = {
+    label: t('suggestions.facilities.showToilets'),
+    onPress: () => onKindChange('toilet'),
+  };
   const [nearest, ...others] = listNearestFacilities(areas, { kind, origin, timestamp });
   return (
     <>
@@ -72,6 +83,7 @@ export function FacilityList({ kind, origin }: { kind: FacilityKind; origin: Coo
       ) : (
         <EmptyState
           scene="park"
+          action={kind === 'changing_table' ? toiletAction : undefined}
           title={t('suggestions.facilities.emptyTitle')}
           message={t('suggestions.facilities.emptyMessage', {
             distance: formatDistance(FACILITY_RADIUS_METERS),

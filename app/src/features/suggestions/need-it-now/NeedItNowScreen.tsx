@@ -86,7 +86,7 @@ export function NeedItNowScreen(): ReactElement {
       {isWaiting ? (
         <FacilityListSkeleton />
       ) : (
-        <FacilityList key={locationIndex} kind={kind} origin={origin} />
+        <FacilityList key={locationIndex} kind={kind} origin={origin} onKindChange={setKind} />
       )}
       <LocationPermissionSheet
         isOpen={isPermissionSheetOpen}
