@@ -22,7 +22,7 @@ export const chat = {
   compose: {
     newMessage: 'New message',
     newGroup: 'New group',
-    newGroupHint: 'Plan a day out with up to {{count}} other parents',
+    newGroupHint: 'Invite up to {{count}} parents',
     contacts: 'Parents you talk to',
     authors: 'Recently in the community',
     noDirectory:
@@ -50,7 +50,7 @@ export const chat = {
     loadEarlier: 'Earlier messages',
     scrollToLatest: 'Go to the latest message',
     privacyTip: 'Be kind, and keep children’s names and addresses out of your messages.',
-    emptyTitle: 'Say hello',
+    directIntroduction: 'You and {{displayName}}',
     unavailableTitle: 'This conversation isn’t available',
     unavailableMessage: 'You may have left it, or it has been deleted.',
     openList: 'See your messages',

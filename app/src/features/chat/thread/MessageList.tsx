@@ -3,17 +3,17 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent } from 'react-native';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
+import { ListCell } from '../../../components/ListCell';
 import type { LiveListResult } from '../../../services/useLiveList';
 import { SPACING } from '../../../theme/tokens';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
+import { ThreadIntroduction } from './ThreadIntroduction';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import type { ThreadRow } from './threadRows';
 
@@ -25,6 +25,7 @@ const CONTENT_STYLE = { paddingBottom: SPACING.md };
 
 interface MessageListProps {
   conversation: Conversation;
+  title: string;
   list: LiveListResult<ThreadRow>;
 }
 
@@ -33,27 +34,7 @@ function isScrolledUp({ contentSize, contentOffset, layoutMeasurement }: NativeS
   return distanceToEnd > AUTOSCROLL_THRESHOLD * layoutMeasurement.height;
 }
 
-function HistoryStart({ list }: Pick<MessageListProps, 'list'>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.historyStart}>
-      {list.hasMore || list.isDisconnected ? (
-        <Button
-          variant="quiet"
-          label={t('chat.thread.loadEarlier')}
-          isDisabled={list.isDisconnected}
-          onPress={list.loadMore}
-        />
-      ) : (
-        <Text variant="caption" tone="secondary" isCentered>
-          {t('chat.thread.privacyTip')}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-export function MessageList({ conversation, list }: MessageListProps): ReactElement {
+export function MessageList({ conversation, title, list }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [menuMessageId, setMenuMessageId] = useState<string | null>(null);
@@ -68,10 +49,18 @@ export function MessageList({ conversation, list }: MessageListProps): ReactElem
 
   if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
   if (rows === undefined) return <ThreadSkeleton />;
-  if (rows.length === 0 && !list.hasMore) {
-    return <EmptyState isCompact title={t('chat.thread.emptyTitle')} message={t('chat.thread.privacyTip')} />;
-  }
 
+  const introduction = <ThreadIntroduction conversation={conversation} title={title} />;
+  if (rows.length === 0 && !list.hasMore) return <ScrollView>{introduction}</ScrollView>;
+
+  const loadEarlierButton = (
+    <Button
+      variant="quiet"
+      label={t('chat.thread.loadEarlier')}
+      isDisabled={list.isDisconnected}
+      onPress={list.loadMore}
+    />
+  );
   const menuRow = rows.find(({ id }) => id === menuMessageId);
   return (
     <View style={styles.container}>
@@ -82,7 +71,8 @@ export function MessageList({ conversation, list }: MessageListProps): ReactElem
         renderItem={({ item }) => (
           <MessageRow {...item} isGroup={conversation.kind === 'group'} onOpenMenu={setMenuMessageId} />
         )}
-        ListHeaderComponent={<HistoryStart list={list} />}
+        ListHeaderComponent={list.hasMore ? loadEarlierButton : introduction}
+        CellRendererComponent={ListCell}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={SCROLL_POSITION}
         onStartReached={list.loadMore}
@@ -108,6 +98,5 @@ export function MessageList({ conversation, list }: MessageListProps): ReactElem
 
 const styles = StyleSheet.create(({ spacing }) => ({
   container: { flex: 1 },
-  historyStart: { minHeight: 60, justifyContent: 'center', paddingHorizontal: spacing.xxl },
   latestButton: { position: 'absolute', end: spacing.lg, bottom: spacing.lg },
 }));

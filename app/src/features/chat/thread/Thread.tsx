@@ -4,15 +4,13 @@ import {
   getSendRestriction,
   type Conversation,
 } from '@kinroam/domain/chat';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
-import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
+import { DisconnectedBanner } from '../../../components/LiveListView';
 import { Screen } from '../../../components/Screen';
 import { useAccess } from '../../auth/useAccess';
 import { useHiddenUserIds } from '../../safety/useHiddenUserIds';
@@ -69,7 +67,7 @@ export function Thread({ conversation, userId }: ThreadProps): ReactElement {
   );
   return (
     <Screen title={title} actions={menuButton} footer={renderFooter()} isScrollable={false}>
-      {list.isDisconnected && <Banner icon={CloudOff} message={t('common.offline')} style={styles.banner} />}
+      {list.isDisconnected && <DisconnectedBanner />}
       {isPeerHidden ? (
         <EmptyState
           isCompact
@@ -77,7 +75,7 @@ export function Thread({ conversation, userId }: ThreadProps): ReactElement {
           message={t('chat.thread.blockedMessage')}
         />
       ) : (
-        <MessageList conversation={conversation} list={list} />
+        <MessageList conversation={conversation} title={title} list={list} />
       )}
       {isMenuOpen && (
         <ConversationMenu conversation={conversation} userId={userId} onClose={() => setIsMenuOpen(false)} />
@@ -85,7 +83,3 @@ export function Thread({ conversation, userId }: ThreadProps): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create(({ spacing }) => ({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-}));
