@@ -18,6 +18,7 @@ import { SignOutRow } from '../../features/auth/SignOutRow';
 import { useAccess } from '../../features/auth/useAccess';
 import { useSession } from '../../features/auth/useSession';
 import { FamilySummary } from '../../features/family/FamilySummary';
+import { ModerationQueueRow } from '../../features/moderation/ModerationQueueRow';
 import { AppearanceSection } from '../../features/profile/AppearanceSection';
 import { MemberStatusBanner } from '../../features/profile/MemberStatusBanner';
 import { ProfileHeader } from '../../features/profile/ProfileHeader';
@@ -36,6 +37,7 @@ function MemberSections({ user }: { user: User }): ReactElement {
       <ProfileHeader user={user} />
       <MemberStatusBanner status={user.memberStatus} />
       <EmailVerificationBanner />
+      <ModerationQueueRow />
       <FamilySummary />
       <Section title={t('profile.sections.places')}>
         <ListGroup>
