@@ -44,7 +44,8 @@ export async function readCaseState(
   if (authorId === user.id) {
     throw new OperationError('own_case', `The ${target.type} ${target.id} belongs to moderator ${user.id}.`);
   }
-  const author = authorId === null ? null : (await transaction.get(getUserReference(firestore, authorId))).data();
+  const author =
+    authorId === null ? null : (await transaction.get(getUserReference(firestore, authorId))).data();
   return { target, storedCase, openCase, content, snapshot, author: author ?? null };
 }
 

@@ -30,7 +30,8 @@ export async function readCaseAuthors(
 export function summarizeReports(
   openCase: ModerationCase | null,
 ): Pick<CaseSummary, 'reasons' | 'reporterCount' | 'isAutoHidden' | 'hasHiddenPhotos'> {
-  if (openCase === null) return { reasons: [], reporterCount: 0, isAutoHidden: false, hasHiddenPhotos: false };
+  if (openCase === null)
+    return { reasons: [], reporterCount: 0, isAutoHidden: false, hasHiddenPhotos: false };
   const { reasons, reporterCount, isAutoHidden, hiddenPhotoIds } = openCase;
   return { reasons, reporterCount, isAutoHidden, hasHiddenPhotos: hiddenPhotoIds.length > 0 };
 }

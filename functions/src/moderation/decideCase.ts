@@ -25,7 +25,10 @@ async function commitDecision(
 
   requireRevision(state, decision.revision);
   if (!listCaseActions(state).includes(action)) {
-    throw new OperationError('case_changed', `"${action}" does not apply to the ${target.type} ${target.id}.`);
+    throw new OperationError(
+      'case_changed',
+      `"${action}" does not apply to the ${target.type} ${target.id}.`,
+    );
   }
 
   const preparedEffects = await Promise.all(
@@ -60,7 +63,8 @@ export const decideCase = defineMemberOperation(
     }
     // A retry resumes the hiding, unless the member has been reinstated meanwhile.
     const isSuspended = effects.length > 0 || author?.memberStatus === 'suspended';
-    if (author !== null && isSuspended && isHidingAllContent(decision)) await hideAllContent(context, author.id);
+    if (author !== null && isSuspended && isHidingAllContent(decision))
+      await hideAllContent(context, author.id);
     return {};
   },
   { timeoutSeconds: TIMEOUT_SECONDS },

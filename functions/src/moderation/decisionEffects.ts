@@ -52,7 +52,10 @@ export function isHidingAllContent({ action, shouldHideAllContent }: Decision): 
   return action === 'hide_all' || shouldHideAllContent;
 }
 
-function getContentOutcome({ target, content, openCase }: CaseState, action: CaseAction): ModerationOutcome | null {
+function getContentOutcome(
+  { target, content, openCase }: CaseState,
+  action: CaseAction,
+): ModerationOutcome | null {
   const isProposedPlace = target.type === 'place' && content?.status === 'pending_review';
   if (isSanction(action)) return isProposedPlace ? 'place_declined' : 'content_hidden';
   if (action === 'release') return isProposedPlace ? 'place_approved' : 'content_released';
@@ -75,17 +78,27 @@ const preparePhotoRestoration: EffectPreparer = async ({ firestore }, transactio
   if (isSanction(action) || moderationCase === null) return null;
   const photos = await readPhotos(firestore, transaction, moderationCase.hiddenPhotoIds);
   if (photos.length === 0) return null;
+  const isTargetRestoredToo = getContentOutcome(state, action) !== null;
   return {
-    writeChanges: () => photos.forEach((photo) => setPhotoHidden(firestore, transaction, photo, false)),
-    notice: action === 'dismiss' && !moderationCase.isAutoHidden ? { outcome: 'content_restored', targetType: 'photo' } : undefined,
+    writeChanges() {
+      photos.forEach((photo) => setPhotoHidden(firestore, transaction, photo, false));
+      transaction.update(getCasesCollection(firestore).doc(moderationCase.id), { hiddenPhotoIds: [] });
+    },
+    notice: isTargetRestoredToo ? undefined : { outcome: 'content_restored', targetType: 'photo' },
   };
 };
 
-const prepareClearance: EffectPreparer = async ({ firestore }, transaction, { target, content }, { action }) => {
+const prepareClearance: EffectPreparer = async (
+  { firestore },
+  transaction,
+  { target, content },
+  { action },
+) => {
   const contentVersion = content?.version ?? null;
   if (contentVersion === null || (action !== 'dismiss' && action !== 'restore')) return null;
   return {
-    writeChanges: () => transaction.set(getClearanceReference(firestore, getCaseId(target)), { contentVersion }),
+    writeChanges: () =>
+      transaction.set(getClearanceReference(firestore, getCaseId(target)), { contentVersion }),
   };
 };
 
@@ -130,10 +143,15 @@ const prepareMemberSanction: EffectPreparer = async ({ firestore, clock }, trans
 const prepareReinstatement: EffectPreparer = async ({ firestore }, transaction, { author }, { action }) => {
   if (author === null || action !== 'reinstate') return null;
   const reference = getStandingReference(firestore, author.id);
-  const baseStatus = getBaseStatus(author.memberStatus, (await transaction.get(reference)).data()?.baseStatus);
+  const baseStatus = getBaseStatus(
+    author.memberStatus,
+    (await transaction.get(reference)).data()?.baseStatus,
+  );
   return {
     writeChanges() {
-      transaction.update(getUserReference(firestore, author.id), { memberStatus: getReinstatedStatus(baseStatus) });
+      transaction.update(getUserReference(firestore, author.id), {
+        memberStatus: getReinstatedStatus(baseStatus),
+      });
       transaction.delete(reference);
     },
     notice: { outcome: 'member_reinstated', targetType: 'user' },

@@ -10,10 +10,16 @@ const BATCH_SIZE = 20;
 
 async function hideMatches(dependencies: Dependencies, type: ReportTargetType, query: Query): Promise<void> {
   const firstPage = query.limit(BATCH_SIZE);
-  for (let page = await firstPage.get(); !page.empty; page = await firstPage.startAfter(page.docs.at(-1)).get()) {
+  for (
+    let page = await firstPage.get();
+    !page.empty;
+    page = await firstPage.startAfter(page.docs.at(-1)).get()
+  ) {
     const targets = page.docs.map((document) => toTarget(type, document));
     await dependencies.firestore.runTransaction(async (transaction) => {
-      const contents = await Promise.all(targets.map((target) => loadTarget(dependencies, transaction, target)));
+      const contents = await Promise.all(
+        targets.map((target) => loadTarget(dependencies, transaction, target)),
+      );
       contents.forEach((content) => content?.setStatus?.('hidden'));
     });
   }

@@ -1,8 +1,4 @@
-import {
-  listModerationQueueContract,
-  type QueueCursor,
-  type QueueEntry,
-} from '@kinroam/domain/moderation';
+import { listModerationQueueContract, type QueueCursor, type QueueEntry } from '@kinroam/domain/moderation';
 import type { ReportTarget } from '@kinroam/domain/safety';
 import { defineMemberOperation, type MemberContext } from '../core/operation';
 import { createOpenCasesQuery } from './caseDocuments';
@@ -32,7 +28,9 @@ async function readReportsPage(
     .orderBy('openedAt')
     .orderBy('id')
     .limit(QUEUE_PAGE_SIZE);
-  const { docs } = await (cursor ? query.startAfter(cursor.isUrgent, cursor.queuedAt, cursor.id) : query).get();
+  const { docs } = await (
+    cursor ? query.startAfter(cursor.isUrgent, cursor.queuedAt, cursor.id) : query
+  ).get();
   const rows = docs
     .map((document) => document.data())
     .map((openCase) => ({
@@ -91,7 +89,10 @@ export const listModerationQueue = defineMemberOperation(
       queue === 'reports'
         ? await readReportsPage(context, cursor)
         : await readMergedPage(context, listQueueSources(context.firestore, queue), cursor);
-    const authors = await readCaseAuthors(context, rows.map(({ authorId }) => authorId));
+    const authors = await readCaseAuthors(
+      context,
+      rows.map(({ authorId }) => authorId),
+    );
     const entries = rows.map(({ authorId, ...row }) => ({ ...row, author: authors.get(authorId) ?? null }));
     return { entries, nextCursor };
   },

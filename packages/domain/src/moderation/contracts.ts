@@ -21,7 +21,11 @@ export const QUEUE_NAMES = [...OPEN_QUEUE_NAMES, 'restricted'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
 
 /** The sort key of a queue entry: urgent first, then oldest first. */
-const queueCursorSchema = z.object({ isUrgent: z.boolean(), queuedAt: timestampSchema, id: documentIdSchema });
+const queueCursorSchema = z.object({
+  isUrgent: z.boolean(),
+  queuedAt: timestampSchema,
+  id: documentIdSchema,
+});
 export type QueueCursor = z.infer<typeof queueCursorSchema>;
 
 const queueEntrySchema = caseSummarySchema.extend({ cursor: queueCursorSchema });

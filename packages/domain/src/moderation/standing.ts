@@ -21,7 +21,10 @@ export type Standing = z.infer<typeof standingSchema>;
 export type BaseStatus = Exclude<MemberStatus, 'warned' | 'suspended'>;
 
 /** Without a recorded status it is `pending`, so that the end of a sanction never approves anybody. */
-export function getBaseStatus(status: MemberStatus | null, recordedStatus: BaseStatus | undefined): BaseStatus {
+export function getBaseStatus(
+  status: MemberStatus | null,
+  recordedStatus: BaseStatus | undefined,
+): BaseStatus {
   if (status === 'warned' || status === 'suspended') return recordedStatus ?? 'pending';
   return status ?? 'pending';
 }
