@@ -1,7 +1,9 @@
 import { listDayStops } from '@kinroam/domain/trips';
 import { readFile } from 'node:fs/promises';
 import { SPECIAL_TEXT, toTestId } from '../packages/domain/test/tripFixtures';
-import { createMember } from './support/accounts';
+import { createMember, openAsMember } from './support/accounts';
+import { createReviewablePlace } from './support/reviews';
+import { tapButton } from './support/signIn';
 import { expect, test } from './support/test';
 import {
   chooseSingleDate,
@@ -197,4 +199,17 @@ test.describe('on a phone in New York', () => {
     await page.getByRole('button', { name: 'Add to a calendar' }).click();
     expect(await readFile(await (await download).path(), 'utf8')).toContain('DTSTART:20300611T090000\r\n');
   });
+});
+
+test('saved places export as KML', async ({ page }) => {
+  const place = await createReviewablePlace({ name: 'Swings & <Slides>' });
+  await openAsMember(page, await createMember(), `/places/${place.id}`);
+  await tapButton(page, `Save ${place.name}`);
+  await tapButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export for Google Maps' }).click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('<name>Swings &amp; &lt;Slides');
 });

@@ -22,7 +22,7 @@ export class SimulatedDevice {
   losesNextReply = false;
   remainingWriteCount = Infinity;
   syncError: unknown = null;
-  state: ReplicaState = { trips: {}, queue: [], revision: null };
+  state: ReplicaState = { trips: {}, queue: [], unreadableEditCount: 0, revision: null };
   // `restartApp` assigns both before `createSimulatedDevice` returns the device.
   declare replica: TripReplica;
   declare synchronizer: TripSynchronizer;

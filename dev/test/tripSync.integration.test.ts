@@ -120,6 +120,22 @@ test('an unreadable stored trip is downloaded again', async () => {
   expect(device.state.trips).toEqual(expectedTrips);
 });
 
+test('an unreadable queued edit is reported and does not block the queue', async () => {
+  device.entries.set('trips:edit:damaged', '{}');
+  await setNote(device, 'Bring hats');
+  await device.restartApp();
+  await device.synchronizer.syncTrips();
+  expect(device.state).toMatchObject({ unreadableEditCount: 1, queue: [] });
+});
+
+test('a dismissed unreadable edit is not reported again', async () => {
+  device.entries.set('trips:edit:damaged', '{}');
+  await device.restartApp();
+  await device.replica.dismissUnreadableEdits();
+  await device.restartApp();
+  expect(device.state.unreadableEditCount).toBe(0);
+});
+
 test('200 queued edits take two calls', async () => {
   for (let index = 0; index < 200; index += 1) await setNote(device, `Note ${index}`);
   await device.synchronizer.syncTrips();

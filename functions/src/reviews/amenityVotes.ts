@@ -1,10 +1,11 @@
 import { AMENITIES } from '@kinroam/domain/places';
-import type { AmenityAnswers } from '@kinroam/domain/reviews';
+import { getCountedAnswers, type AmenityAnswers, type Review } from '@kinroam/domain/reviews';
 import { FieldValue, type DocumentReference, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 import type { MemberContext } from '../core/operation';
 import { getUserReference } from '../core/users';
-import { updatePlaceFields } from './placeCounters';
+import { updatePlaceFields, type WriteContext } from './placeCounters';
+import { getReviewsCollection } from './reviewDocuments';
 
 /** One member's votes on one place, whether they came from a review or from "Tell us". */
 interface AmenityVotes {
@@ -20,7 +21,14 @@ export function getAmenityVotesReference(
   return getCollection<AmenityVotes>(getUserReference(firestore, userId), 'amenityVotes').doc(placeId);
 }
 
-function getCountChanges(before: AmenityAnswers, after: AmenityAnswers, now: number): Record<string, FieldValue | number> {
+/** Moves the place's vote counts from the answers `before` to the answers `after`. */
+export function updateVoteCounts(
+  context: WriteContext,
+  transaction: Transaction,
+  placeId: string,
+  before: AmenityAnswers,
+  after: AmenityAnswers,
+): void {
   const changes: Record<string, FieldValue | number> = {};
   for (const amenity of AMENITIES) {
     const yesDelta = Number(after[amenity] === 'yes') - Number(before[amenity] === 'yes');
@@ -28,10 +36,13 @@ function getCountChanges(before: AmenityAnswers, after: AmenityAnswers, now: num
     if (yesDelta === 0 && noDelta === 0) continue;
     changes[`amenityVotes.${amenity}.yesCount`] = FieldValue.increment(yesDelta);
     changes[`amenityVotes.${amenity}.noCount`] = FieldValue.increment(noDelta);
-    if (after[amenity] !== 'unsure') changes[`amenityVotes.${amenity}.lastVotedAt`] = now;
+    if (yesDelta > 0 || noDelta > 0) changes[`amenityVotes.${amenity}.lastVotedAt`] = context.clock.now();
   }
-  return changes;
+  if (Object.keys(changes).length > 0) updatePlaceFields(context, transaction, placeId, changes);
 }
+
+/** Takes the caller's review of the place as the transaction read it, and as it leaves it. */
+type VoteWriter = (reviewBefore: Review | null, reviewAfter: Review | null) => void;
 
 /** Reads the caller's votes, and returns a function that merges `answers` into them and the place's counts. */
 export async function prepareAmenityVotes(
@@ -39,15 +50,17 @@ export async function prepareAmenityVotes(
   transaction: Transaction,
   placeId: string,
   answers: AmenityAnswers,
-): Promise<() => void> {
-  const now = context.clock.now();
-  const reference = getAmenityVotesReference(context.firestore, context.user.id, placeId);
+): Promise<VoteWriter> {
+  const { firestore, clock, user } = context;
+  const reference = getAmenityVotesReference(firestore, user.id, placeId);
   const before = (await transaction.get(reference)).data()?.answers ?? {};
   const after = { ...before, ...answers };
 
-  return () => {
-    if (Object.keys(answers).length > 0) transaction.set(reference, { answers: after, updatedAt: now });
-    const countChanges = getCountChanges(before, after, now);
-    if (Object.keys(countChanges).length > 0) updatePlaceFields(context, transaction, placeId, countChanges);
+  return (reviewBefore, reviewAfter) => {
+    if (Object.keys(answers).length > 0) transaction.set(reference, { answers: after, updatedAt: clock.now() });
+    if (reviewAfter !== null) {
+      transaction.update(getReviewsCollection(firestore).doc(reviewAfter.id), { amenityAnswers: after });
+    }
+    updateVoteCounts(context, transaction, placeId, getCountedAnswers(before, reviewBefore), getCountedAnswers(after, reviewAfter));
   };
 }

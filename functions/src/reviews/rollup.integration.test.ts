@@ -10,7 +10,7 @@ import { queryMap } from '../places/queryMap';
 import { getAmenityVotesReference } from './amenityVotes';
 import { deleteReview } from './deleteReview';
 import { refreshPlaceCover } from './placeCovers';
-import { anonymizeReview, setReviewStatus } from './reviewChanges';
+import { anonymizeReview, removeReview, setReviewStatus } from './reviewChanges';
 import { getReviewsCollection } from './reviewDocuments';
 import { saveReview } from './saveReview';
 import { voteOnAmenities } from './voteOnAmenities';
@@ -72,7 +72,11 @@ async function runStep(placeId, member, { action, content, answer, attemptCount 
     hide: () => changeReview(dependencies, reviewId, setReviewStatus, 'hidden'),
     restore: () => changeReview(dependencies, reviewId, setReviewStatus, 'visible'),
     delete: () => callOperation(member, deleteReview, { reviewId }),
-    anonymize: () => changeReview(dependencies, reviewId, anonymizeReview),
+    // Account deletion keeps only a visible review.
+    anonymize: () =>
+      changeReview(dependencies, reviewId, (context, transaction, review) =>
+        (review.status === 'visible' ? anonymizeReview : removeReview)(context, transaction, review),
+      ),
     vote: () => callOperation(member, voteOnAmenities, { placeId, amenityAnswers }),
     trigger: () => applyPlaceIndexUpdates(firestore).then(() => refreshPlaceCover(dependencies, placeId)),
   };
@@ -89,7 +93,11 @@ async function recountReviews(placeId, members) {
   const votes = await Promise.all(
     members.map(({ id }) => getAmenityVotesReference(firestore, id, placeId).get()),
   );
-  const countVotes = (answer) => votes.filter((vote) => vote.data()?.answers.fenced === answer).length;
+  const hiddenAuthorIds = snapshot.docs
+    .filter((review) => review.get('status') !== 'visible')
+    .map((review) => review.get('authorId'));
+  const countedVotes = votes.filter((_, index) => !hiddenAuthorIds.includes(members[index].id));
+  const countVotes = (answer) => countedVotes.filter((vote) => vote.data()?.answers.fenced === answer).length;
   return {
     totals: {
       reviewCount: reviews.length,

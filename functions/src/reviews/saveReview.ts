@@ -69,6 +69,7 @@ async function replaceReview(
     authorId: user.id,
     ...content,
     ...photoChange.attachments,
+    amenityAnswers: current?.amenityAnswers ?? {},
     ...getScreenedStatus(current?.status, screening.holdReason),
     createdAt: current?.createdAt ?? clock.now(),
     editedAt: current === null ? null : clock.now(),
@@ -96,12 +97,12 @@ export const saveReview = defineMemberOperation(saveReviewContract, async (conte
     const writeVotes = await prepareAmenityVotes(context, transaction, place.id, request.amenityAnswers);
 
     // A retry is not an edit: it must neither set editedAt nor hold again what a moderator released.
-    const { status } =
+    const review =
       current !== null && isUnchanged(current, request)
         ? current
         : await replaceReview(context, transaction, current, request);
     recordSave();
-    writeVotes();
-    return { status };
+    writeVotes(current, review);
+    return { status: review.status };
   });
 });

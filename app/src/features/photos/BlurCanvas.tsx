@@ -91,7 +91,10 @@ function DrawingSurface({
     .onEnd(
       (event) => origin && onChange(applyDrag(selection, { origin, position: toImagePoint(event) }, size)),
     )
-    .onFinalize(() => setPosition(null));
+    .onFinalize(() => {
+      setOrigin(null);
+      setPosition(null);
+    });
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart((event) =>

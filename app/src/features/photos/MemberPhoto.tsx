@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import { useIsOnline } from '../../services/connectivity';
 import { useUserId } from '../../services/currentUser';
 import { useServices } from '../../services/services';
 import { ANIMATION_DURATION_MS } from '../../theme/tokens';
@@ -24,10 +25,16 @@ interface MemberPhotoProps {
   requiresToken: boolean;
 }
 
-/** Null until the ID token is known. */
-function usePhotoSource({ photoId, variant, requiresToken }: MemberPhotoProps): ImageSource | null {
+interface PhotoSource {
+  /** Null until the ID token is known. */
+  source: ImageSource | null;
+  hasTokenFailed: boolean;
+  refreshToken(): void;
+}
+
+function usePhotoSource({ photoId, variant, requiresToken }: MemberPhotoProps): PhotoSource {
   const { auth, config } = useServices();
-  const { data: idToken } = useQuery({
+  const { data: idToken, isError, refetch } = useQuery({
     queryKey: ['idToken', useUserId()],
     queryFn: async () => {
       await auth.authStateReady();
@@ -36,11 +43,24 @@ function usePhotoSource({ photoId, variant, requiresToken }: MemberPhotoProps): 
     enabled: requiresToken,
     staleTime: 0,
   });
-  return useMemo(() => {
+  const source = useMemo(() => {
     const uri = getPhotoUrl(config.functionsBaseUrl, photoId, variant);
     if (!requiresToken) return { uri };
     return idToken ? { uri, headers: { Authorization: `Bearer ${idToken}` } } : null;
   }, [config, photoId, variant, requiresToken, idToken]);
+  return { source, hasTokenFailed: source === null && isError, refreshToken: () => void (requiresToken && refetch()) };
+}
+
+interface LoadOutcome {
+  source: ImageSource;
+  status: 'loaded' | 'failed';
+  wasOnline: boolean;
+}
+
+/** An outcome holds only for its own source, and a failure while offline ends with the reconnection. */
+function getLoadStatus(outcome: LoadOutcome | null, source: ImageSource | null, isOnline: boolean): LoadOutcome['status'] | 'loading' {
+  if (outcome?.source !== source) return 'loading';
+  return outcome.status === 'failed' && !outcome.wasOnline && isOnline ? 'loading' : outcome.status;
 }
 
 function FullPhotoFailure({ onRetry }: { onRetry(): void }): ReactElement {
@@ -58,15 +78,22 @@ function FullPhotoFailure({ onRetry }: { onRetry(): void }): ReactElement {
 
 /** A published photo. It stays out of the disk cache, so that hiding it on the server removes it here too. */
 export function MemberPhoto(props: MemberPhotoProps): ReactElement {
-  const source = usePhotoSource(props);
-  const [outcome, setOutcome] = useState<{ source: ImageSource | null; hasFailed: boolean } | null>(null);
-  const hasFailed = outcome?.source === source ? outcome.hasFailed : null;
+  const { source, hasTokenFailed, refreshToken } = usePhotoSource(props);
+  const isOnline = useIsOnline();
+  const [outcome, setOutcome] = useState<LoadOutcome | null>(null);
+  const status = hasTokenFailed ? 'failed' : getLoadStatus(outcome, source, isOnline);
+  const hasFailed = status === 'failed';
   const isFull = props.variant === 'full';
+
+  function retryLoad(): void {
+    refreshToken();
+    setOutcome(null);
+  }
 
   return (
     <View style={[styles.frame, !isFull && styles.thumbnail]}>
-      {isFull && hasFailed === null && <Spinner tone="onColor" />}
-      {isFull && hasFailed && <FullPhotoFailure onRetry={() => setOutcome(null)} />}
+      {isFull && status === 'loading' && <Spinner tone="onColor" />}
+      {isFull && hasFailed && <FullPhotoFailure onRetry={retryLoad} />}
       {!isFull && hasFailed && <Icon icon={ImageOff} tone="secondary" />}
       {source !== null && !hasFailed && (
         <Image
@@ -75,8 +102,8 @@ export function MemberPhoto(props: MemberPhotoProps): ReactElement {
           cachePolicy="memory"
           contentFit={isFull ? 'contain' : 'cover'}
           transition={ANIMATION_DURATION_MS}
-          onLoad={() => setOutcome({ source, hasFailed: false })}
-          onError={() => setOutcome({ source, hasFailed: true })}
+          onLoad={() => setOutcome({ source, status: 'loaded', wasOnline: isOnline })}
+          onError={() => setOutcome({ source, status: 'failed', wasOnline: isOnline })}
           accessibilityLabel=""
           style={FILL_STYLE}
         />

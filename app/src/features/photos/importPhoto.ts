@@ -41,6 +41,7 @@ export async function importPhoto(photoService: PhotoService, temporaryUri: stri
   const { uri, width, height } = await saveWithinLimit(photoService, image).finally(() => image.release());
   const fileId = randomUUID();
   await photoService.storeDraftFile(fileId, uri).catch((error: unknown) => {
+    photoService.deleteTemporaryFile(uri);
     throw new OperationError('storage_full', `Could not store draft file ${fileId}: ${String(error)}`);
   });
   return { fileId, width, height, blurBoxes: [], confirmedPhotoId: null };

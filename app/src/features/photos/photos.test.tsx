@@ -1,13 +1,18 @@
 import { MAX_PHOTO_BYTE_COUNT } from '@kinroam/domain/photos';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { renderWithServices } from '../../../test/renderWithServices';
+import { renderHookWithServices, renderWithServices } from '../../../test/renderWithServices';
 import { getUserStorageKey, writeStoredValue } from '../../services/storage';
 import { applyDrag } from './boxDrag';
 import { CameraScreen } from './CameraScreen';
 import { importPhoto } from './importPhoto';
+import { MemberPhoto } from './MemberPhoto';
 import { listKeptPhotoIds, setBlurBoxes } from './photoDraft';
 import { PrivacyEditorScreen } from './PrivacyEditorScreen';
+import { uploadPhoto } from './uploadPhoto';
+import { useMemoryCacheExpiry } from './useMemoryCacheExpiry';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -60,6 +65,54 @@ test('an import lowers the JPEG quality until the photo fits, and deletes the ot
     'quality-0.8',
     'quality-0.65',
   ]);
+});
+
+test('an import onto a full disk leaves no temporary file', async () => {
+  const image = { width: 8, height: 6, saveAsync: async () => ({ uri: 'saved', base64: 'AAAA' }), release: jest.fn() };
+  ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image, release: jest.fn() });
+  const photoService = { deleteTemporaryFile: jest.fn(), storeDraftFile: jest.fn().mockRejectedValue(new Error('ENOSPC')) };
+
+  await expect(importPhoto(photoService, 'picked')).rejects.toMatchObject({ reason: 'storage_full' });
+
+  expect(photoService.deleteTemporaryFile.mock.calls.flat()).toEqual(['picked', 'saved']);
+});
+
+test('a photo is not uploaded as another user', async () => {
+  const auth = { authStateReady: async () => {}, currentUser: { uid: 'second' } };
+
+  await expect(uploadPhoto({ auth }, 'first', {}, jest.fn())).rejects.toMatchObject({ reason: 'session_expired' });
+});
+
+describe('a published photo', () => {
+  test('offers Retry when the ID token cannot be refreshed', async () => {
+    const getIdToken = jest.fn().mockRejectedValueOnce(new Error('Offline.')).mockResolvedValue('token');
+    const auth = { authStateReady: async () => {}, currentUser: { getIdToken } };
+    renderWithServices(<MemberPhoto photoId="photo" variant="full" requiresToken />, { auth });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    await waitFor(() => expect(screen.UNSAFE_getByType(Image).props.source.headers).toEqual({ Authorization: 'Bearer token' }));
+  });
+
+  test('that failed offline loads after the reconnection', () => {
+    onlineManager.setOnline(false);
+    renderWithServices(<MemberPhoto photoId="photo" variant="thumbnail" requiresToken={false} />);
+    act(() => screen.UNSAFE_getByType(Image).props.onError());
+
+    act(() => onlineManager.setOnline(true));
+
+    expect(screen.UNSAFE_queryByType(Image)).not.toBeNull();
+  });
+
+  test('leaves the memory cache with the app', () => {
+    const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+    renderHookWithServices(useMemoryCacheExpiry);
+
+    focusManager.setFocused(false);
+    focusManager.setFocused(undefined);
+
+    expect(clearMemoryCache).toHaveBeenCalled();
+  });
 });
 
 describe('Privacy editor', () => {

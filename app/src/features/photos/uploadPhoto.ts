@@ -31,10 +31,15 @@ function toUploadError({ status, response }: XMLHttpRequest): OperationError {
 /** Speaks the callable protocol over XMLHttpRequest, because the SDK's `fetch` reports no upload progress. */
 async function sendRequest(
   { auth, config }: Services,
+  ownerId: string | null,
   data: UploadRequest,
   onProgress: ProgressListener,
 ): Promise<void> {
-  if (auth.currentUser === null) throw new OperationError('sign_in_required', 'auth.currentUser is null.');
+  await auth.authStateReady();
+  // A retry can outlive the session, and must not upload the photo as the next user.
+  if (auth.currentUser?.uid !== ownerId) {
+    throw new OperationError('session_expired', `User ${ownerId} is no longer signed in.`);
+  }
   const idToken = await runFirebaseRequest(auth.currentUser.getIdToken());
 
   return new Promise((resolve, reject) => {
@@ -56,8 +61,9 @@ async function sendRequest(
 /** Retries a transient failure. The server treats a repeated `photoId` as the same upload. */
 export function uploadPhoto(
   services: Services,
+  ownerId: string | null,
   request: UploadRequest,
   onProgress: ProgressListener,
 ): Promise<void> {
-  return backOff(() => sendRequest(services, request, onProgress), RETRY_OPTIONS);
+  return backOff(() => sendRequest(services, ownerId, request, onProgress), RETRY_OPTIONS);
 }

@@ -1,5 +1,6 @@
 import { OperationError } from '@kinroam/domain/callable';
 import { useState } from 'react';
+import { useUserId } from '../../services/currentUser';
 import { useServices } from '../../services/services';
 import { readDraftFile } from './draftFileQueries';
 import { listKeptPhotoIds, type LocalPhoto } from './photoDraft';
@@ -28,6 +29,7 @@ export interface PhotoFieldState extends StoredPhotoDraft {
  */
 export function usePhotoField(draftName: string, publishedPhotoIds: string[]): PhotoFieldState {
   const services = useServices();
+  const userId = useUserId();
   const storedDraft = usePhotoDraft(draftName);
   const [uploadStates, setUploadStates] = useState<Record<string, UploadState>>({});
   const { localPhotos } = storedDraft.draft;
@@ -48,7 +50,7 @@ export function usePhotoField(draftName: string, publishedPhotoIds: string[]): P
       setUploadState({ status: 'uploading', fraction: 0 });
       const jpegBase64 = await readDraftFile(services.platform.photos, fileId);
       const request = { photoId, jpegBase64, blurBoxes, confirmedNoIdentifiableChild: true };
-      await uploadPhoto(services, request, (fraction) => setUploadState({ status: 'uploading', fraction }));
+      await uploadPhoto(services, userId, request, (fraction) => setUploadState({ status: 'uploading', fraction }));
       setUploadState({ status: 'uploaded' });
       return photoId;
     } catch (error) {

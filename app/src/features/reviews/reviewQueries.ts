@@ -17,6 +17,8 @@ import { useServices } from '../../services/services';
 import { useCachedQuery, type CachedQuery } from '../../services/useCachedQuery';
 import type { LiveListResult } from '../../services/useLiveList';
 import { getPlaceQueryKey } from '../places/usePlaceDetail';
+import { useHiddenUserIds } from '../safety/useHiddenUserIds';
+import { omitBlockedContent, omitBlockedPhotos, omitBlockedReviews } from './blockFilters';
 import { useCachedPages } from './useCachedPages';
 
 const OWN_REVIEWS_KEY = ['ownReviews'];
@@ -29,30 +31,34 @@ function getReviewsKey(placeId: string, ...parts: unknown[]): QueryKey {
 
 export function useReviewOverview(placeId: string): CachedQuery<ReviewOverview> {
   const { callFunction } = useServices();
-  return useCachedQuery({
+  const hiddenUserIds = useHiddenUserIds();
+  const query = useCachedQuery({
     queryKey: getReviewsKey(placeId, 'overview'),
     schema: getReviewOverviewContract.response,
     fetchData: () => callFunction(getReviewOverviewContract, { placeId }),
   });
+  return { ...query, data: query.data && omitBlockedContent(query.data, hiddenUserIds) };
 }
 
 export function usePlaceReviews(placeId: string, ageBands: AgeBand[]): LiveListResult<ReviewView> {
   const { callFunction } = useServices();
+  const hiddenUserIds = useHiddenUserIds();
   return useCachedPages({
     queryKey: getReviewsKey(placeId, 'pages', ageBands),
     schema: listReviewsContract.response,
     fetchPage: (cursor) => callFunction(listReviewsContract, { placeId, ageBands, cursor }),
-    getItems: (page) => page.reviews,
+    getItems: (page) => omitBlockedReviews(page.reviews, hiddenUserIds),
   });
 }
 
 export function usePlacePhotos(placeId: string): LiveListResult<PlacePhoto> {
   const { callFunction } = useServices();
+  const hiddenUserIds = useHiddenUserIds();
   return useCachedPages({
     queryKey: getReviewsKey(placeId, 'photos'),
     schema: listPlacePhotosContract.response,
     fetchPage: (cursor) => callFunction(listPlacePhotosContract, { placeId, cursor }),
-    getItems: (page) => page.photos,
+    getItems: (page) => omitBlockedPhotos(page.photos, hiddenUserIds),
   });
 }
 

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner, OfflineBanner } from '../../components/Banner';
+import { showErrorNotice } from '../../components/Notice';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useAccess } from '../auth/useAccess';
 import { RefusedEditsSheet } from './RefusedEditsSheet';
-import { refreshTrips } from './tripActions';
+import { dismissUnreadableEdits, refreshTrips } from './tripActions';
 import { useTripStore } from './tripStore';
 import { useRefusedEdits } from './useTrips';
 
@@ -27,6 +28,20 @@ function RefusedEditsBanner({ tripId }: { tripId?: string }): ReactNode {
       />
       {isSheetOpen && <RefusedEditsSheet entries={entries} onClose={() => setIsSheetOpen(false)} />}
     </>
+  );
+}
+
+function UnreadableEditsBanner(): ReactNode {
+  const { t } = useTranslation();
+  const count = useTripStore((state) => state.unreadableEditCount);
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon={CircleAlert}
+      message={t('trips.sync.unreadable', { count })}
+      action={{ label: t('trips.sync.dismiss'), onPress: () => void dismissUnreadableEdits().catch(showErrorNotice) }}
+    />
   );
 }
 
@@ -50,6 +65,7 @@ export function TripSyncBanners({ tripId }: { tripId?: string }): ReactElement {
       )}
       {isSuspended && <Banner message={t('errors.member_suspended')} />}
       <RefusedEditsBanner tripId={tripId} />
+      <UnreadableEditsBanner />
     </View>
   );
 }

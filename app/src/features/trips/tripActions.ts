@@ -76,6 +76,10 @@ export async function dismissRefusedEdits(editIds: string[]): Promise<void> {
   await getEngine().replica.dismissRefusedEdits(editIds);
 }
 
+export async function dismissUnreadableEdits(): Promise<void> {
+  await getEngine().replica.dismissUnreadableEdits();
+}
+
 /** Never rejects: a failure becomes the store's `syncError`. */
 export async function refreshTrips(): Promise<void> {
   const { engine, loadAttemptCount } = useTripStore.getState();

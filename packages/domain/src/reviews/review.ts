@@ -4,6 +4,7 @@ import { photoIdListSchema, type PhotoAttachments } from '../photos';
 import { AGE_BANDS, ageBandListSchema } from '../places';
 import { contentStatusSchema, type ContentStatus, type HoldReason } from '../safety';
 import { timestampSchema } from '../time';
+import type { AmenityAnswers } from './amenityVotes';
 
 export const MIN_REVIEW_TEXT_LENGTH = 20;
 export const MAX_REVIEW_TEXT_LENGTH = 2_000;
@@ -29,6 +30,8 @@ export interface Review extends ReviewContent, PhotoAttachments {
   placeId: string;
   /** Null once the author has deleted their account. */
   authorId: string | null;
+  /** A copy of the author's votes on the place, so that a change of `status` can recount them without a read. */
+  amenityAnswers: AmenityAnswers;
   status: ContentStatus;
   /** Why screening set `pending_review`. */
   holdReason: HoldReason | null;

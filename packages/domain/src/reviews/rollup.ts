@@ -1,4 +1,5 @@
 import type { AgeBand, ReviewTotals } from '../places';
+import type { AmenityAnswers } from './amenityVotes';
 import type { Review } from './review';
 
 const MIN_ENDORSING_SCORE = 4;
@@ -25,4 +26,9 @@ export function getReviewContribution(review: Review | null): ReviewContribution
     },
     endorsedAgeBands: review.score >= MIN_ENDORSING_SCORE ? review.childAgeBands : [],
   };
+}
+
+/** A member's votes on a place count unless their `review` of it is held or hidden. */
+export function getCountedAnswers(answers: AmenityAnswers, review: Review | null): AmenityAnswers {
+  return review === null || review.status === 'visible' ? answers : {};
 }

@@ -1,6 +1,6 @@
 import { OperationError } from '@kinroam/domain/callable';
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithServices } from '../../../../test/renderWithServices';
 import { signInTestUser } from '../../../../test/signInTestUser';
 import { WriteReviewScreen } from './WriteReviewScreen';
@@ -31,6 +31,22 @@ test('offline, the form opens and posting is disabled with a notice', async () =
 
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
   expect(getPostButton()).toBeDisabled();
+});
+
+test('a form that opened offline shows the existing review once it loads', async () => {
+  const text = 'A calm and shady place for a picnic.';
+  const ownReview = {
+    id: 'review', placeId: 'place', author: { type: 'member', id: 'test-user', displayName: 'Fog and Oatcakes' },
+    score: 4, safety: 4, cleanliness: 4, kidFun: 4, text, childAgeBands: [], photoIds: [], status: 'visible', createdAt: 0, editedAt: null,
+  };
+  const functions = {};
+  onlineManager.setOnline(false);
+  await renderForm(functions);
+
+  functions.getReviewOverview = () => ({ ...getReviewOverview(), ownReview });
+  act(() => onlineManager.setOnline(true));
+
+  expect(await screen.findByDisplayValue(text)).toBeOnTheScreen();
 });
 
 test('an incomplete review is not sent, and each gap is marked', async () => {

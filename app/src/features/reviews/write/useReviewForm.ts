@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { saveReviewContract, type ReviewView } from '@kinroam/domain/reviews';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { playHaptic } from '../../../components/haptics';
@@ -38,7 +39,7 @@ export function useReviewForm(placeId: string, ownReview: ReviewView | null): Re
   const familyAgeBands = useFamilyAgeBands();
   const storedDraft = useReviewDraft(placeId);
   const photos = usePhotoField(`review:${placeId}`, ownReview?.photoIds ?? []);
-  const { control, handleSubmit, subscribe, formState } = useForm<ReviewFormValues>({
+  const { control, handleSubmit, subscribe, reset, formState } = useForm<ReviewFormValues>({
     resolver: zodResolver(reviewFormSchema),
     defaultValues: storedDraft.value ?? createFormValues(ownReview, familyAgeBands),
   });
@@ -52,6 +53,14 @@ export function useReviewForm(placeId: string, ownReview: ReviewView | null): Re
       confirmLabel: t('reviews.form.discard'),
     },
   });
+
+  // The review can arrive after the form opens, and posting an empty or outdated form would replace it.
+  const showReview = useEffectEvent((review: ReviewView) => {
+    if (storedDraft.value === null) reset(createFormValues(review, familyAgeBands));
+  });
+  useEffect(() => {
+    if (ownReview !== null) showReview(ownReview);
+  }, [ownReview]);
 
   const post = useMutation({
     mutationFn: async ({ newReviewId, amenityAnswers, ...content }: ReviewFormValues) => {

@@ -31,6 +31,7 @@ export interface ReplicaState {
   /** The synced trips with the pending edits applied. An unchanged trip or stop keeps its identity. */
   trips: Record<string, Trip>;
   queue: QueueEntry[];
+  unreadableEditCount: number;
   revision: number | null;
 }
 
@@ -126,6 +127,14 @@ export class TripReplica {
     });
   }
 
+  dismissUnreadableEdits(): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.dependencies.storage.removeValues(this.stored.unreadableEditNames);
+      this.stored.unreadableEditNames = [];
+      this.publishState();
+    });
+  }
+
   private createEdit(tripId: string, changes: TripChange[]): TripEdit {
     // An edit follows everything that the member has seen, even when this device's clock is behind.
     const editedAt = Math.max(this.dependencies.now(), (this.contents.get(tripId)?.record.editedAt ?? 0) + 1);
@@ -199,6 +208,7 @@ export class TripReplica {
     this.dependencies.onChange({
       trips: this.trips,
       queue: this.stored.queue,
+      unreadableEditCount: this.stored.unreadableEditNames.length,
       revision: this.stored.revision,
     });
   }

@@ -42,6 +42,8 @@ export interface StoredTrips {
   syncedTrips: Map<string, SyncedTrip>;
   /** By ascending sequence. */
   queue: QueueEntry[];
+  /** The queue entries that do not parse. They are kept until the member has been told. */
+  unreadableEditNames: string[];
 }
 
 // Android reads at most about 2 MB per entry, so the record, the places and each edit are separate entries.
@@ -59,10 +61,13 @@ async function readSyncedTrip(storage: KeyValueStorage, recordName: string): Pro
   return entry && places && { ...entry, places };
 }
 
-async function readQueue(storage: KeyValueStorage): Promise<QueueEntry[]> {
+async function readQueue(storage: KeyValueStorage): Promise<Pick<StoredTrips, 'queue' | 'unreadableEditNames'>> {
   const names = await storage.listNames(EDIT_PREFIX);
   const entries = await Promise.all(names.map((name) => storage.readValue(name, queueEntrySchema)));
-  return entries.filter((entry) => entry !== null).sort((first, second) => first.sequence - second.sequence);
+  return {
+    queue: entries.filter((entry) => entry !== null).sort((first, second) => first.sequence - second.sequence),
+    unreadableEditNames: names.filter((_, index) => entries[index] === null),
+  };
 }
 
 export async function readStoredTrips(storage: KeyValueStorage): Promise<StoredTrips> {
@@ -73,7 +78,7 @@ export async function readStoredTrips(storage: KeyValueStorage): Promise<StoredT
   const revision =
     trips.length === entries.length ? await storage.readValue(REVISION_NAME, revisionSchema) : null;
   const syncedTrips = new Map(trips.map((trip) => [trip.record.id, trip]));
-  return { revision, syncedTrips, queue: await readQueue(storage) };
+  return { revision, syncedTrips, ...(await readQueue(storage)) };
 }
 
 /** Writes the places first, so that the stored revision never claims places that were not written. */
