@@ -12,4 +12,6 @@ async function downloadFile({ fileName, mimeType, content }: SharedFile): Promis
 export const browserSharingService: SharingService = {
   shareText: (text) => downloadFile({ fileName: 'shared.txt', mimeType: 'text/plain', content: text }),
   shareFile: downloadFile,
+  // A download leaves no copy with the app.
+  deleteSharedFiles: async () => {},
 };

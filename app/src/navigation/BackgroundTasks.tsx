@@ -1,21 +1,26 @@
+import { useUserDataCleanup } from '../features/auth/useUserDataCleanup';
 import { useOutboxSender } from '../features/chat/useOutboxSender';
 import { useFamilySync } from '../features/family/useFamily';
 import { useInboxMarkerSync } from '../features/notifications/useInbox';
-import { useDraftPhotoCleanup } from '../features/photos/useDraftPhotoCleanup';
+import { useMemoryCacheExpiry } from '../features/photos/useMemoryCacheExpiry';
 import { useHiddenUsersSync } from '../features/safety/useHiddenUserIds';
 import { useSavedPlaceSync } from '../features/saved-places/useSavedPlaceSync';
 import { useFacilityCacheSync } from '../features/suggestions/useFacilityCacheSync';
 import { useTripSync } from '../features/trips/useTripSync';
+import { useServices } from '../services/services';
 
 /** Work that continues on every screen. */
 export function BackgroundTasks(): null {
+  const { photos, sharing } = useServices().platform;
   useFamilySync();
   useSavedPlaceSync();
   useTripSync();
   useFacilityCacheSync();
   useHiddenUsersSync();
   useInboxMarkerSync();
-  useDraftPhotoCleanup();
+  useUserDataCleanup(photos.deleteAllDraftFiles);
+  useUserDataCleanup(sharing.deleteSharedFiles);
+  useMemoryCacheExpiry();
   useOutboxSender();
   return null;
 }

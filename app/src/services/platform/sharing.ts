@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -12,6 +12,12 @@ export interface SharedFile {
 export interface SharingService {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** A shared file stays until this call, because the receiving app can read it after the sheet has closed. */
+  deleteSharedFiles(): Promise<void>;
+}
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared-files');
 }
 
 export const sharingService: SharingService = {
@@ -19,9 +25,14 @@ export const sharingService: SharingService = {
     await Share.share({ message: text });
   },
   async shareFile({ fileName, mimeType, content }) {
-    const file = new File(Paths.cache, fileName);
+    getSharedDirectory().create({ idempotent: true });
+    const file = new File(getSharedDirectory(), fileName);
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
+  },
+  async deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };
