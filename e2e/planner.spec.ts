@@ -42,12 +42,21 @@ test('a swapped stop reaches the trip, and existing stops stay', async ({ page }
   const member = await openPlannerTrip(page, { stopCounts: [3] });
   await openDay(page, 2);
   await getButton(page, 'Plan this day').click();
-  await getButton(page, /^Swap /).last().click();
-  const alternative = page.getByRole('dialog').getByRole('button', { name: /\d:\d\d/ }).first();
+  await getButton(page, /^Swap /)
+    .last()
+    .click();
+  const alternative = page
+    .getByRole('dialog')
+    .getByRole('button', { name: /\d:\d\d/ })
+    .first();
   const alternativeText = await alternative.innerText();
   await alternative.click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  const name = (await getButton(page, /^Swap /).last().getAttribute('aria-label')).slice('Swap '.length);
+  const name = (
+    await getButton(page, /^Swap /)
+      .last()
+      .getAttribute('aria-label')
+  ).slice('Swap '.length);
   expect(alternativeText).toContain(name);
 
   await getAcceptButton(page).click();

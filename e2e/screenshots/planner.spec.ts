@@ -9,7 +9,9 @@ test('planning days', async ({ page }) => {
   await getButton(page, 'Plan my days').click();
   await getAcceptButton(page).waitFor();
   await captureScreen(page, 'planner-preview');
-  await getButton(page, /^Swap /).nth(2).click();
+  await getButton(page, /^Swap /)
+    .nth(2)
+    .click();
   await page.getByRole('progressbar').waitFor({ state: 'detached' });
   await captureScreen(page, 'planner-swap');
   await getButton(page, 'Close').last().click();

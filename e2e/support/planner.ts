@@ -24,7 +24,10 @@ function createZigzagPlace(stopNumber) {
 /** Opens the overview of a new member's trip to San Francisco in June 2030. */
 export async function openPlannerTrip(page, { stopCounts = [], details = {}, changes = [] } = {}) {
   const member = await createMember({ children: CHILDREN });
-  await sendTripChanges(member, 'trip', [...buildTestTripChanges(stopCounts, details, createZigzagPlace), ...changes]);
+  await sendTripChanges(member, 'trip', [
+    ...buildTestTripChanges(stopCounts, details, createZigzagPlace),
+    ...changes,
+  ]);
   await openTripsTab(page, member);
   await page.getByRole('button', { name: 'Half-term by the bay' }).click();
   return member;

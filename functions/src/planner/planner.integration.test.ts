@@ -34,7 +34,9 @@ it('plans from the index and its opening hours, for a pending member too', async
 
 it('leaves out excluded and recently reviewed places', async () => {
   const user = await backend.createUser();
-  await getReviewedPlacesCollection(backend.firestore, user.id).doc('park').set({ reviewedAt: backend.clock.now() });
+  await getReviewedPlacesCollection(backend.firestore, user.id)
+    .doc('park')
+    .set({ reviewedAt: backend.clock.now() });
   const day = await planDay(user, { excludedPlaceIds: ['museum'] });
   expect(listPlaceIds(day).sort()).toEqual(['library', 'playground', 'restaurant']);
 });
@@ -49,7 +51,9 @@ it('refuses a guest', async () => {
 
 it('refuses a repeated date', async () => {
   const dates = [...request.dates, ...request.dates];
-  await expect(planDay(await backend.createUser(), { dates })).rejects.toMatchObject({ reason: 'invalid_request' });
+  await expect(planDay(await backend.createUser(), { dates })).rejects.toMatchObject({
+    reason: 'invalid_request',
+  });
 });
 
 it('swaps a stop for an open place that the day lacks', async () => {

@@ -19,7 +19,12 @@ export function createHours(date, intervals, source = 'hours') {
 }
 
 /** A candidate `northMeters` from the destination. `intervals` are its hours on every date. */
-export function createCandidate(index, category, northMeters, { intervals = null, score = 0.7, ...fields } = {}) {
+export function createCandidate(
+  index,
+  category,
+  northMeters,
+  { intervals = null, score = 0.7, ...fields } = {},
+) {
   const { ageBands, sourceAmenities } = getCategoryDefaults(category);
   const place = createTestSnapshot(index, {
     category,
@@ -74,7 +79,9 @@ export const candidatesArbitrary = fc
     { maxLength: 100, size: 'max' },
   )
   .map((rows) =>
-    rows.map(({ category, northMeters, ...fields }, index) => createCandidate(index, category, northMeters, fields)),
+    rows.map(({ category, northMeters, ...fields }, index) =>
+      createCandidate(index, category, northMeters, fields),
+    ),
   );
 
 export const requestArbitrary = fc
@@ -82,13 +89,17 @@ export const requestArbitrary = fc
     dayCount: fc.integer({ min: 1, max: 30 }),
     maxStopCount: fc.constantFrom(500, 500, 7, 0),
     children: fc.array(
-      fc.tuple(fc.constantFrom(...AGE_BANDS), fc.subarray([...NEEDS], { maxLength: 1 })).map((fields) => createChild(...fields)),
+      fc
+        .tuple(fc.constantFrom(...AGE_BANDS), fc.subarray([...NEEDS], { maxLength: 1 }))
+        .map((fields) => createChild(...fields)),
       { maxLength: 3 },
     ),
     settings: fc.record({
       pace: fc.constantFrom('relaxed', 'balanced', 'full'),
       travelMode: fc.constantFrom('walking', 'driving'),
-      napWindow: fc.option(minutesArbitrary(2).map(([start, end]) => ({ start: toLocalTime(start), end: toLocalTime(end) }))),
+      napWindow: fc.option(
+        minutesArbitrary(2).map(([start, end]) => ({ start: toLocalTime(start), end: toLocalTime(end) })),
+      ),
     }),
   })
   .map(createRequest);

@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { createCandidate, createChild, createHours, createRequest, FIRST_DATE } from '../../test/plannerFixtures';
+import {
+  createCandidate,
+  createChild,
+  createHours,
+  createRequest,
+  FIRST_DATE,
+} from '../../test/plannerFixtures';
 import { applyTestChanges, createTestSnapshot, createTestTrip, toTestId } from '../../test/tripFixtures';
 import { buildUndoChanges, listDayStops } from '../trips';
 import {
@@ -35,7 +41,9 @@ describe('checkDay', () => {
   });
 
   it('warns of a closing day without a planned time', () => {
-    expect(checkDay([createStop(null, createHours(FIRST_DATE, []))], context)).toEqual([[{ type: 'closed_all_day' }]]);
+    expect(checkDay([createStop(null, createHours(FIRST_DATE, []))], context)).toEqual([
+      [{ type: 'closed_all_day' }],
+    ]);
   });
 
   it('does not call unknown hours or darkness closed', () => {
@@ -45,7 +53,8 @@ describe('checkDay', () => {
 
   it('measures a walk against the youngest child', () => {
     const stops = [createStop(null), createStop(null, null, 1_500)];
-    const checkWalk = (...ageBands) => checkDay(stops, { ...context, children: ageBands.map((band) => createChild(band)) })[1];
+    const checkWalk = (...ageBands) =>
+      checkDay(stops, { ...context, children: ageBands.map((band) => createChild(band)) })[1];
     expect(checkWalk('13+')).toEqual([]);
     expect(checkWalk('13+', '3-5')).toEqual([{ type: 'long_walk', durationMinutes: 29 }]);
   });
@@ -62,20 +71,31 @@ describe('optimizeStopOrder', () => {
     lat: fc.noBias(fc.integer({ min: 0, max: 500 })).map((offset) => 37.7 + offset / 10_000),
     lng: fc.noBias(fc.integer({ min: 0, max: 500 })).map((offset) => -122.5 + offset / 10_000),
   });
-  const stopArbitrary = fc.record({ place: pointArbitrary, plannedTime: fc.constantFrom(null, null, null, '10:00') });
+  const stopArbitrary = fc.record({
+    place: pointArbitrary,
+    plannedTime: fc.constantFrom(null, null, null, '10:00'),
+  });
 
   function listPermutations(items) {
     if (items.length === 0) return [[]];
-    return items.flatMap((item, index) => listPermutations(items.toSpliced(index, 1)).map((rest) => [item, ...rest]));
+    return items.flatMap((item, index) =>
+      listPermutations(items.toSpliced(index, 1)).map((rest) => [item, ...rest]),
+    );
   }
 
   it('keeps every stop, and each timed stop at its index', () => {
     fc.assert(
-      fc.property(fc.array(stopArbitrary, { maxLength: 15, size: 'max' }), fc.option(pointArbitrary), (stops, base) => {
-        const indexes = optimizeStopOrder(stops, base).map((stop) => stops.indexOf(stop));
-        expect(indexes.toSorted((first, second) => first - second)).toEqual([...stops.keys()]);
-        expect(stops.filter(({ plannedTime }, index) => plannedTime && indexes[index] !== index)).toEqual([]);
-      }),
+      fc.property(
+        fc.array(stopArbitrary, { maxLength: 15, size: 'max' }),
+        fc.option(pointArbitrary),
+        (stops, base) => {
+          const indexes = optimizeStopOrder(stops, base).map((stop) => stops.indexOf(stop));
+          expect(indexes.toSorted((first, second) => first - second)).toEqual([...stops.keys()]);
+          expect(stops.filter(({ plannedTime }, index) => plannedTime && indexes[index] !== index)).toEqual(
+            [],
+          );
+        },
+      ),
       { numRuns: 25 },
     );
   });
@@ -86,7 +106,9 @@ describe('optimizeStopOrder', () => {
         const lengths = listPermutations(stops)
           .filter((order) => stops.every((stop, index) => !stop.plannedTime || order[index] === stop))
           .map((order) => getRouteMeters(order, base));
-        expect(getRouteMeters(optimizeStopOrder(stops, base), base)).toBeLessThanOrEqual(1.02 * Math.min(...lengths));
+        expect(getRouteMeters(optimizeStopOrder(stops, base), base)).toBeLessThanOrEqual(
+          1.02 * Math.min(...lengths),
+        );
       }),
     );
   });
@@ -121,12 +143,20 @@ describe('trip changes', () => {
   const listNames = (trip, dayIndex) => listDayStops(trip, dayIndex).map(({ place }) => place.name);
 
   it('plans only the empty days that are not over', () => {
-    expect(listPlannableDates(createTestTrip([0, 0, 1]).trip, '2030-06-11')).toEqual(['2030-06-11', '2030-06-13', '2030-06-14']);
+    expect(listPlannableDates(createTestTrip([0, 0, 1]).trip, '2030-06-11')).toEqual([
+      '2030-06-11',
+      '2030-06-13',
+      '2030-06-14',
+    ]);
   });
 
   it('keeps a stop that was added during the preview, and does not repeat it', () => {
     const state = createTestTrip([0, 1]);
-    const stops = [1, 2].map((index) => ({ place: createTestSnapshot(index), schedule: null, plannedTime: '10:00' }));
+    const stops = [1, 2].map((index) => ({
+      place: createTestSnapshot(index),
+      schedule: null,
+      plannedTime: '10:00',
+    }));
     const changes = buildItineraryChanges(state.trip, [{ date: '2030-06-11', stops }], () => toTestId(99));
     expect(listNames(applyTestChanges(state, changes).trip, 1)).toEqual(['Place 1', 'Place 2']);
   });
@@ -134,7 +164,10 @@ describe('trip changes', () => {
   describe('replacing a stop of a full day', () => {
     const before = createTestTrip([15]);
     const replacements = { [toTestId(2)]: createTestSnapshot(50) };
-    const after = applyTestChanges(before, buildReplacementChanges(before.trip, replacements, () => toTestId(99)));
+    const after = applyTestChanges(
+      before,
+      buildReplacementChanges(before.trip, replacements, () => toTestId(99)),
+    );
 
     it('moves it to Unscheduled', () => {
       expect(listNames(after.trip, 0).slice(0, 3)).toEqual(['Place 1', 'Place 50', 'Place 3']);

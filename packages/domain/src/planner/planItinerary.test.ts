@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { candidatesArbitrary, createCandidate, createChild, createRequest, requestArbitrary } from '../../test/plannerFixtures';
+import {
+  candidatesArbitrary,
+  createCandidate,
+  createChild,
+  createRequest,
+  requestArbitrary,
+} from '../../test/plannerFixtures';
 import { toMinuteOfDay } from '../time';
 import { estimateTravelLeg, MAX_STOPS_PER_DAY } from '../trips';
 import { checkDay, generateItineraryContract, hasFewPlaces, listStopAlternatives, planItinerary } from '.';
@@ -16,11 +22,16 @@ function assertForEveryPlan(assertPlan) {
 }
 
 function getVisit({ place, plannedTime }) {
-  return { start: toMinuteOfDay(plannedTime), end: toMinuteOfDay(plannedTime) + VISIT_MINUTES[place.category] };
+  return {
+    start: toMinuteOfDay(plannedTime),
+    end: toMinuteOfDay(plannedTime) + VISIT_MINUTES[place.category],
+  };
 }
 
 function planCategories(candidates, overrides) {
-  return planItinerary(candidates, createRequest(overrides)).map(({ stops }) => stops.map(({ place }) => place.category));
+  return planItinerary(candidates, createRequest(overrides)).map(({ stops }) =>
+    stops.map(({ place }) => place.category),
+  );
 }
 
 describe('every plan', () => {
@@ -34,12 +45,22 @@ describe('every plan', () => {
   });
 
   it('has no visit during the nap', () => {
-    assertForEveryPlan(({ stops, request: { settings: { napWindow } } }) => {
-      const overlappingVisits = stops.map(getVisit).filter(
-        ({ start, end }) => napWindow && start < toMinuteOfDay(napWindow.end) && end > toMinuteOfDay(napWindow.start),
-      );
-      expect(overlappingVisits).toEqual([]);
-    });
+    assertForEveryPlan(
+      ({
+        stops,
+        request: {
+          settings: { napWindow },
+        },
+      }) => {
+        const overlappingVisits = stops
+          .map(getVisit)
+          .filter(
+            ({ start, end }) =>
+              napWindow && start < toMinuteOfDay(napWindow.end) && end > toMinuteOfDay(napWindow.start),
+          );
+        expect(overlappingVisits).toEqual([]);
+      },
+    );
   });
 
   it('keeps each whole visit within known hours', () => {
@@ -47,8 +68,11 @@ describe('every plan', () => {
       for (const { date, stops } of days) {
         for (const stop of stops) {
           const visit = getVisit(stop);
-          const intervals = candidates.find(({ place }) => place === stop.place).getSchedule(date)?.intervalsByDate[date];
-          expect(intervals?.some(({ start, end }) => start <= visit.start && visit.end <= end)).not.toBe(false);
+          const intervals = candidates.find(({ place }) => place === stop.place).getSchedule(date)
+            ?.intervalsByDate[date];
+          expect(intervals?.some(({ start, end }) => start <= visit.start && visit.end <= end)).not.toBe(
+            false,
+          );
         }
       }
     });
@@ -66,7 +90,9 @@ describe('every plan', () => {
       for (const { stops } of days) {
         stops.slice(1).forEach((stop, index) => {
           const leg = estimateTravelLeg(stops[index].place, stop.place, request.settings.travelMode);
-          expect(getVisit(stop).start).toBeGreaterThanOrEqual(getVisit(stops[index]).end + leg.durationMinutes);
+          expect(getVisit(stop).start).toBeGreaterThanOrEqual(
+            getVisit(stops[index]).end + leg.durationMinutes,
+          );
         });
       }
     });
@@ -80,13 +106,19 @@ describe('every plan', () => {
 
   it('still passes the day checks after a swap', () => {
     assertForEveryPlan(({ days: [day], candidates, request }) => {
-      const alternatives = day.stops.flatMap((_, stopIndex) => listStopAlternatives(candidates, { ...request, day, stopIndex }));
-      expect(alternatives.flatMap(({ date, stops }) => checkDay(stops, { ...request, date }).flat())).toEqual([]);
+      const alternatives = day.stops.flatMap((_, stopIndex) =>
+        listStopAlternatives(candidates, { ...request, day, stopIndex }),
+      );
+      expect(alternatives.flatMap(({ date, stops }) => checkDay(stops, { ...request, date }).flat())).toEqual(
+        [],
+      );
     });
   });
 
   it('is deterministic', () => {
-    assertForEveryPlan(({ days, candidates, request }) => expect(planItinerary(candidates, request)).toEqual(days));
+    assertForEveryPlan(({ days, candidates, request }) =>
+      expect(planItinerary(candidates, request)).toEqual(days),
+    );
   });
 });
 
@@ -97,7 +129,9 @@ describe('a planned day', () => {
   const restaurant = createCandidate(4, 'restaurant', 400);
 
   it('has a playground after a museum, then lunch', () => {
-    expect(planCategories([park, playground, restaurant, museum])).toEqual([['museum', 'playground', 'restaurant', 'park']]);
+    expect(planCategories([park, playground, restaurant, museum])).toEqual([
+      ['museum', 'playground', 'restaurant', 'park'],
+    ]);
   });
 
   it('has lunch before a nap that starts at 13:00', () => {
@@ -117,7 +151,9 @@ describe('a planned day', () => {
     const secondMuseum = createCandidate(6, 'museum', 200, { score: 0.9 });
     const distantPlayground = createCandidate(7, 'playground', 900, { score: 0.3 });
     const overrides = { children: [createChild('0-2'), createChild('13+')], settings: { pace: 'relaxed' } };
-    expect(planCategories([attraction, secondMuseum, distantPlayground], overrides)[0]).toContain('playground');
+    expect(planCategories([attraction, secondMuseum, distantPlayground], overrides)[0]).toContain(
+      'playground',
+    );
   });
 
   it('omits a museum with unknown hours on a Monday', () => {
