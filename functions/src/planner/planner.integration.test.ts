@@ -17,7 +17,9 @@ const places = [
   { id: 'restaurant', category: 'restaurant' },
   { id: 'park', category: 'park' },
   { id: 'library', category: 'library' },
-].map((fields, index) => createTestPlace({ ...fields, lat: 37.77 + index / 2_000, lng: -122.42 }));
+].map((fields, index) =>
+  createTestPlace({ ...fields, name: fields.id, lat: 37.77 + index / 2_000, lng: -122.42 }),
+);
 
 const listPlaceIds = ({ stops }) => stops.map(({ place }) => place.id);
 

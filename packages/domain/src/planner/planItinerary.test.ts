@@ -124,7 +124,7 @@ describe('every plan', () => {
 
 describe('a planned day', () => {
   const museum = createCandidate(1, 'museum', 0);
-  const park = createCandidate(2, 'park', 100);
+  const park = createCandidate(2, 'park', 100, { name: 'Dolores Park' });
   const playground = createCandidate(3, 'playground', 300);
   const restaurant = createCandidate(4, 'restaurant', 400);
 

@@ -44,7 +44,7 @@ export function getOutOfOrderStopIds(dayStops: TripStop[]): Set<string> {
 }
 
 /** The index of the stop that the nap precedes; `dayStops.length` when it comes last. Null without planned times. */
-export function getNapIndex(dayStops: TripStop[], napStart: string): number | null {
+export function getNapIndex(dayStops: Pick<TripStop, 'plannedTime'>[], napStart: string): number | null {
   if (dayStops.every(({ plannedTime }) => plannedTime === null)) return null;
   const index = dayStops.findIndex(({ plannedTime }) => plannedTime !== null && plannedTime >= napStart);
   return index === -1 ? dayStops.length : index;

@@ -1,6 +1,6 @@
 import { getDayGaps, getStopRole, type PlannedDay } from '@kinroam/domain/planner';
 import { countDaysBetween } from '@kinroam/domain/time';
-import { estimateTravelLeg, type Trip } from '@kinroam/domain/trips';
+import { estimateTravelLeg, getNapIndex, type Trip } from '@kinroam/domain/trips';
 import Sandwich from 'lucide-react-native/icons/sandwich';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function PlannedDaySection({ trip, day, onSwap }: PlannedDaySectionProps)
   const { napWindow, travelMode, accommodation } = trip.settings;
   const base = accommodation ?? trip.destination;
   const places = day.stops.map(({ place }) => place);
-  const napIndex = napWindow && day.stops.filter(({ plannedTime }) => plannedTime < napWindow.start).length;
+  const napIndex = napWindow && getNapIndex(day.stops, napWindow.start);
   return (
     <View style={styles.day}>
       <SectionHeader title={formatDayTitle(trip, countDaysBetween(trip.startDate, day.date))} />
@@ -66,7 +66,7 @@ export function PlannedDaySection({ trip, day, onSwap }: PlannedDaySectionProps)
           </TimelineLine>
         </Fragment>
       ))}
-      {places.length > 0 && napIndex === places.length && <NapLine napWindow={napWindow} />}
+      {napIndex === places.length && <NapLine napWindow={napWindow} />}
       <DayGaps day={day} />
     </View>
   );
