@@ -1,13 +1,10 @@
-import { DAY_MS } from '@kinroam/domain/time';
-import { executeAs } from '@kinroam/functions/core/executeAs';
 import { getUserReference } from '@kinroam/functions/core/users';
 import { getPlaceReference } from '@kinroam/functions/places/placeDocuments';
-import { proposePlace } from '@kinroam/functions/reviews/proposePlace';
-import { randomUUID } from 'node:crypto';
 import { MODERATOR } from '../dev/seed/members';
 import { createMember, openAsMember } from './support/accounts';
 import { createPost, createUniqueText, getArticle, selectMenuAction } from './support/community';
 import { decideTarget, fileReport, getQueueCard, selectQueue, toPostTarget } from './support/moderation';
+import { createReviewablePlace } from './support/reviews';
 import { tapButton } from './support/signIn';
 import { backend, expect, test } from './support/test';
 
@@ -102,10 +99,13 @@ test('a pending member is approved in two taps', async ({ page }) => {
 });
 
 test('a proposed place is corrected and approved', async ({ page }) => {
-  const [placeId, name] = [randomUUID(), createUniqueText('harbor swngs')];
-  const proposal = { placeId, name, category: 'park', lat: 44.1, lng: -121.3, confirmedPublicPlace: true };
-  const longAgo = { ...backend, clock: { now: () => Date.now() - 10 * DAY_MS } };
-  await executeAs(longAgo, (await createMember()).id, proposePlace, proposal);
+  const { id: placeId, name } = await createReviewablePlace({
+    name: createUniqueText('harbor swngs'),
+    category: 'park',
+    status: 'pending_review',
+    createdBy: (await createMember()).id,
+    updatedAt: 0,
+  });
 
   await openAsMember(page, MODERATOR, '/moderation');
   await selectQueue(page, 'Places');

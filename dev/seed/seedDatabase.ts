@@ -24,7 +24,7 @@ export async function seedDatabase(
     trips: () => seedTrips(dependencies),
     posts: () => seedPosts(dependencies, placeDataDirectory),
     conversations: () => seedConversations(dependencies),
-    reports: () => seedReports(dependencies, placeDataDirectory),
+    reports: () => seedReports(dependencies),
   };
 
   for (const [name, runStep] of Object.entries(steps)) {

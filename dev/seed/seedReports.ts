@@ -101,7 +101,6 @@ async function seedReportedMessage(dependencies: Dependencies): Promise<void> {
 
 export async function seedReports(
   dependencies: Dependencies,
-  _placeDataDirectory: string | null,
 ): Promise<void> {
   await addApprovedMember(dependencies, SELLER, 'Deals 4 Families', 3);
   await addApprovedMember(dependencies, CRITIC, 'Straight Talker', 60);

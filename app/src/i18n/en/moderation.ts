@@ -71,6 +71,8 @@ export const moderation = {
       held: 'Other members can’t see this until you decide.',
       hidden: 'This is hidden from other members.',
       visible: 'Other members can see this.',
+      visibleMessage: 'Everyone in the conversation can see this.',
+      applicant: 'They’ve accepted the community rules. Check that their name is suitable and isn’t a child’s.',
       unverified: 'You can approve this member once they’ve confirmed their e-mail address.',
     },
     editedSince: 'Edited since it was reported. It now reads:',
@@ -99,6 +101,10 @@ export const moderation = {
       correct_place: 'Place corrected',
     },
     reopen: 'View',
+    privacyCheck: {
+      title: 'Is every child’s privacy safe?',
+      message: 'A parent raised a concern about a child. Dismissing it lets other members see this.',
+    },
   },
   actions: {
     approve_member: { label: 'Approve', done: 'Approved. We’ve let them know.' },

@@ -19,8 +19,8 @@ function ReportRow({ report, caseText }: { report: ReportView; caseText: string 
   return (
     <ListRow
       icon={reason === 'child_privacy' ? ShieldAlert : Flag}
-      title={t(`safety.reasons.${reason}`)}
-      subtitle={joinDetails([detail, otherVersion, formatRelativeTime(createdAt)])}
+      title={joinDetails([t(`safety.reasons.${reason}`), formatRelativeTime(createdAt)])}
+      subtitle={joinDetails([detail, otherVersion])}
     />
   );
 }

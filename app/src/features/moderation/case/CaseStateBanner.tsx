@@ -15,6 +15,8 @@ const STATE_APPEARANCES = {
   held: { tone: 'caution', icon: Hourglass },
   hidden: { tone: 'neutral', icon: EyeOff },
   visible: { tone: 'neutral', icon: Eye },
+  visibleMessage: { tone: 'neutral', icon: Eye },
+  applicant: { tone: 'neutral', icon: Hourglass },
   unverified: { tone: 'caution', icon: MailQuestionMark },
 } as const;
 
@@ -22,10 +24,12 @@ function getStateName(detail: CaseDetail): keyof typeof STATE_APPEARANCES | null
   const { target, current, author, isAutoHidden, hasHiddenPhotos } = detail;
   if (current === null) return 'deleted';
   if (target.type === 'user') {
-    return author?.memberStatus === 'pending' && !author.isEmailVerified ? 'unverified' : null;
+    if (author?.memberStatus !== 'pending') return null;
+    return author.isEmailVerified ? 'applicant' : 'unverified';
   }
   if (current.status === 'pending_review') return 'held';
   if (current.status === 'hidden') return isAutoHidden ? 'autoHidden' : 'hidden';
+  if (target.type === 'message') return 'visibleMessage';
   return hasHiddenPhotos ? 'photosHidden' : 'visible';
 }
 

@@ -6,13 +6,14 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { confirmAction } from '../../../components/ConfirmDialog';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { useIsOnline } from '../../../services/connectivity';
 import { getWordingKey, listChoices, type CaseChoice } from './caseChoices';
 import { SanctionSheet } from './SanctionSheet';
 import { useDecision } from './useDecision';
 
-/** A choice in the member's favour takes one tap. A sanction opens a sheet for its reason. */
+/** A choice in the member's favour takes one tap. A sanction opens a sheet. With reports, no choice is emphasised. */
 export function DecisionBar({ detail }: { detail: CaseDetail }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -22,10 +23,19 @@ export function DecisionBar({ detail }: { detail: CaseDetail }): ReactElement {
   const sanction =
     selectedSanction !== null && detail.actions.includes(selectedSanction) ? selectedSanction : null;
 
-  function selectChoice(choice: CaseChoice): void {
+  async function confirmChoice(choice: CaseChoice): Promise<boolean> {
+    if (choice !== 'dismiss' || !detail.reasons.includes('child_privacy')) return true;
+    return confirmAction({
+      title: t('moderation.case.privacyCheck.title'),
+      message: t('moderation.case.privacyCheck.message'),
+      confirmLabel: t(`moderation.actions.${getWordingKey(detail, choice)}.label`),
+    });
+  }
+
+  async function selectChoice(choice: CaseChoice): Promise<void> {
     decision.reset();
     if (isSanction(choice)) setSelectedSanction(choice);
-    else decision.mutate({ choice });
+    else if (await confirmChoice(choice)) decision.mutate({ choice });
   }
 
   function renderButton(choice: CaseChoice): ReactElement {
@@ -34,11 +44,11 @@ export function DecisionBar({ detail }: { detail: CaseDetail }): ReactElement {
     return (
       <Button
         key={choice}
-        variant={isSanction(choice) ? 'secondary' : 'primary'}
+        variant={isSanction(choice) || detail.reporterCount > 0 ? 'secondary' : 'primary'}
         label={t(`moderation.actions.${getWordingKey(detail, choice)}.label`)}
         isLoading={isSending}
         isDisabled={!isOnline || isUnverified || (decision.isPending && !isSending)}
-        onPress={() => selectChoice(choice)}
+        onPress={() => void selectChoice(choice)}
         style={styles.button}
       />
     );
