@@ -4,6 +4,7 @@ import type { CallableOptions } from 'firebase-functions/https';
 import { z } from 'zod';
 import type { Dependencies } from './dependencies';
 import { authorizeUser, requireIdentity, type Identity } from './guard';
+import { toWellFormedText } from './wellFormedText';
 
 export type RuntimeOptions = Pick<
   CallableOptions,
@@ -35,7 +36,7 @@ type Handler<C extends Contract, Context> = (
 ) => Promise<ResponseOf<C>>;
 
 function parseRequest<C extends Contract>(contract: C, data: unknown): RequestOf<C> {
-  const result = z.safeParse<C['request']>(contract.request, data);
+  const result = z.safeParse<C['request']>(contract.request, toWellFormedText(data));
   if (result.success) return result.data;
   const [firstIssue] = result.error.issues;
   const detail = `${firstIssue?.path.join('.')}: ${firstIssue?.message}`;
