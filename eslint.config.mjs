@@ -85,7 +85,7 @@ export default defineConfig(
   },
   {
     files: ['packages/domain/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'firebase*', 'node:*'] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|firebase|node:)' }] }] },
   },
   {
     files: ['**/*.js', ...TEST_FILES],
