@@ -8,6 +8,7 @@ import type { LiveListResult } from '../services/useLiveList';
 import { SPACING } from '../theme/tokens';
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
+import { ListCell } from './ListCell';
 import { Skeleton, SkeletonGroup } from './Skeleton';
 import { Spinner } from './Spinner';
 
@@ -57,6 +58,7 @@ export function LiveListView<Item>(props: LiveListViewProps<Item>): ReactElement
       <FlashList
         data={list.items}
         contentContainerStyle={LIST_CONTENT_STYLE}
+        CellRendererComponent={ListCell}
         onEndReached={list.loadMore}
         ListHeaderComponent={header}
         ListFooterComponent={list.hasMore && !list.isDisconnected ? <LoadingFooter /> : null}

@@ -20,7 +20,12 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
       {hasBackButton && <BackButton onPress={onBack} />}
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant={isTab ? 'largeTitle' : 'heading'} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={isTab ? 'largeTitle' : 'heading'}
+            numberOfLines={isTab ? 1 : 2}
+            adjustsFontSizeToFit={isTab}
+          >
             {title}
           </Text>
         ) : null}

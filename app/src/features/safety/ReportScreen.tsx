@@ -5,6 +5,7 @@ import {
   type ReportReason,
 } from '@kinroam/domain/safety';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -33,6 +34,7 @@ export function ReportScreen(): ReactElement {
     onSuccess() {
       // A report can hide its target at once.
       void queryClient.invalidateQueries();
+      void Image.clearMemoryCache();
       showNotice({ message: t('safety.report.done'), type: 'success' });
       // The member may have left while the report was under way.
       if (navigation.isFocused()) navigation.goBack();

@@ -6,6 +6,7 @@ import { View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { ListCell } from '../../../components/ListCell';
 import { Divider } from '../../../components/ListRow';
 import { DisconnectedBanner, LIST_CONTENT_STYLE } from '../../../components/LiveListView';
 import { Screen } from '../../../components/Screen';
@@ -90,6 +91,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
         data={comments.items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CommentRow comment={item} onEdit={editComment} />}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <View style={styles.header}>
