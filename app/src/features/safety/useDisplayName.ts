@@ -31,7 +31,7 @@ export function useDisplayName(memberId: string | null): string | undefined {
     queryKey: ['displayName', memberId],
     enabled: isOtherMember,
     staleTime: HOUR_MS,
-    gcTime: HOUR_MS,
+    gcTime: Infinity,
     queryFn: () => (memberId === null ? null : fetchDisplayName(memberId)),
   });
   const storedQuery = useQuery({
