@@ -8,7 +8,8 @@ import { Text } from './Text';
 interface RadioChipsProps<Value extends string> {
   label: string;
   options: readonly Value[];
-  value: Value;
+  /** Undefined until one is chosen. */
+  value: Value | undefined;
   onChange(value: Value): void;
   getLabel(value: Value): string;
   icons?: Record<NoInfer<Value>, IconComponent>;

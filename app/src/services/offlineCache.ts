@@ -8,7 +8,7 @@ import {
   writeStoredValue,
 } from './storage';
 
-/** Per user, in characters of JSON. Android's AsyncStorage holds 6 MB in all. */
+/** Per user, in characters of JSON. */
 export const OFFLINE_CACHE_BUDGET = 1_000_000;
 
 /** Most recently written first. */

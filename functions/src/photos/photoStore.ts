@@ -11,7 +11,7 @@ interface PhotoBytes {
 }
 
 /** The only access to image bytes. Writes join a transaction, so bytes and status change together. */
-export interface PhotoStore {
+interface PhotoStore {
   /** Takes no `original`: nothing reads an original back. */
   readBytes(photoId: string, variant: PhotoVariant): Promise<Buffer | null>;
   /** Returns the path of the stored bytes. */

@@ -8,9 +8,9 @@ import {
 } from '@kinroam/domain/trips';
 
 /** By trip id. Null is a deleted trip; a trip that never existed is absent. */
-export type TripRecords = Map<string, TripRecord | null>;
+type TripRecords = Map<string, TripRecord | null>;
 
-export interface ReducedEdits {
+interface ReducedEdits {
   records: TripRecords;
   tripCount: number;
   receipts: EditReceipt[];

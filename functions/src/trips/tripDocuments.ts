@@ -13,7 +13,7 @@ export interface TripDocument {
 }
 
 /** `users/{userId}/trips/{tripId}/tripPlaces/{placeId}`. With these inside it, a trip could exceed 1 MiB. */
-export interface TripPlaceDocument extends TripPlace {
+interface TripPlaceDocument extends TripPlace {
   revision: number;
 }
 

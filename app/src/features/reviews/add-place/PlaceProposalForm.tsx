@@ -1,5 +1,5 @@
 import type { Coordinates } from '@kinroam/domain/geo';
-import { CATEGORIES, MAX_PLACE_NAME_LENGTH } from '@kinroam/domain/places';
+import { CATEGORIES, MAX_PLACE_NAME_LENGTH, type Category } from '@kinroam/domain/places';
 import { MIN_PLACE_NAME_LENGTH, placeProposalSchema, type PlaceProposal } from '@kinroam/domain/reviews';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
@@ -10,11 +10,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { CheckboxRow } from '../../../components/CheckboxRow';
-import { Chip } from '../../../components/Chip';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { FormTextField } from '../../../components/FormTextField';
 import { ListGroup } from '../../../components/ListRow';
 import { showNotice } from '../../../components/Notice';
+import { RadioChips } from '../../../components/RadioChips';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { CATEGORY_ICONS } from '../../../components/vocabularyIcons';
@@ -29,22 +29,16 @@ export type PlaceFormValues = Pick<PlaceProposal, 'name' | 'category'>;
 function CategoryField({ control }: { control: Control<PlaceFormValues> }): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'category' });
-  const label = t('reviews.addPlace.category');
   return (
-    <View role="radiogroup" aria-label={label} style={styles.field}>
-      <Text variant="labelStrong">{label}</Text>
-      <View style={styles.chips}>
-        {CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            role="radio"
-            icon={CATEGORY_ICONS[category]}
-            label={t(`vocabulary.categories.${category}`)}
-            isSelected={category === field.value}
-            onPress={() => field.onChange(category)}
-          />
-        ))}
-      </View>
+    <View style={styles.field}>
+      <RadioChips<Category>
+        label={t('reviews.addPlace.category')}
+        options={CATEGORIES}
+        value={field.value}
+        onChange={field.onChange}
+        getLabel={(category) => t(`vocabulary.categories.${category}`)}
+        icons={CATEGORY_ICONS}
+      />
       {fieldState.error && (
         <Text role="alert" variant="caption" tone="danger">
           {t('reviews.addPlace.categoryMissing')}
@@ -141,5 +135,4 @@ export function PlaceProposalForm({
 
 const styles = StyleSheet.create(({ spacing }) => ({
   field: { gap: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

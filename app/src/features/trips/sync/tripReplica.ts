@@ -35,7 +35,7 @@ export interface ReplicaState {
   revision: number | null;
 }
 
-export interface ReplicaDependencies {
+interface ReplicaDependencies {
   storage: KeyValueStorage;
   now(): number;
   createId(): string;

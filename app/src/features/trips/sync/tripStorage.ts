@@ -24,7 +24,7 @@ export interface TripContent {
 }
 
 /** A trip as the server last sent it. */
-export interface SyncedTrip extends TripContent {
+interface SyncedTrip extends TripContent {
   revision: number;
 }
 
@@ -61,11 +61,15 @@ async function readSyncedTrip(storage: KeyValueStorage, recordName: string): Pro
   return entry && places && { ...entry, places };
 }
 
-async function readQueue(storage: KeyValueStorage): Promise<Pick<StoredTrips, 'queue' | 'unreadableEditNames'>> {
+async function readQueue(
+  storage: KeyValueStorage,
+): Promise<Pick<StoredTrips, 'queue' | 'unreadableEditNames'>> {
   const names = await storage.listNames(EDIT_PREFIX);
   const entries = await Promise.all(names.map((name) => storage.readValue(name, queueEntrySchema)));
   return {
-    queue: entries.filter((entry) => entry !== null).sort((first, second) => first.sequence - second.sequence),
+    queue: entries
+      .filter((entry) => entry !== null)
+      .sort((first, second) => first.sequence - second.sequence),
     unreadableEditNames: names.filter((_, index) => entries[index] === null),
   };
 }

@@ -16,7 +16,7 @@ export interface TripTransport {
   listUpdates(cursor: SyncCursor): Promise<TripUpdatePage>;
 }
 
-export interface SynchronizerDependencies {
+interface SynchronizerDependencies {
   replica: TripReplica;
   transport: TripTransport;
   /** False while offline and after sign-out. */
