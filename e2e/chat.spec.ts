@@ -163,3 +163,13 @@ test('a member creates a group with somebody they talk to, and leaves it', async
   await expect(getRow(page, 'You: Hello')).toBeVisible();
   await expect(getRow(page, 'Rainy day club')).toBeHidden();
 });
+
+test('a group member is messaged directly from the member list', async ({ page }) => {
+  const [member, peer] = await Promise.all([createMember(), createMember()]);
+  await openAsMember(page, member, `/messages/${await createGroup('Picnic', peer, [member])}`);
+  await getButton(page, 'Group members').click();
+  await getButton(page, peer.displayName).click();
+  await getButton(page, 'Send a message').click();
+  await expect(page.getByText(`You and ${peer.displayName}`)).toBeVisible();
+  await expect(page.getByText('You can send 3 more messages')).toBeVisible();
+});

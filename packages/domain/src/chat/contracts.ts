@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { defineContract, documentIdSchema, emptyPayloadSchema } from '../callable';
 import { MAX_GROUP_MEMBER_COUNT, MAX_GROUP_TITLE_LENGTH, MAX_MESSAGE_LENGTH } from './conversation';
 
-export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
-export const groupTitleSchema = z.string().trim().min(1).max(MAX_GROUP_TITLE_LENGTH);
+const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
+const groupTitleSchema = z.string().trim().min(1).max(MAX_GROUP_TITLE_LENGTH);
 
 const conversationIdSchema = z.object({ conversationId: documentIdSchema });
 

@@ -1,22 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createGroupConversationContract, MAX_GROUP_MEMBER_COUNT } from '@kinroam/domain/chat';
-import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '../../../components/Button';
-import { confirmAction } from '../../../components/ConfirmDialog';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { FormTextField } from '../../../components/FormTextField';
 import { playHaptic } from '../../../components/haptics';
 import { Icon } from '../../../components/Icon';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
 import { MemberRow } from '../MemberRow';
@@ -25,21 +24,6 @@ import { CandidateSections } from './CandidateSections';
 const MAX_INVITED_COUNT = MAX_GROUP_MEMBER_COUNT - 1;
 const groupFormSchema = createGroupConversationContract.request.omit({ conversationId: true });
 type GroupFormValues = z.infer<typeof groupFormSchema>;
-
-function useDiscardConfirmation(isDirty: boolean): void {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  usePreventRemove(isDirty, async ({ data: { action } }) => {
-    const isOpeningGroup = action.type === 'REPLACE';
-    const confirmation = {
-      title: t('chat.compose.discardTitle'),
-      confirmLabel: t('chat.compose.discard'),
-      cancelLabel: t('chat.compose.keepEditing'),
-      isDestructive: true,
-    };
-    if (isOpeningGroup || (await confirmAction(confirmation))) navigation.dispatch(action);
-  });
-}
 
 export function NewGroupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -55,9 +39,16 @@ export function NewGroupScreen(): ReactElement {
   const creation = useMutation({
     mutationFn: (values: GroupFormValues) =>
       callFunction(createGroupConversationContract, { ...values, conversationId }),
-    onSuccess: () => navigation.replace('ChatThread', { conversationId }),
   });
-  useDiscardConfirmation(formState.isDirty);
+  useDiscardConfirmation(formState.isDirty && !creation.isSuccess, {
+    title: t('chat.compose.discardTitle'),
+    confirmLabel: t('chat.compose.discard'),
+    cancelLabel: t('chat.compose.keepEditing'),
+  });
+  // An effect, so that the discard confirmation is off before the screen is left.
+  useEffect(() => {
+    if (creation.isSuccess) navigation.replace('ChatThread', { conversationId });
+  }, [creation.isSuccess, navigation, conversationId]);
 
   function renderMember(memberId: string): ReactElement {
     const isInvited = invitedIds.includes(memberId);

@@ -10,7 +10,6 @@ import { ErrorState } from '../../../components/ErrorState';
 import { IconButton } from '../../../components/IconButton';
 import { ListCell } from '../../../components/ListCell';
 import type { LiveListResult } from '../../../services/useLiveList';
-import { SPACING } from '../../../theme/tokens';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import { ThreadIntroduction } from './ThreadIntroduction';
@@ -20,8 +19,6 @@ import type { ThreadRow } from './threadRows';
 /** In list heights. Within it the list follows new messages; beyond it the reader's position is kept. */
 const AUTOSCROLL_THRESHOLD = 0.3;
 const SCROLL_POSITION = { startRenderingFromBottom: true, autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD };
-// Unistyles does not process the styles of third-party components.
-const CONTENT_STYLE = { paddingBottom: SPACING.md };
 
 interface MessageListProps {
   conversation: Conversation;
@@ -73,7 +70,6 @@ export function MessageList({ conversation, title, list }: MessageListProps): Re
         )}
         ListHeaderComponent={list.hasMore ? loadEarlierButton : introduction}
         CellRendererComponent={ListCell}
-        contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={SCROLL_POSITION}
         onStartReached={list.loadMore}
         onScroll={({ nativeEvent }) => setShowsLatestButton(isScrolledUp(nativeEvent))}
@@ -97,6 +93,6 @@ export function MessageList({ conversation, title, list }: MessageListProps): Re
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  container: { flex: 1 },
+  container: { flex: 1, paddingBottom: spacing.sm },
   latestButton: { position: 'absolute', end: spacing.lg, bottom: spacing.lg },
 }));
