@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { ListCell } from '../../../components/ListCell';
 import { LiveListView } from '../../../components/LiveListView';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -60,7 +59,6 @@ function ConversationList(): ReactElement {
         getItemType={(item) => typeof item}
         renderItem={({ item }) => <ListItemView item={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
-        CellRendererComponent={ListCell}
         skeletonHeight={74}
         emptyState={
           <EmptyState
