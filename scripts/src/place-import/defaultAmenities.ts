@@ -25,5 +25,5 @@ export function addDefaultAmenities(candidate: PlaceCandidate): PlaceListing['so
   const applicableDefaults = Object.entries(getCategoryDefaults(candidate.category).sourceAmenities).filter(
     ([amenity, isPresent]) => !isPresent || !DEFAULT_EXCEPTIONS[amenity]?.test(text),
   );
-  return { ...Object.fromEntries(applicableDefaults), ...candidate.sourceAmenities };
+  return Object.fromEntries([...applicableDefaults, ...Object.entries(candidate.sourceAmenities)]);
 }

@@ -20,7 +20,7 @@ export function isNameableCategory(category: Category): boolean {
 
 /**
  * Returns a function that names an unnamed candidate after the smallest place that encloses it, or else
- * after the nearest landmark, the nearest neighbourhood, or `locality`.
+ * after the nearest landmark, its street, the nearest neighbourhood, or `locality`.
  */
 export function createNameGenerator(
   candidates: PlaceCandidate[],
@@ -38,10 +38,14 @@ export function createNameGenerator(
       .sort((first, second) => getExtent(first.outline) - getExtent(second.outline));
     if (container) return `${container.category === 'park' ? 'in' : 'at'} ${container.name}`;
 
-    const landmark =
-      findNearest(landmarkIndex, candidate, MAX_LANDMARK_DISTANCE_METERS) ??
-      findNearest(neighborhoodIndex, candidate, MAX_NEIGHBORHOOD_DISTANCE_METERS);
-    return `near ${landmark?.name ?? locality}`;
+    const landmark = findNearest(landmarkIndex, candidate, MAX_LANDMARK_DISTANCE_METERS);
+    if (landmark) return `near ${landmark.name}`;
+
+    const [streetLine] = candidate.address.split(',');
+    if (streetLine) return `at ${streetLine}`;
+
+    const neighborhood = findNearest(neighborhoodIndex, candidate, MAX_NEIGHBORHOOD_DISTANCE_METERS);
+    return `near ${neighborhood?.name ?? locality}`;
   }
 
   return (candidate, locality) => {

@@ -86,6 +86,15 @@ describe('surroundings', () => {
     expect(names).toEqual(['Swings', 'Near', 'High chair']);
   });
 
+  test('a wine bar needs a family signal of its own', async () => {
+    const { names } = await readOsmPlaces(
+      createNode(1, [0, 0], { ...PLAYGROUND, name: 'Swings' }),
+      createNode(2, [50, 0], { amenity: 'restaurant', name: 'Museo del Vino' }),
+      createNode(3, [0, 90], { amenity: 'restaurant', name: 'La Taberna', highchair: 'yes' }),
+    );
+    expect(names).toEqual(['Swings', 'La Taberna']);
+  });
+
   test('an exhibit inside a zoo is not a place', async () => {
     const { names } = await readOsmPlaces(
       createSquare(1, [0, 0], 200, { tourism: 'zoo', name: 'City Zoo' }),
@@ -105,6 +114,11 @@ describe('surroundings', () => {
       createSquare(3, [0, 0], 100, PARK),
     );
     expect(places[0]).toMatchObject({ name: expectedName, isNameGenerated: true });
+  });
+
+  test('an unnamed playground with an address is named after its street', async () => {
+    const tags = { ...PLAYGROUND, 'addr:street': 'Noe Street', 'addr:city': 'San Francisco' };
+    expect((await readOsmPlaces(createNode(1, [0, 0], tags))).names).toEqual(['Playground at Noe Street']);
   });
 });
 

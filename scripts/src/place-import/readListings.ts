@@ -51,19 +51,31 @@ function* generateListings(
   const reportProgress = createProgressReporter(log, 'Places', candidates.length);
 
   for (const candidate of candidates) {
-    const { outline, requiresNearbyPlayground, ...fields } = candidate;
     const knownCountryCode = candidate.countryCode || findCountryCode(candidate);
     const city = cityLocator.findNearestCity(candidate, knownCountryCode);
     const countryCode = knownCountryCode ?? city.countryCode;
     summary.recordPlace(countryCode);
     reportProgress(summary.placeCount);
+    // With a spread of `candidate`, V8 creates hidden classes for each listing: 2 GB for a million places.
     yield {
-      ...fields,
       id: getPlaceId(candidate.sourceId),
+      sourceId: candidate.sourceId,
+      sourceIds: candidate.sourceIds,
+      wikidataId: candidate.wikidataId,
       source: 'directory',
       name: candidate.name || generateName(candidate, city.name),
       isNameGenerated: candidate.name === '',
+      alternateNames: candidate.alternateNames,
+      category: candidate.category,
+      lat: candidate.lat,
+      lng: candidate.lng,
+      address: candidate.address,
+      description: candidate.description,
       sourceAmenities: addDefaultAmenities(candidate),
+      photoUrls: candidate.photoUrls,
+      ageBands: candidate.ageBands,
+      interests: candidate.interests,
+      openingHours: candidate.openingHours,
       locality: city.name,
       countryCode,
       timeZone: getTimeZone(candidate),

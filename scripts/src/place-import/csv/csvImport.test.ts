@@ -64,6 +64,7 @@ test.each([
   ['an unclosed quote', `${CSV_HEADER}\n${CAFE_ROW}\nb,"Zoo,zoo,1,2`, 'Quote Not Closed'],
   ['no rows', CSV_HEADER, 'no valid row'],
   ['bytes that are not UTF-8', Buffer.from(`${CSV_HEADER}\n${CAFE_ROW}`, 'latin1'), 'not utf-8 text'],
+  ['UTF-16, as Excel saves it', Buffer.from(`\ufeff${CSV_HEADER}\n${CAFE_ROW}`, 'utf16le'), '--encoding'],
 ])('a file with %s fails the import', async (_fault, content, expectedMessage) => {
   await expect(readPlaces(writeSourceFile('csv', content))).rejects.toThrow(expectedMessage);
 });

@@ -4,7 +4,7 @@ import type { ImportSummary, SkipReason } from '../importSummary';
 import { containsPoint, getExtent } from '../outline';
 import { isOsmSourceId, type PlaceCandidate, type SourceData } from '../placeCandidate';
 import { findNearest, getPlaceBounds, SpatialIndex } from '../spatialIndex';
-import { getTextSkipReason } from './screenText';
+import { getTextSkipReason, isBarName } from './screenText';
 
 const MAX_PLAYGROUND_DISTANCE_METERS = 150;
 
@@ -61,6 +61,7 @@ export function screenCandidates(data: SourceData, summary: ImportSummary): Plac
   const playgroundIndex = new SpatialIndex(playgrounds, getPlaceBounds);
   return summary.filterRecords(publicCandidates, (candidate) => {
     if (!candidate.requiresNearbyPlayground) return null;
+    if (isBarName(candidate.name)) return 'no_family_signal';
     return findNearest(playgroundIndex, candidate, MAX_PLAYGROUND_DISTANCE_METERS)
       ? null
       : 'no_family_signal';

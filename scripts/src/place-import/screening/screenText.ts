@@ -26,11 +26,17 @@ const RULES = z
     descriptionPattern: compileTermPattern([...terms, ...descriptionTerms]),
   }));
 const ALLOWED_NAME_PATTERN = compileTermPattern(screeningRules.allowedNames);
+const BAR_NAME_PATTERN = compileTermPattern(screeningRules.barNameTerms);
 const GENERIC_NAMES = new Set(screeningRules.genericNames.map(normalizeForTerms));
 
 /** True for a name that identifies nothing, such as "Playground", "WC" or "12". */
 export function isGenericName(name: string): boolean {
   return !/\p{L}/u.test(name) || GENERIC_NAMES.has(normalizeForTerms(name));
+}
+
+/** True for the name of a place that mainly serves alcohol. "Bar" alone often means a café. */
+export function isBarName(name: string): boolean {
+  return BAR_NAME_PATTERN.test(normalizeForTerms(name));
 }
 
 export function getTextSkipReason(
