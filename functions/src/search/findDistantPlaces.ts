@@ -2,6 +2,7 @@ import { applyCorrections, toPlaceSnapshot, type Place } from '@kinroam/domain/p
 import {
   getPlaceProminence,
   getQuerySearchKey,
+  getResortWords,
   getSearchWords,
   type SearchRequest,
   type SearchResult,
@@ -39,6 +40,7 @@ function toCandidate(place: Place): PlaceCandidate {
     reviewCount: place.reviewTotals.reviewCount,
     prominence: getPlaceProminence(correctedPlace),
     wordsByName: [name, ...alternateNames].map(getSearchWords),
+    resortWords: getResortWords(correctedPlace),
     locationWords: getSearchWords([locality, ...listEnglishCountryNames(countryCode)].join(' ')),
   };
 }

@@ -33,6 +33,7 @@ function toCandidate(row: PlaceRow): RowCandidate {
     reviewCount,
     prominence: CATEGORY_PROMINENCE[category],
     wordsByName: [getSearchWords(row.name)],
+    resortWords: [],
     locationWords: getSearchWords(row.locality),
   };
 }

@@ -7,7 +7,7 @@ import {
 } from '@kinroam/domain/search';
 import type { Firestore } from 'firebase-admin/firestore';
 import { selectBest, type Scored } from './ranking';
-import { scoreRegion } from './regionMatching';
+import { omitObscureMatches, scoreRegion } from './regionMatching';
 import {
   getPrefixDocumentId,
   getRegionPrefix,
@@ -27,8 +27,10 @@ export async function findRegions(
     const score = isRegionInScope(row.kind, scope) ? scoreRegion(row, normalizedQuery, origin) : null;
     return score === null ? [] : [{ value: row, score }];
   });
-  return selectBest(matches, MAX_SEARCH_RESULTS).map(({ value, score }) => ({
-    value: { type: 'region', region: toRegion(value) },
-    score,
-  }));
+  return selectBest(omitObscureMatches(matches, normalizedQuery), MAX_SEARCH_RESULTS).map(
+    ({ value, score }) => ({
+      value: { type: 'region', region: toRegion(value) },
+      score,
+    }),
+  );
 }

@@ -19,7 +19,27 @@ function createNamesakes(getFields) {
 }
 
 const PLACES = {
-  'central-park': { ...NEW_YORK, ...NOTABLE, name: 'Central Park', category: 'park' },
+  'central-park': {
+    ...NEW_YORK,
+    ...NOTABLE,
+    sourceId: 'way/1',
+    wikidataId: 'Q160409',
+    name: 'Central Park',
+    category: 'park',
+  },
+  'central-park-zoo': {
+    ...NEW_YORK,
+    ...NOTABLE,
+    sourceId: 'Q954207',
+    name: 'Central Park Zoo',
+    category: 'zoo',
+  },
+  'magic-kingdom': {
+    ...NEW_YORK,
+    name: 'Magic Kingdom',
+    category: 'theme_park',
+    description: 'Theme park at Walt Disney World Resort',
+  },
   'london-museum': { ...LONDON, name: 'Natural History Museum', category: 'museum' },
   prado: { ...MADRID, name: 'Museo del Prado', category: 'museum', alternateNames: ['Прадо'] },
   ueno: { ...TOKYO, name: '恩賜上野動物園', category: 'zoo' },
@@ -67,7 +87,7 @@ async function searchPlaceIds(query, origin, scope) {
 }
 
 test('a distant place carries its locality and country', async () => {
-  const { results } = await search('prado');
+  const { results } = await callSearch('prado');
   expect(results).toMatchObject([{ place: { id: 'prado', locality: 'Madrid' }, countryName: 'Spain' }]);
 });
 
@@ -104,6 +124,14 @@ test('a nearby name without spaces matches from its middle', async () => {
 
 test('a category finds nearby places that do not have it in their name', async () => {
   expect(await searchPlaceIds('playgrounds', SAN_FRANCISCO)).toContain('koret');
+});
+
+test('a category word lists the nearest place first, at any distance', async () => {
+  expect(await searchPlaceIds('Zoos', MADRID)).toEqual(['central-park-zoo', 'ueno']);
+});
+
+test('the name of a resort finds its theme parks', async () => {
+  expect(await searchPlaceIds('disney world')).toEqual(['magic-kingdom']);
 });
 
 test('toilets are omitted from a search for the park around them', async () => {

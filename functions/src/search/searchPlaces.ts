@@ -7,6 +7,7 @@ import {
 } from '@kinroam/domain/search';
 import { definePublicOperation } from '../core/operation';
 import { PLACE_INDEX_RUNTIME_OPTIONS } from '../places/placeIndex/openPlaceIndex';
+import { findCategoryPlaces, parseCategoryQuery } from './findCategoryPlaces';
 import { findDistantPlaces } from './findDistantPlaces';
 import { findNearbyPlaces } from './findNearbyPlaces';
 import { findRegions } from './findRegions';
@@ -16,6 +17,10 @@ export const searchPlaces = definePublicOperation(
   searchPlacesContract,
   async ({ firestore }, request) => {
     if (normalizeSearchText(request.query) === '') return { results: [] };
+    const category = includesPlaces(request.scope) ? parseCategoryQuery(request.query) : null;
+    if (category !== null && request.origin !== null) {
+      return { results: await findCategoryPlaces(firestore, category, request.origin) };
+    }
     const matchLists = await Promise.all([
       request.scope === 'places' ? [] : findRegions(firestore, request),
       includesPlaces(request.scope) ? findNearbyPlaces(firestore, request) : [],

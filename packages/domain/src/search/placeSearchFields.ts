@@ -10,12 +10,12 @@ export const MAX_PLACE_SEARCH_KEYS = 200;
 
 /** How far families travel for a category, which decides between places of the same name. */
 export const CATEGORY_PROMINENCE: Record<Category, number> = {
-  theme_park: 3,
-  zoo: 3,
-  aquarium: 3,
-  museum: 2,
-  attraction: 2,
-  beach: 2,
+  theme_park: 2,
+  zoo: 2,
+  aquarium: 2,
+  museum: 1.5,
+  attraction: 1.5,
+  beach: 1.5,
   park: 1,
   swimming: 1,
   indoor_play: 1,
@@ -28,7 +28,7 @@ export const CATEGORY_PROMINENCE: Record<Category, number> = {
 export type SearchablePlace = Pick<
   PlaceListing,
   'sourceId' | 'name' | 'isNameGenerated' | 'alternateNames' | 'category' | 'locality' | 'description'
->;
+> & { wikidataId?: string | null };
 
 /** The fields of `places/{id}` that `searchPlaces` queries. */
 export interface PlaceSearchFields {
@@ -70,15 +70,20 @@ function getPlaceContextWords(place: SearchablePlace): string[] {
   return getSearchWords(`${place.category} ${place.locality}`);
 }
 
-/** Wikidata numbered the best-known subjects first: Q160409 (Central Park) gives 3.8, and Q50000000 gives 1.3. */
-function getWikidataBonus(sourceId: string): number {
-  if (!/^Q[1-9]\d*$/.test(sourceId)) return 0;
-  return Math.min(5, Math.max(1, 9 - Math.log10(Number(sourceId.slice(1)))));
+/** Families search for a resort, which only the descriptions of its parks name: "Theme park at Walt Disney World". */
+export function getResortWords({ category, description }: SearchablePlace): string[] {
+  return category === 'theme_park' ? getSearchWords(description).slice(0, MAX_INDEXED_NAME_WORDS) : [];
 }
 
-/** From 0 to 13. A Wikidata id, a description and translated names indicate a well-known place. */
+/** Wikidata numbered the best-known subjects first: Q160409 (Central Park) gives 6.6, and Q50000000 gives 1.6. */
+function getWikidataBonus(id: string): number {
+  if (!/^Q[1-9]\d*$/.test(id)) return 0;
+  return Math.min(7, Math.max(1, 17 - 2 * Math.log10(Number(id.slice(1)))));
+}
+
+/** From 0 to 14. A Wikidata id, a description and translated names indicate a well-known place. */
 export function getPlaceProminence(place: SearchablePlace): number {
-  const wikidataBonus = getWikidataBonus(place.sourceId);
+  const wikidataBonus = getWikidataBonus(place.wikidataId ?? place.sourceId);
   const descriptionBonus = place.description === '' ? 0 : 1;
   const translationBonus = Math.min(4, Math.log2(1 + place.alternateNames.length));
   return CATEGORY_PROMINENCE[place.category] + wikidataBonus + descriptionBonus + translationBonus;
@@ -93,6 +98,7 @@ export function getPlaceSearchFields(place: SearchablePlace): PlaceSearchFields 
   const keys = new Set([
     ...listNameKeys(place.name, getPlaceContextWords(place)),
     ...place.alternateNames.flatMap((name) => listNameKeys(name, [])),
+    ...listCombinationKeys(getResortWords(place)),
   ]);
   const rank = getPlaceProminence(place) - getSearchWords(place.name).length;
   return {
