@@ -27,7 +27,18 @@ export function getUtcOffsetMinutes(timeZone: string, timestamp: number): number
   return offsetMinutes;
 }
 
-export function toLocalDateTime(timeZone: string, timestamp: number): LocalDateTime {
+function computeLocalDateTime(timeZone: string, timestamp: number): LocalDateTime {
   const wallClock = new Date(timestamp + getUtcOffsetMinutes(timeZone, timestamp) * MINUTE_MS).toISOString();
   return { localDate: wallClock.slice(0, 10), minuteOfDay: toMinuteOfDay(wallClock.slice(11)) };
+}
+
+const latestLocalTimes = new Map<string, { epochMinute: number; localDateTime: LocalDateTime }>();
+
+export function toLocalDateTime(timeZone: string, timestamp: number): Readonly<LocalDateTime> {
+  const epochMinute = Math.floor(timestamp / MINUTE_MS);
+  const latest = latestLocalTimes.get(timeZone);
+  if (latest?.epochMinute === epochMinute) return latest.localDateTime;
+  const localDateTime = computeLocalDateTime(timeZone, timestamp);
+  latestLocalTimes.set(timeZone, { epochMinute, localDateTime });
+  return localDateTime;
 }

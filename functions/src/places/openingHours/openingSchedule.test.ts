@@ -1,8 +1,8 @@
-import { openingScheduleSchema } from '@kinroam/domain/places';
+import { isOpen, openingScheduleSchema } from '@kinroam/domain/places';
 import fc from 'fast-check';
 import { createTestPlace } from '../../../../packages/domain/test/placeFixtures';
 import { getOpeningRule } from './openingRule';
-import { getOpeningSchedule, getOpenState } from './openingSchedule';
+import { getOpeningSchedule, getOpenState, isOpenAt } from './openingSchedule';
 
 const NEW_YORK = { lat: 40.78, lng: -73.97, timeZone: 'America/New_York', countryCode: 'US' };
 const TROMSO = { lat: 69.65, lng: 18.96, timeZone: 'Europe/Oslo', countryCode: 'NO' };
@@ -110,4 +110,19 @@ describe('the daylight rule', () => {
     expect(getIntervalsOn(TROMSO, '2027-06-21')).toEqual([{ start: 0, end: 1440 }]);
     expect(getIntervalsOn(TROMSO, '2027-12-21')).toEqual([]);
   });
+});
+
+test('isOpenAt agrees with getOpenState', () => {
+  const rules = [null, '24/7', 'Mo-Fr 09:00-17:00', '22:00-02:00', 'sunrise-sunset', 'ask'].flatMap(
+    (openingHours) =>
+      [NEW_YORK, TROMSO].map((location) =>
+        getOpeningRule(createTestPlace({ ...location, category: 'park', openingHours })),
+      ),
+  );
+  const timestamps = fc.integer({ min: Date.parse('2027-01-01'), max: Date.parse('2028-01-01') });
+  fc.assert(
+    fc.property(fc.constantFrom(...rules), timestamps, (rule, timestamp) => {
+      expect(isOpenAt(rule, timestamp)).toBe(isOpen(getOpenState(rule, timestamp)));
+    }),
+  );
 });

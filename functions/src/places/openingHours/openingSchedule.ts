@@ -68,3 +68,17 @@ export function getOpenState(rule: OpeningRule | null, timestamp: number): OpenS
   latestEvaluations.set(rule, { epochMinute, localDate, schedule, openState });
   return openState;
 }
+
+const latestIntervals = new WeakMap<OpeningRule, { localDate: string; intervals: OpenInterval[] }>();
+
+/** `isOpen(getOpenState(rule, timestamp))` for scans of many rules: it does not expand the next day. */
+export function isOpenAt(rule: OpeningRule | null, timestamp: number): boolean {
+  if (rule === null) return false;
+  const { localDate, minuteOfDay } = toLocalDateTime(rule.timeZone, timestamp);
+  let day = latestIntervals.get(rule);
+  if (day?.localDate !== localDate) {
+    day = { localDate, intervals: getIntervals(rule, localDate) ?? [] };
+    latestIntervals.set(rule, day);
+  }
+  return day.intervals.some(({ start, end }) => start <= minuteOfDay && minuteOfDay < end);
+}

@@ -2,13 +2,12 @@ import {
   AGE_BANDS,
   AMENITIES,
   INTERESTS,
-  isOpen,
   listAcceptedCategories,
   listRequiredAmenities,
   meetsMinScore,
   type PlaceFilters,
 } from '@kinroam/domain/places';
-import { getOpenState } from '../openingHours/openingSchedule';
+import { isOpenAt } from '../openingHours/openingSchedule';
 import { toBitSet } from './placeRow';
 import type { PointPredicate } from './rowQueries';
 
@@ -25,5 +24,5 @@ export function createFilterPredicate(filters: PlaceFilters, timestamp: number):
     (interestBits === 0 || (point.interestBits & interestBits) !== 0) &&
     meetsMinScore(point.score, minScore) &&
     categories.has(point.category) &&
-    (!isOpenNow || isOpen(getOpenState(point.openingRule, timestamp)));
+    (!isOpenNow || isOpenAt(point.openingRule, timestamp));
 }
