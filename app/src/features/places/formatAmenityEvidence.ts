@@ -7,6 +7,8 @@ import { joinDetails } from '../../format/lists';
 function formatSource({ state, source, yesCount, noCount }: AmenityEvidence): string {
   if (state === 'unknown') return t('places.evidence.unknown');
   if (state === 'disputed') return t('places.evidence.disputed', { yesCount, noCount });
+  if (source === 'category')
+    return t(state === 'yes' ? 'places.evidence.typical' : 'places.evidence.notTypical');
   if (source === 'map_data')
     return t(state === 'yes' ? 'places.evidence.mapData' : 'places.evidence.mapDataDenied');
   return state === 'yes'

@@ -2,6 +2,7 @@ import { toPlaceSnapshot } from '@kinroam/domain/places';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestPlace } from '../../../../packages/domain/test/placeFixtures';
 import { renderWithServices } from '../../../test/renderWithServices';
+import { DirectoryPhotos } from './detail/DirectoryPhotos';
 import { PlaceDetailView } from './detail/PlaceDetailView';
 import { formatAmenityEvidence } from './formatAmenityEvidence';
 
@@ -19,6 +20,7 @@ test.each([
   [{}, 'Nobody has said yet'],
   [{ state: 'yes', source: 'map_data' }, 'From map data'],
   [{ state: 'no', source: 'map_data' }, 'No, according to map data'],
+  [{ state: 'no', source: 'category' }, 'Not usually, for this kind of place'],
   [{ state: 'no', source: 'parents', noCount: 1 }, '1 parent said no'],
   [{ state: 'disputed', source: 'parents', yesCount: 2, noCount: 2 }, 'Parents disagree: 2 yes, 2 no'],
   [
@@ -41,4 +43,13 @@ test('a saved snapshot still opens in Google Maps when the details cannot load',
   await waitFor(() =>
     expect(platform.links.openUrl).toHaveBeenCalledWith(expect.stringContaining('/Koret/')),
   );
+});
+
+test("the directory's photos are listed without the cover", async () => {
+  const place = createTestPlace({
+    name: 'Koret',
+    photoUrls: ['https://a.test/1.jpg', 'https://a.test/2.jpg'],
+  });
+  renderWithServices(<DirectoryPhotos place={{ ...place, ...toPlaceSnapshot(place) }} />);
+  expect(await screen.findByLabelText('Koret, picture 1 of 1')).toBeTruthy();
 });

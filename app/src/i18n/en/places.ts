@@ -10,6 +10,7 @@ export const places = {
     closedUntil: 'Closed until {{time}}',
     daylight: 'Usually open in daylight',
   },
+  photos: { title: 'More pictures', label: '{{name}}, picture {{number}} of {{total}}' },
   evidence: {
     confirmed_one: '{{count}} parent confirmed',
     confirmed_other: '{{count}} parents confirmed',
@@ -19,6 +20,8 @@ export const places = {
     lastVote: 'last in {{month}}',
     mapData: 'From map data',
     mapDataDenied: 'No, according to map data',
+    typical: 'Usually, for this kind of place',
+    notTypical: 'Not usually, for this kind of place',
     unknown: 'Nobody has said yet',
     allergyAdvice: 'Always ask the staff',
     states: { yes: 'Yes', no: 'No', disputed: 'Disputed' },

@@ -52,6 +52,14 @@ test.each([
   },
 );
 
+test.each([
+  [false, 'category'],
+  [true, 'map_data'],
+])('a park with indoor %s has that value from %s', (indoor, expectedSource) => {
+  const place = { category: 'park', sourceAmenities: { indoor }, amenityVotes: {} };
+  expect(getAmenityEvidence(place, 'indoor').source).toBe(expectedSource);
+});
+
 describe('matchesPlaceFilters', () => {
   const zoo = { category: 'zoo', ageBands: ['3-5'], sourceAmenities: { step_free: true } };
 

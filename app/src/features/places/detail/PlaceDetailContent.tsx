@@ -8,6 +8,7 @@ import { Banner, OfflineBanner } from '../../../components/Banner';
 import { Text } from '../../../components/Text';
 import { AboutSection } from './AboutSection';
 import { AmenitiesSection } from './AmenitiesSection';
+import { DirectoryPhotos } from './DirectoryPhotos';
 import { HoursSection } from './HoursSection';
 import { ReportPlaceButton } from './PlaceActions';
 import { PlaceHeading } from './PlaceHeading';
@@ -54,6 +55,7 @@ export function PlaceDetailContent({
       {isListed && slots.renderFamilyFit(place)}
       <AboutSection place={place} />
       {slots.renderGallery(place)}
+      <DirectoryPhotos place={place} />
       <AmenitiesSection
         place={place}
         renderAmenityAction={(amenity) => isListed && slots.renderAmenityAction(place, amenity)}

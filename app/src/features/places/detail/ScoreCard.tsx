@@ -1,4 +1,5 @@
 import { MIN_REVIEW_COUNT_FOR_SCORE, type PlaceDetail } from '@kinroam/domain/places';
+import { SUB_SCORE_NAMES } from '@kinroam/domain/reviews';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +8,6 @@ import { Card } from '../../../components/Card';
 import { ScoreBar } from '../../../components/ScoreBar';
 import { Text } from '../../../components/Text';
 import { formatScore } from '../../../format/numbers';
-
-const SUB_SCORE_NAMES = ['safety', 'cleanliness', 'kidFun'] as const;
 
 export function ScoreCard({
   place: { score, subScores, reviewCount },
