@@ -3,7 +3,7 @@ import { createMember, openAsGuest, openAsMember } from './support/accounts';
 import { getMarker, grantPosition, indexPlaces, listMarkerLabels } from './support/map';
 import { expect, test } from './support/test';
 
-/** Far from every seeded place. At the starting zoom, 0.01 degrees are more than 100 points. */
+/** Far from every seeded place. At the starting zoom, 0.005 degrees are more than 100 points. */
 const DESERT = { latitude: 39.5, longitude: -116.9 };
 const OPEN_SEA = { latitude: -40, longitude: 180 };
 
@@ -22,20 +22,20 @@ function createDesertPlace(name, latOffset, lngOffset, overrides = {}) {
 
 const PLACES = [
   createDesertPlace('Sunny Swings', 0, 0),
-  createDesertPlace('Cactus Park', 0, 0.01, { category: 'park' }),
-  createDesertPlace('Steep Slides', 0, -0.01, { sourceAmenities: { stroller_friendly: false } }),
-  createDesertPlace('Rusty Seesaw', -0.008, 0, { reviewTotals: createReviewTotals(39, 10) }),
-  createDesertPlace('Fresh Sandpit', -0.008, 0.01, { reviewTotals: createReviewTotals(10, 2) }),
+  createDesertPlace('Cactus Park', 0, 0.005, { category: 'park' }),
+  createDesertPlace('Steep Slides', 0, -0.005, { sourceAmenities: { stroller_friendly: false } }),
+  createDesertPlace('Rusty Seesaw', -0.004, 0, { reviewTotals: createReviewTotals(39, 10) }),
+  createDesertPlace('Fresh Sandpit', -0.004, 0.005, { reviewTotals: createReviewTotals(10, 2) }),
   // A cluster of four, of which two match.
-  createDesertPlace('North Tower', 0.008, 0.01),
-  createDesertPlace('North Tunnel', 0.009, 0.01),
-  createDesertPlace('North Library', 0.008, 0.011, { category: 'library' }),
-  createDesertPlace('North Ropes', 0.009, 0.011, { sourceAmenities: {} }),
+  createDesertPlace('North Tower', 0.004, 0.005),
+  createDesertPlace('North Tunnel', 0.0045, 0.005),
+  createDesertPlace('North Library', 0.004, 0.0055, { category: 'library' }),
+  createDesertPlace('North Ropes', 0.0045, 0.0055, { sourceAmenities: {} }),
   // Identical coordinates.
-  createDesertPlace('Fossil Museum', 0.008, -0.01, { category: 'museum' }),
-  createDesertPlace('Fossil Cafe', 0.008, -0.01, { category: 'restaurant' }),
-  createDesertPlace('West Beach', 0, 0, { category: 'beach', lat: OPEN_SEA.latitude, lng: 179.992 }),
-  createDesertPlace('East Beach', 0, 0, { category: 'beach', lat: OPEN_SEA.latitude, lng: -179.992 }),
+  createDesertPlace('Fossil Museum', 0.004, -0.005, { category: 'museum' }),
+  createDesertPlace('Fossil Cafe', 0.004, -0.005, { category: 'restaurant' }),
+  createDesertPlace('West Beach', 0, 0, { category: 'beach', lat: OPEN_SEA.latitude, lng: 179.996 }),
+  createDesertPlace('East Beach', 0, 0, { category: 'beach', lat: OPEN_SEA.latitude, lng: -179.996 }),
 ];
 
 test.beforeAll(() => indexPlaces(PLACES));
@@ -94,6 +94,12 @@ test('a cluster of places at identical coordinates opens a list of them', async 
 
   await expect(page.getByRole('heading', { name: '2 places at this spot' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Fossil (Museum|Cafe)/ })).toHaveCount(2);
+});
+
+test('a pin under the header is not drawn', async ({ page }) => {
+  await openMapAt(page, { ...DESERT, latitude: DESERT.latitude - 0.01 });
+  await expect(getMarker(page, 'Sunny Swings').locator('.disc')).toHaveCSS('opacity', '0');
+  await expect(getMarker(page, 'Rusty Seesaw').locator('.disc')).toHaveCSS('opacity', '1');
 });
 
 test('a viewport across the antimeridian shows places on both sides', async ({ page }) => {

@@ -1,6 +1,10 @@
+import type { Category } from '@kinroam/domain/places';
 import { postEvent } from './bridge';
 import { CATEGORY_ICON_MARKUP } from './categoryIcons';
 import type { MapMarker } from './messages';
+
+/** A cluster up to this size is drawn as a category pin with a count badge. */
+const MAX_BADGE_COUNT = 4;
 
 const countFormat = new Intl.NumberFormat('en', { notation: 'compact' });
 
@@ -11,18 +15,28 @@ export function createTextElement(className: string, text: string): HTMLElement 
   return element;
 }
 
-function createDisc(marker: MapMarker): HTMLElement {
+function createCategoryDisc(category: Category): HTMLElement {
   const disc = createTextElement('disc', '');
-  if (marker.kind === 'place') {
-    disc.innerHTML = CATEGORY_ICON_MARKUP[marker.category];
-    disc.style.setProperty('--disc-color', `var(--${marker.category})`);
-  } else if (marker.kind === 'cluster') {
-    disc.textContent = countFormat.format(marker.count);
-    disc.style.setProperty('--magnitude', String(Math.min(Math.log10(marker.count), 3)));
-  } else if (marker.kind === 'stop') {
-    disc.textContent = String(marker.stopNumber);
-  }
+  disc.innerHTML = CATEGORY_ICON_MARKUP[category];
+  disc.style.setProperty('--disc-color', `var(--${category})`);
   return disc;
+}
+
+function createClusterDisc(count: number, category: Category): HTMLElement {
+  if (count <= MAX_BADGE_COUNT) {
+    const disc = createCategoryDisc(category);
+    disc.append(createTextElement('badge', String(count)));
+    return disc;
+  }
+  const disc = createTextElement('disc count', countFormat.format(count));
+  disc.style.setProperty('--magnitude', String(Math.min(Math.log10(count), 3)));
+  return disc;
+}
+
+function createDisc(marker: MapMarker): HTMLElement {
+  if (marker.kind === 'place') return createCategoryDisc(marker.category);
+  if (marker.kind === 'cluster') return createClusterDisc(marker.count, marker.category);
+  return createTextElement('disc', marker.kind === 'stop' ? String(marker.stopNumber) : '');
 }
 
 export function createMarkerElement(marker: MapMarker): HTMLElement {

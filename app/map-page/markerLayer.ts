@@ -1,7 +1,9 @@
 import type { Map as MapboxMap, Marker } from 'mapbox-gl';
 import { hideOverlappingCaptions } from './captions';
 import { createMarkerElement } from './markerElement';
-import type { MapMarker } from './messages';
+import type { MapMarker, MapScene } from './messages';
+
+const PIN_RADIUS = 18;
 
 /** Selection is left out, so that a selected pin keeps its element and the screen reader's focus. */
 function getMarkerKey(marker: MapMarker): string {
@@ -9,9 +11,23 @@ function getMarkerKey(marker: MapMarker): string {
 }
 
 /** Returns the function that sets the markers. An unchanged marker keeps its element, so it does not flicker. */
-export function createMarkerLayer(map: MapboxMap): (markers: MapMarker[]) => void {
+export function createMarkerLayer(map: MapboxMap): (scene: MapScene) => void {
   const drawnMarkers = new Map<string, Marker>();
+  let insets = { topInset: 0, controlsInset: 0 };
+  map.on('move', hideCoveredMarkers);
   map.on('moveend', hideOverlappingCaptions);
+
+  /** A marker under the app's header or controls would show between them, and could not be pressed. */
+  function hideCoveredMarkers(): void {
+    const minY = insets.topInset + PIN_RADIUS;
+    const maxY = window.innerHeight - insets.controlsInset - PIN_RADIUS;
+    for (const drawnMarker of drawnMarkers.values()) {
+      const element = drawnMarker.getElement();
+      const { y } = map.project(drawnMarker.getLngLat());
+      const isCovered = (y < minY || y > maxY) && element.matches('.cluster, [aria-pressed=false]');
+      element.classList.toggle('covered', isCovered);
+    }
+  }
 
   function drawMarker(key: string, marker: MapMarker): void {
     const drawnMarker =
@@ -25,7 +41,8 @@ export function createMarkerLayer(map: MapboxMap): (markers: MapMarker[]) => voi
     }
   }
 
-  return (markers) => {
+  return ({ markers, topInset, controlsInset }) => {
+    insets = { topInset, controlsInset };
     const markersByKey = new Map(markers.map((marker) => [getMarkerKey(marker), marker]));
     for (const [key, drawnMarker] of drawnMarkers) {
       if (markersByKey.has(key)) continue;
@@ -33,6 +50,7 @@ export function createMarkerLayer(map: MapboxMap): (markers: MapMarker[]) => voi
       drawnMarkers.delete(key);
     }
     for (const [key, marker] of markersByKey) drawMarker(key, marker);
+    hideCoveredMarkers();
     // Mapbox GL 3 positions a new marker in the next frame.
     requestAnimationFrame(hideOverlappingCaptions);
   };

@@ -21,7 +21,7 @@ const mapMarkerSchema = z.discriminatedUnion('kind', [
     caption: z.string(),
     isSelected: z.boolean(),
   }),
-  markerBaseSchema.extend({ kind: z.literal('cluster'), count: z.int() }),
+  markerBaseSchema.extend({ kind: z.literal('cluster'), count: z.int(), category: categorySchema }),
   markerBaseSchema.extend({ kind: z.literal('stop'), stopNumber: z.int(), caption: z.string() }),
   markerBaseSchema.extend({ kind: z.literal('position') }),
 ]);
@@ -49,6 +49,8 @@ const mapSceneSchema = z.object({
   topInset: z.number(),
   /** Raises the Mapbox logo and the attribution, in points. */
   bottomInset: z.number(),
+  /** The height that the attribution and the app's controls cover at the bottom, in points. */
+  controlsInset: z.number(),
 });
 export type MapScene = z.infer<typeof mapSceneSchema>;
 

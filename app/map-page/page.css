@@ -52,6 +52,7 @@ body.dark {
   -webkit-tap-highlight-color: transparent;
 }
 .disc {
+  position: relative;
   display: grid;
   place-content: center;
   box-sizing: border-box;
@@ -64,7 +65,9 @@ body.dark {
   color: var(--card);
   font-size: 14px;
   font-weight: 600;
-  transition: transform 150ms ease-out;
+  transition:
+    transform 150ms ease-out,
+    opacity 150ms ease-out;
 }
 .disc svg {
   width: 18px;
@@ -74,8 +77,28 @@ body.dark {
 .marker:active .disc {
   transform: scale(0.9);
 }
-.cluster .disc {
-  --diameter: calc(32px + 6px * var(--magnitude));
+.disc.count {
+  --diameter: calc(32px + 5px * var(--magnitude));
+}
+.badge {
+  position: absolute;
+  top: -5px;
+  right: -6px;
+  width: 17px;
+  border-radius: 50%;
+  background: var(--card);
+  box-shadow: 0 1px 2px rgb(0 0 0 / 30%);
+  color: var(--foreground);
+  font-size: 11px;
+  font-weight: 700;
+  line-height: 17px;
+}
+/* Mapbox GL 3 sets a marker's `opacity` and `pointer-events` inline. */
+.covered {
+  pointer-events: none !important;
+}
+.covered > * {
+  opacity: 0;
 }
 .stop {
   --diameter: 30px;

@@ -58,7 +58,7 @@ function createMapController(basemap: Basemap, initialScene: MapScene, camera: M
     isDark = scene.palette.isDark;
     map.getCanvas().setAttribute('aria-label', scene.label);
     setRoute(scene.markers.filter(({ kind }) => kind === 'stop'));
-    setMarkers(scene.markers);
+    setMarkers(scene);
   }
 
   setScene(initialScene);

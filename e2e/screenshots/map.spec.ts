@@ -1,10 +1,12 @@
 import { createMember, openAsGuest, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { getMapFrame, getMarker, grantPosition } from '../support/map';
-import { expect, SAN_FRANCISCO, test } from '../support/test';
+import { expect, test } from '../support/test';
+
+const DOLORES_PARK = { latitude: 37.7605, longitude: -122.4255 };
 
 test('map, preview, list and filters', async ({ page }) => {
-  await grantPosition(page, SAN_FRANCISCO);
+  await grantPosition(page, DOLORES_PARK);
   await openAsMember(page, await createMember());
   await expect(getMarker(page, /, Playground/).first()).toBeVisible();
   await captureScreen(page, 'map');
@@ -51,7 +53,7 @@ test('map without a location', async ({ page }) => {
 });
 
 test('map failures', async ({ page }) => {
-  await grantPosition(page, SAN_FRANCISCO);
+  await grantPosition(page, DOLORES_PARK);
   await page.route(/\/(queryMap|listPlaces)$/, (route) => route.abort());
   await openAsGuest(page);
   await expect(page.getByText('Nothing saved for this area')).toBeVisible();

@@ -4,7 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,6 +24,7 @@ interface MapControlsProps {
   card: ReactNode;
   onShowList(): void;
   onPosition(position: Coordinates): void;
+  onLayout(event: LayoutChangeEvent): void;
 }
 
 function DestinationPrompt({ onLocate }: { onLocate(): void }): ReactElement {
@@ -43,7 +44,7 @@ function DestinationPrompt({ onLocate }: { onLocate(): void }): ReactElement {
 
 /** The buttons and the card at the bottom of the map, above the Mapbox logo and attribution. */
 export function MapControls(props: MapControlsProps): ReactElement {
-  const { placeCount, needsDestination, primaryAction, card, onShowList, onPosition } = props;
+  const { placeCount, needsDestination, primaryAction, card, onShowList, onPosition, onLayout } = props;
   const { t } = useTranslation();
   const { permission, requestPosition } = useDevicePosition();
   const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(false);
@@ -63,7 +64,7 @@ export function MapControls(props: MapControlsProps): ReactElement {
   }
 
   return (
-    <View pointerEvents="box-none" style={styles.controls}>
+    <View pointerEvents="box-none" style={styles.controls} onLayout={onLayout}>
       <View pointerEvents="box-none" style={styles.buttons}>
         <View pointerEvents="box-none" style={styles.primaryAction}>
           {primaryAction}
@@ -99,9 +100,10 @@ export function MapControls(props: MapControlsProps): ReactElement {
 
 const styles = StyleSheet.create(({ spacing }) => ({
   controls: {
-    flex: 1,
+    flexShrink: 1,
     justifyContent: 'flex-end',
     gap: spacing.md,
+    marginTop: 'auto',
     marginHorizontal: spacing.lg,
     marginBottom: ATTRIBUTION_HEIGHT,
   },

@@ -48,6 +48,7 @@ export function MapScreen({ renderPrimaryAction, renderAddPlaceAction }: MapScre
   const { position } = useDevicePosition({ isWatching: isFocused });
   const [size, handleLayout] = useLayoutSize();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
+  const [controlsSize, handleControlsLayout] = useLayoutSize();
   const isSheetOpen = useIsSheetOpen();
   const { status, reloadCount, setStatus, reloadMap } = useMapStatus();
   const explorer = useMapExplorer(size, status !== 'failed');
@@ -124,6 +125,7 @@ export function MapScreen({ renderPrimaryAction, renderAddPlaceAction }: MapScre
             card={card}
             onShowList={explorer.showList}
             onPosition={explorer.showPosition}
+            onLayout={handleControlsLayout}
           />
         )}
         {isListOpen && status !== 'failed' && (
@@ -147,6 +149,7 @@ export function MapScreen({ renderPrimaryAction, renderAddPlaceAction }: MapScre
             markers={createMapMarkers(results.map.response, selectedPin, position)}
             topInset={topInset}
             bottomInset={bottomInset}
+            controlsHeight={controlsSize?.height}
             onCameraChange={explorer.moveCamera}
             onMarkerPress={explorer.selectMarker}
             onMapPress={explorer.clearSelection}

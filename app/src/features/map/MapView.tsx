@@ -32,6 +32,8 @@ interface MapViewProps {
   topInset?: number;
   /** Raises the logo and the attribution, in points. */
   bottomInset?: number;
+  /** The height that controls cover above the attribution, in points. */
+  controlsHeight?: number;
   onCameraChange?(camera: MapCamera): void;
   onMarkerPress?(markerId: string): void;
   onMapPress?(coordinates: Coordinates): void;
@@ -41,7 +43,7 @@ interface MapViewProps {
 
 /** A Mapbox map that fills its parent. Each mount is a billed map load. */
 export function MapView(props: MapViewProps): ReactElement {
-  const { label, camera, markers, topInset = 0, bottomInset = 0, onStatusChange } = props;
+  const { label, camera, markers, topInset = 0, bottomInset = 0, controlsHeight = 0, onStatusChange } = props;
   const { Host } = useServices().platform.map;
   const palette = useMapPalette();
   const hostRef = useRef<MapHostHandle>(null);
@@ -71,7 +73,14 @@ export function MapView(props: MapViewProps): ReactElement {
   // A string, so that an equal scene is not sent twice.
   const sceneJson = JSON.stringify({
     type: 'setScene',
-    scene: { label, palette, markers, topInset, bottomInset },
+    scene: {
+      label,
+      palette,
+      markers,
+      topInset,
+      bottomInset,
+      controlsInset: ATTRIBUTION_HEIGHT + controlsHeight,
+    },
   } satisfies MapCommand);
   useEffect(() => {
     if (pageLoadCount > 0) hostRef.current?.postMessage(sceneJson);

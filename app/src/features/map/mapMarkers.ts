@@ -10,9 +10,9 @@ export function getClusterId({ lat, lng }: PlaceCluster): string {
 }
 
 function toClusterMarker(cluster: PlaceCluster): MapMarker {
-  const { lat, lng, count } = cluster;
+  const { lat, lng, count, category } = cluster;
   const label = t('map.markers.cluster', { places: formatPlaceCount(count) });
-  return { kind: 'cluster', id: getClusterId(cluster), lat, lng, count, label };
+  return { kind: 'cluster', id: getClusterId(cluster), lat, lng, count, category, label };
 }
 
 function toPlaceMarker({ id, name, category, lat, lng }: PlacePin, isSelected: boolean): MapMarker {

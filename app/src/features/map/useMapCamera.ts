@@ -8,7 +8,7 @@ import { useDebouncedValue } from '../../services/useDebouncedValue';
 import { useDevicePosition } from '../../services/useDevicePosition';
 import { useFamily } from '../family/useFamily';
 import { useRecentSearches } from '../search/useRecentSearches';
-import { getCameraAt, isSameCamera, NEIGHBORHOOD_ZOOM, STREET_ZOOM } from './viewport';
+import { getCameraAt, isSameCamera, NEIGHBORHOOD_ZOOM, STREET_ZOOM, WALKING_ZOOM } from './viewport';
 
 /** A later launch is a new outing, which starts from the device's position or the home area again. */
 const CAMERA_RESTORE_PERIOD_MS = 12 * HOUR_MS;
@@ -45,8 +45,8 @@ function useStartCamera(): MapCamera | null {
   if (!isLoaded || !recentSearches.isLoaded) return null;
   if (lastCamera && mountedAt - lastCamera.movedAt < CAMERA_RESTORE_PERIOD_MS) return lastCamera.camera;
   if (isLocating && !isPositionOverdue) return null;
-  const center = firstPosition ?? family?.home;
-  if (center) return getCameraAt(center, NEIGHBORHOOD_ZOOM);
+  if (firstPosition) return getCameraAt(firstPosition, WALKING_ZOOM);
+  if (family?.home) return getCameraAt(family.home, NEIGHBORHOOD_ZOOM);
   const [lastResult] = recentSearches.recentResults;
   return lastResult ? getSearchResultCamera(lastResult) : (lastCamera?.camera ?? WORLD_CAMERA);
 }

@@ -14,8 +14,8 @@ import {
   getClusterCamera,
   getVisibleBounds,
   isInsidePadding,
-  NEIGHBORHOOD_ZOOM,
   roundCamera,
+  WALKING_ZOOM,
   type Size,
 } from './viewport';
 
@@ -92,7 +92,7 @@ export function useMapExplorer(size: Size | null, isMapAvailable: boolean): MapE
 
   function showPosition(position: Coordinates): void {
     deselectMarker();
-    moveCamera(getCameraAt(position, Math.max(camera?.zoom ?? 0, NEIGHBORHOOD_ZOOM)));
+    moveCamera(getCameraAt(position, Math.max(camera?.zoom ?? 0, WALKING_ZOOM)));
   }
 
   function showSearchResult(result: SearchResult): void {

@@ -12,6 +12,8 @@ import { MAX_MAP_ZOOM, type PlaceCluster } from '@kinroam/domain/places';
 import { MIN_CAMERA_ZOOM, type MapCamera } from '../../../map-page/messages';
 
 export const NEIGHBORHOOD_ZOOM = 13;
+/** Shows about a ten-minute walk in each direction, at which most places of a city are single pins. */
+export const WALKING_ZOOM = 14;
 export const STREET_ZOOM = 15;
 const MAX_CLUSTER_ZOOM = 18;
 

@@ -3,6 +3,7 @@ import { defineContract, documentIdSchema } from '../callable';
 import { boundsSchema, coordinatesSchema } from '../geo';
 import { filterGroupSchema, placeFiltersSchema } from './filters';
 import { placeDetailSchema, placePinSchema, placeSummarySchema } from './placeViews';
+import { categorySchema } from './vocabulary';
 
 export const MAX_MAP_ZOOM = 20;
 export const PLACE_LIST_PAGE_SIZE = 30;
@@ -10,6 +11,8 @@ export const MAX_PLACE_LIST_OFFSET = 990;
 
 export const placeClusterSchema = coordinatesSchema.extend({
   count: z.int(),
+  /** Of its most prominent place. */
+  category: categorySchema,
   /** The extent of its places. Zooming cannot separate a cluster whose extent is a point. */
   bounds: boundsSchema,
 });

@@ -1,4 +1,6 @@
 import type { Bounds, Coordinates } from '../geo';
+import type { Category } from '../places';
+import { selectClusterCategory } from './clusterCategory';
 import { createEmptyExtent, growExtent } from './extents';
 import { getWorldSize, toMercatorX, toMercatorY } from './mercator';
 
@@ -7,6 +9,10 @@ const CELL_SIZE = 32;
 /** The longest side of a viewport, in screen points. Larger bounds are clustered at a lower zoom. */
 const MAX_VIEWPORT_SIZE = 2_560;
 
+export interface GridPoint extends Coordinates {
+  category: Category;
+}
+
 /** The places in one square of the grid. */
 export interface GridCell<Member> {
   key: number;
@@ -14,6 +20,7 @@ export interface GridCell<Member> {
   latSum: number;
   lngSum: number;
   extent: Bounds;
+  category: Category;
   firstMember: Member;
 }
 
@@ -37,10 +44,12 @@ export class Grid<Member> {
     this.columnCount = getWorldSize(gridZoom) / CELL_SIZE;
   }
 
-  addPoint({ lat, lng }: Coordinates, member: Member): void {
+  addPoint({ lat, lng, category }: GridPoint, member: Member): void {
     const { columnCount } = this;
     const column = Math.min(Math.floor(toMercatorX(lng) * columnCount), columnCount - 1);
-    const cell = this.getCell(Math.floor(toMercatorY(lat) * columnCount) * columnCount + column, member);
+    const key = Math.floor(toMercatorY(lat) * columnCount) * columnCount + column;
+    const cell = this.getCell(key, category, member);
+    cell.category = selectClusterCategory(cell.category, category);
     cell.count++;
     cell.latSum += lat;
     cell.lngSum += lng;
@@ -48,8 +57,9 @@ export class Grid<Member> {
   }
 
   /** Adds a cell of another grid with the same zoom, and leaves that cell unchanged. */
-  addCell({ key, count, latSum, lngSum, extent, firstMember }: GridCell<Member>): void {
-    const cell = this.getCell(key, firstMember);
+  addCell({ key, count, latSum, lngSum, extent, category, firstMember }: GridCell<Member>): void {
+    const cell = this.getCell(key, category, firstMember);
+    cell.category = selectClusterCategory(cell.category, category);
     cell.count += count;
     cell.latSum += latSum;
     cell.lngSum += lngSum;
@@ -61,10 +71,10 @@ export class Grid<Member> {
     return [...this.cells.values()];
   }
 
-  private getCell(key: number, firstMember: Member): GridCell<Member> {
+  private getCell(key: number, category: Category, firstMember: Member): GridCell<Member> {
     let cell = this.cells.get(key);
     if (cell === undefined) {
-      cell = { key, count: 0, latSum: 0, lngSum: 0, extent: createEmptyExtent(), firstMember };
+      cell = { key, count: 0, latSum: 0, lngSum: 0, extent: createEmptyExtent(), category, firstMember };
       this.cells.set(key, cell);
     }
     return cell;

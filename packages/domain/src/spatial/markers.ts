@@ -1,10 +1,11 @@
 import type { Bounds, Coordinates } from '../geo';
 import type { PlaceCluster } from '../places';
-import { countCellPlaces, getGridZoom, Grid, type GridCell } from './grid';
+import { selectClusterCategory } from './clusterCategory';
+import { countCellPlaces, getGridZoom, Grid, type GridCell, type GridPoint } from './grid';
 import { getWorldSize, toMercatorX, toMercatorY } from './mercator';
 
-/** Between the centres of two markers, in screen points. */
-export const MIN_MARKER_SPACING = 60;
+/** Between the centres of two markers, in screen points. It exceeds the widest marker and the touch target. */
+export const MIN_MARKER_SPACING = 48;
 
 /** Cells that are drawn as one pin or cluster, at the centroid of the fullest. */
 interface Marker<Member> {
@@ -75,6 +76,11 @@ function getMarkerBounds({ cells }: Marker<unknown>): Bounds {
   };
 }
 
+function toCluster(marker: Marker<unknown>, count: number): PlaceCluster {
+  const category = marker.cells.map((cell) => cell.category).reduce(selectClusterCategory);
+  return { ...getCentroid(marker.anchor), count, category, bounds: getMarkerBounds(marker) };
+}
+
 /** Merges the cells of a grid into markers that are at least `spacing` screen points apart at `gridZoom`. */
 export function createMarkers<Member>(
   cells: GridCell<Member>[],
@@ -85,13 +91,13 @@ export function createMarkers<Member>(
   for (const marker of mergeCells(cells, spacing / getWorldSize(gridZoom))) {
     const count = countCellPlaces(marker.cells);
     if (count === 1) markers.pins.push(marker.anchor.firstMember);
-    else markers.clusters.push({ ...getCentroid(marker.anchor), count, bounds: getMarkerBounds(marker) });
+    else markers.clusters.push(toCluster(marker, count));
   }
   return markers;
 }
 
 /** Clusters `places`, which lie within `bounds`, as `queryMap` does. */
-export function clusterPlaces<Member extends Coordinates>(
+export function clusterPlaces<Member extends GridPoint>(
   places: Member[],
   bounds: Bounds,
   zoom: number,

@@ -13,7 +13,7 @@ import {
   toMercatorY,
 } from '.';
 
-const points = fc.sample(coordinatesArbitrary, 3_000);
+const points = fc.sample(coordinatesArbitrary, 3_000).map((point) => ({ ...point, category: 'park' }));
 
 function clusterViewport({ bounds, zoom }) {
   const visiblePoints = points.filter((point) => isWithinBounds(point, bounds));
@@ -51,6 +51,17 @@ test("a cluster's bounds hold all of its places", () => {
     }),
     { numRuns: 40 },
   );
+});
+
+test('a cluster has the category of its most prominent place', () => {
+  const center = { lat: 37.76, lng: -122.43 };
+  const places = ['toilets', 'playground', 'park'].map((category, index) => ({
+    lat: center.lat,
+    lng: center.lng + index * 0.0008,
+    category,
+  }));
+  const { clusters } = clusterPlaces(places, getPhoneViewport(center, 14), 14);
+  expect(clusters).toMatchObject([{ count: 3, category: 'playground' }]);
 });
 
 test('a pan leaves the markers in the middle of the screen unchanged', () => {

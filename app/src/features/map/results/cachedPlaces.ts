@@ -5,7 +5,7 @@ import {
   listRequiredAmenities,
   matchesPlaceFilters,
   placeSummarySchema,
-  type OpenState,
+  UNKNOWN_OPEN_STATE,
   type PlaceFilters,
   type PlacePin,
   type PlaceSummary,
@@ -18,7 +18,6 @@ import { z } from 'zod';
 /** About a quarter of the offline cache's budget. */
 const MAX_CACHED_PLACE_COUNT = 500;
 const OPEN_STATE_LIFETIME_MS = 30 * MINUTE_MS;
-export const UNKNOWN_OPEN_STATE: OpenState = { status: 'unknown', changesAt: null };
 
 /** Most recently seen first. `fetchedAt` is the time of `place.openState`. */
 export const cachedPlacesSchema = z.array(

@@ -1,4 +1,9 @@
-import type { PlaceFilters, PlacePin, PlaceSummary } from '@kinroam/domain/places';
+import {
+  UNKNOWN_OPEN_STATE,
+  type PlaceFilters,
+  type PlacePin,
+  type PlaceSummary,
+} from '@kinroam/domain/places';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useUserId } from '../../../services/currentUser';
 import { readCacheEntry, writeCacheEntry } from '../../../services/offlineCache';
@@ -8,7 +13,6 @@ import {
   cachedPlacesSchema,
   createPinEntry,
   toCurrentSummary,
-  UNKNOWN_OPEN_STATE,
   type CachedPlace,
 } from './cachedPlaces';
 
