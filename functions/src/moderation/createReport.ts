@@ -101,7 +101,7 @@ async function applyAutoHiding(
 
   writeAuditEntry(context, transaction, {
     id: randomUUID(),
-    action: 'auto_hide',
+    action: isTargetHidden ? 'auto_hide' : 'auto_hide_photos',
     moderatorId: null,
     memberId: content.authorId,
     target,

@@ -72,7 +72,8 @@ export const moderation = {
       hidden: 'This is hidden from other members.',
       visible: 'Other members can see this.',
       visibleMessage: 'Everyone in the conversation can see this.',
-      applicant: 'They’ve accepted the community rules. Check that their name is suitable and isn’t a child’s.',
+      applicant:
+        'They’ve accepted the community rules. Check that their name is suitable and isn’t a child’s.',
       unverified: 'You can approve this member once they’ve confirmed their e-mail address.',
     },
     editedSince: 'Edited since it was reported. It now reads:',
@@ -97,6 +98,7 @@ export const moderation = {
       suspend: 'Suspended',
       hide_all: 'Everything they shared hidden',
       auto_hide: '{{target}} hidden automatically',
+      auto_hide_photos: 'Photos hidden automatically',
       approve_member: 'Membership approved',
       correct_place: 'Place corrected',
     },

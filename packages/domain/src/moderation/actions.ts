@@ -3,7 +3,7 @@ import type { MemberStatus } from '../membership';
 import type { ContentStatus, ReportTargetType } from '../safety';
 
 /** Decisions against a member or their content. Each needs a reason, which the member is told. */
-export const SANCTIONS = ['hide', 'warn', 'decline', 'suspend', 'hide_all'] as const;
+const SANCTIONS = ['hide', 'warn', 'decline', 'suspend', 'hide_all'] as const;
 export type Sanction = (typeof SANCTIONS)[number];
 
 export const caseActionSchema = z.enum(['dismiss', 'release', 'restore', 'reinstate', ...SANCTIONS]);
@@ -12,6 +12,7 @@ export type CaseAction = z.infer<typeof caseActionSchema>;
 export const auditActionSchema = z.enum([
   ...caseActionSchema.options,
   'auto_hide',
+  'auto_hide_photos',
   'approve_member',
   'correct_place',
 ]);

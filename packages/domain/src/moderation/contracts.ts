@@ -15,7 +15,7 @@ export const MAX_QUEUE_COUNT = 100;
 const MAX_REVISION_LENGTH = 64;
 
 /** The queues whose entries wait for a decision. */
-export const OPEN_QUEUE_NAMES = ['reports', 'held', 'members', 'places'] as const;
+const OPEN_QUEUE_NAMES = ['reports', 'held', 'members', 'places'] as const;
 /** `restricted` lists suspended and declined members, who can be reinstated. */
 export const QUEUE_NAMES = [...OPEN_QUEUE_NAMES, 'restricted'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];

@@ -1,7 +1,7 @@
 import type { ReportReason, ReportTargetType } from '../safety';
 import { DAY_MS } from '../time';
 
-export const AUTO_HIDE_REPORTER_COUNT = 3;
+const AUTO_HIDE_REPORTER_COUNT = 3;
 export const EVIDENCE_RETENTION_MS = 90 * DAY_MS;
 /** Reports allowed in a rolling 24 hours. */
 export const DAILY_REPORT_LIMITS = { unapprovedMember: 5, approvedMember: 50 } as const;

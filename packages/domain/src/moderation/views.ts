@@ -6,7 +6,7 @@ import { timestampSchema } from '../time';
 import { auditActionSchema, caseActionSchema } from './actions';
 
 /** What a moderator reads of a target at one moment. */
-export const contentSnapshotSchema = z.object({
+const contentSnapshotSchema = z.object({
   /** The name, for a member or place. */
   text: z.string(),
   photoIds: z.array(z.string()),
@@ -20,14 +20,14 @@ export const contentSnapshotSchema = z.object({
 export type ContentSnapshot = z.infer<typeof contentSnapshotSchema>;
 
 /** One of the few messages around a reported one. Other senders are not identified. */
-export const contextMessageSchema = z.object({
+const contextMessageSchema = z.object({
   text: z.string(),
   isFromAuthor: z.boolean(),
   isBefore: z.boolean(),
 });
 export type ContextMessage = z.infer<typeof contextMessageSchema>;
 
-export const caseAuthorSchema = z.object({
+const caseAuthorSchema = z.object({
   id: z.string(),
   displayName: z.string(),
   memberStatus: z.enum(MEMBER_STATUSES).nullable(),

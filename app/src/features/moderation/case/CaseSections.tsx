@@ -45,7 +45,7 @@ function HistoryRow({ entry, isThisCase }: { entry: HistoryEntry; isThisCase: bo
   const { action, target, reason, createdAt } = entry;
   return (
     <ListRow
-      icon={isSanction(action) || action === 'auto_hide' ? TriangleAlert : CircleCheck}
+      icon={isSanction(action) || action.startsWith('auto_hide') ? TriangleAlert : CircleCheck}
       title={t(`moderation.case.history.${action}`, { target: t(`moderation.targets.${target.type}`) })}
       subtitle={joinDetails([
         isThisCase && target.type !== 'user' && t('moderation.case.thisCase'),

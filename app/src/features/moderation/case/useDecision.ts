@@ -4,6 +4,7 @@ import { decideCaseContract, type CaseDetail } from '@kinroam/domain/moderation'
 import type { ReportReason } from '@kinroam/domain/safety';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showNotice } from '../../../components/Notice';
@@ -63,6 +64,7 @@ export function useDecision(detail: CaseDetail): DecisionMutation {
       if (navigation.isFocused()) navigation.goBack();
       // A decision can change places, reviews and photos anywhere in the app.
       void queryClient.invalidateQueries();
+      void Image.clearMemoryCache();
     },
     onError(error) {
       if (!isTransientError(error)) void refreshModeration();
