@@ -211,5 +211,5 @@ test('saved places export as KML', async ({ page }) => {
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export for Google Maps' }).click();
 
-  expect(await readFile(await (await download).path(), 'utf8')).toContain('<name>Swings &amp; &lt;Slides');
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('<name>Swings &#x26; &#x3C;Slides');
 });

@@ -55,6 +55,10 @@ test('a title, a name and a note survive the KML file', () => {
   );
 });
 
+test('KML escapes the CDATA terminator, which a strict parser refuses in text', () => {
+  expect(createKmlFile('a]]>b', []).content).not.toContain(']]>');
+});
+
 test('KML has the longitude first', () => {
   expect(readKmlTexts('Trip', [{ name: 'Zoo', lat: 1.5, lng: -2 }], 'coordinates')).toEqual(['-2,1.5']);
 });

@@ -20,9 +20,11 @@ function toFeature({ name, lat, lng, fields }: Placemark): object {
 /** Has one folder, because Google My Maps imports a folder as a layer and allows only ten. */
 export function createKmlFile(title: string, placemarks: Placemark[]): ExportedFile {
   const layer = { type: 'folder', meta: { name: toExportText(title) }, children: placemarks.map(toFeature) };
+  // The library leaves `]]>` in text, where XML forbids it.
+  const kml = foldersToKML({ type: 'root', children: [layer] }).replaceAll(']]>', ']]&#x3E;');
   return {
     fileName: toFileName(title, 'kml'),
     mimeType: 'application/vnd.google-earth.kml+xml',
-    content: `<?xml version="1.0" encoding="UTF-8"?>\n${foldersToKML({ type: 'root', children: [layer] })}\n`,
+    content: `<?xml version="1.0" encoding="UTF-8"?>\n${kml}\n`,
   };
 }
