@@ -1,5 +1,6 @@
 import { ORIGINAL_RETENTION_MS } from '@kinroam/domain/photos';
 import { randomUUID } from 'node:crypto';
+import { storePlace } from '../../test/reviewFixtures';
 import { setUpTestBackend } from '../../test/testBackend';
 import { createUploadRequest, drawChequerboard } from '../../test/testImages';
 import { setBlock } from '../safety/setBlock';
@@ -182,6 +183,15 @@ describe('serving', () => {
       'owner',
       'moderator',
     ]);
+  });
+
+  test('only the owner and moderators get the photo of a hidden place', async () => {
+    const photoId = await publishPhoto(readers.owner, 'reviews');
+    const place = await storePlace(firestore, { status: 'hidden' });
+
+    await getPhotosCollection(firestore).doc(photoId).update({ placeId: place.id });
+
+    expect(await listAllowedReaders(photoId)).toEqual(['owner', 'moderator']);
   });
 
   test('only moderators get a hidden photo', async () => {

@@ -1,12 +1,14 @@
 import { documentIdSchema, OperationError } from '@kinroam/domain/callable';
 import { getAccessErrorReason } from '@kinroam/domain/membership';
 import { photoVariantSchema, type PhotoVariant } from '@kinroam/domain/photos';
+import type { Firestore } from 'firebase-admin/firestore';
 import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
 import { z } from 'zod';
 import { DEFAULT_RUNTIME_OPTIONS, toIdentity } from '../core/callable';
 import type { Dependencies } from '../core/dependencies';
 import { authorizeUser, type Identity } from '../core/guard';
 import { createRequestThrottle } from '../core/requestThrottle';
+import { getPlaceReference } from '../places/placeDocuments';
 import { getHiddenUserIds } from '../safety/blocks';
 import { getPhotosCollection, isPhotoVisible, type Photo } from './photoDocuments';
 import { createPhotoStore } from './photoStore';
@@ -15,19 +17,25 @@ const pathSegmentsSchema = z.tuple([documentIdSchema, photoVariantSchema]);
 
 const RESPONSE_HEADERS = { 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' };
 
+/** A place can be hidden for being somebody's home, and stored copies of it still name its photos. */
+async function isPlaceHidden(firestore: Firestore, { placeId }: Photo): Promise<boolean> {
+  return placeId !== null && (await getPlaceReference(firestore, placeId).get()).data()?.status !== 'visible';
+}
+
 async function canViewPhoto(
   { firestore }: Dependencies,
   identity: Identity | null,
   photo: Photo,
 ): Promise<boolean> {
   if (photo.status !== 'published') return false;
-  if (isPhotoVisible(photo) && photo.parent?.collection === 'reviews') return true;
+  const isVisible = isPhotoVisible(photo) && !(await isPlaceHidden(firestore, photo));
+  if (isVisible && photo.parent?.collection === 'reviews') return true;
   if (identity === null) return false;
 
   const user = await authorizeUser(firestore, identity, 'reader');
   if (photo.ownerId === user.id) return !photo.isHidden;
   if (getAccessErrorReason(user, 'moderator') === null) return true;
-  return isPhotoVisible(photo) && !(await getHiddenUserIds(firestore, user.id)).includes(photo.ownerId);
+  return isVisible && !(await getHiddenUserIds(firestore, user.id)).includes(photo.ownerId);
 }
 
 /** Returns the redacted bytes, or null when the photo does not exist or `identity` may not see it. */
