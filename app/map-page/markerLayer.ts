@@ -24,7 +24,8 @@ export function createMarkerLayer(map: MapboxMap): (scene: MapScene) => void {
     for (const drawnMarker of drawnMarkers.values()) {
       const element = drawnMarker.getElement();
       const { y } = map.project(drawnMarker.getLngLat());
-      const isCovered = (y < minY || y > maxY) && element.matches('.cluster, [aria-pressed=false]');
+      const isCovered =
+        (y < minY || y > maxY) && element.matches('.cluster, .position, [aria-pressed=false]');
       element.classList.toggle('covered', isCovered);
     }
   }

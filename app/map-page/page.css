@@ -124,6 +124,10 @@ body.dark {
   pointer-events: none;
 }
 
+.position.covered {
+  background: none;
+}
+
 .caption {
   visibility: hidden;
   color: var(--foreground);
