@@ -5,6 +5,8 @@ import { getAcceptButton, getButton, NAP_SETTINGS, openPlannerTrip } from './sup
 import { expect, test } from './support/test';
 import { getCalendarDay, getStopButton, openTripsTab, readTripRecords } from './support/trips';
 
+const DRIVING_SETTINGS = { ...NAP_SETTINGS, travelMode: 'driving', napWindow: null };
+
 const openDay = (page, dayNumber) => page.getByRole('tab', { name: `Day ${dayNumber} ·` }).click();
 
 async function readDayStops(member, dayIndex) {
@@ -39,7 +41,7 @@ test('eight taps lead from the Trips tab to an accepted three-day plan', async (
 });
 
 test('a swapped stop reaches the trip, and existing stops stay', async ({ page }) => {
-  const member = await openPlannerTrip(page, { stopCounts: [3] });
+  const member = await openPlannerTrip(page, { stopCounts: [3], details: { settings: DRIVING_SETTINGS } });
   await openDay(page, 2);
   await getButton(page, 'Plan this day').click();
   await getButton(page, /^Swap /)

@@ -50,7 +50,7 @@ export const planner = {
     },
     nap: 'Nap time',
     napHint: 'We keep it free every day',
-    napSummary: 'Nap {{start}} – {{end}}',
+    napSummary: 'Nap {{start}}–{{end}}',
     noNap: 'No nap',
     napStart: 'Nap starts',
     napEnd: 'Nap ends',

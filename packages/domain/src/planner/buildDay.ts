@@ -19,7 +19,7 @@ export interface DayDraft {
 
 type GetStartRange = (candidate: Candidate) => StartRange;
 
-/** Appends the best of `candidates` that fits. Returns `draft` itself when none does. */
+/** Appends the best candidate that fits and changes the category. Returns `draft` itself when none does. */
 function appendBestStop(
   draft: DayDraft,
   candidates: RatedCandidate[],
@@ -28,7 +28,7 @@ function appendBestStop(
 ): DayDraft {
   const places = draft.stops.map(({ place }) => place);
   const rankedCandidates = sortByUtility(
-    excludeRepeats(candidates, places),
+    excludeRepeats(candidates, places).filter(({ place }) => place.category !== places.at(-1)?.category),
     (candidate) =>
       getStopUtility(candidate, places, context) - getUnservedPenalty([...places, candidate.place], context),
   );

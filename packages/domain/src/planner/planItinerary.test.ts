@@ -156,6 +156,10 @@ describe('a planned day', () => {
     );
   });
 
+  it('never goes from one playground straight to another', () => {
+    expect(planCategories([playground, createCandidate(5, 'playground', 600)])).toEqual([['playground']]);
+  });
+
   it('omits a museum with unknown hours on a Monday', () => {
     expect(planCategories([museum], { dates: ['2030-06-10'] })).toEqual([[]]);
   });

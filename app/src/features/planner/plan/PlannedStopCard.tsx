@@ -19,7 +19,7 @@ import { CategoryLabel } from '../../places/CategoryLabel';
 import { PlaceCover } from '../../places/PlaceCover';
 import { ReasonTags } from '../../suggestions/for-you/ReasonTags';
 
-const THUMBNAIL_SIZE = 52;
+const THUMBNAIL_SIZE = 48;
 
 interface PlannedStopCardProps {
   stop: PlannedStop;
@@ -45,47 +45,46 @@ export function PlannedStopCard({
   });
   return (
     <Card isPadded={false} style={styles.card}>
-      <Touchable
-        aria-label={joinDetails([
-          formatLocalTime(plannedTime),
-          place.name,
-          t(`vocabulary.categories.${place.category}`),
-        ])}
-        onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-        style={styles.row}
-      >
-        <PlaceCover place={place} style={styles.thumbnail} />
-        <View style={styles.text}>
-          <CategoryLabel category={place.category} />
-          <Text variant="bodyStrong" numberOfLines={3}>
-            {place.name}
-          </Text>
-        </View>
-      </Touchable>
-      <View style={styles.row}>
-        <View style={styles.reasons}>
-          <Text variant="label" tone="secondary">
-            {t(`planner.plan.roles.${stopRole}`)}
-          </Text>
-          <TagList>
-            <ReasonTags reasons={reasons} />
-            {schedule === null && <Tag icon={Clock} label={t('planner.plan.hoursUnknown')} />}
-          </TagList>
-        </View>
+      <View style={styles.header}>
+        <Touchable
+          aria-label={joinDetails([
+            formatLocalTime(plannedTime),
+            place.name,
+            t(`vocabulary.categories.${place.category}`),
+          ])}
+          onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
+          style={styles.button}
+        >
+          <PlaceCover place={place} style={styles.thumbnail} />
+          <View style={styles.text}>
+            <CategoryLabel category={place.category} />
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {place.name}
+            </Text>
+          </View>
+        </Touchable>
         <IconButton
+          variant="plain"
           icon={ArrowLeftRight}
           label={t('planner.swap.action', { name: place.name })}
           onPress={onSwap}
         />
       </View>
+      <Text variant="label" tone="secondary">
+        {t(`planner.plan.roles.${stopRole}`)}
+      </Text>
+      <TagList>
+        <ReasonTags reasons={reasons} />
+        {schedule === null && <Tag icon={Clock} label={t('planner.plan.hoursUnknown')} />}
+      </TagList>
     </Card>
   );
 }
 
 const styles = StyleSheet.create(({ spacing, radii }) => ({
   card: { gap: spacing.sm, padding: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.sm },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
   text: { flex: 1, gap: 2 },
-  reasons: { flex: 1, gap: spacing.xs },
 }));

@@ -7,7 +7,7 @@ import { formatLocalTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { useAppNavigation } from '../../../navigation/routes';
 
-/** "Balanced · On foot · Nap 13:00 – 14:30" */
+/** "Balanced · On foot · Nap 13:00–14:30" */
 export function formatSettings({ pace, travelMode, napWindow, accommodation }: TripSettings): string {
   return joinDetails([
     t(`planner.settings.paces.${pace}`),
