@@ -20,18 +20,18 @@ test('eight taps lead from the Trips tab to an accepted three-day plan', async (
   await page.clock.setSystemTime(new Date().setDate(1));
   await openTripsTab(page, member);
   let tapCount = 0;
-  const tap = (locator) => locator.click().then(() => tapCount++);
+  const tapControl = (locator) => locator.click().then(() => tapCount++);
 
-  await tap(getButton(page, 'Create a trip'));
-  await tap(getButton(page, 'Destination:'));
+  await tapControl(getButton(page, 'Create a trip'));
+  await tapControl(getButton(page, 'Destination:'));
   await expect(page.getByRole('dialog').getByRole('textbox')).toBeFocused();
   await page.keyboard.type('San Francisco');
-  await tap(getButton(page, 'San Francisco California'));
-  await tap(getCalendarDay(page, 10));
-  await tap(getCalendarDay(page, 12));
-  await tap(getButton(page, 'Create trip'));
-  await tap(getButton(page, 'Plan my days'));
-  await tap(getAcceptButton(page));
+  await tapControl(getButton(page, 'San Francisco California'));
+  await tapControl(getCalendarDay(page, 10));
+  await tapControl(getCalendarDay(page, 12));
+  await tapControl(getButton(page, 'Create trip'));
+  await tapControl(getButton(page, 'Plan my days'));
+  await tapControl(getAcceptButton(page));
 
   await expect(page.getByText('3 days planned')).toBeVisible();
   expect(tapCount).toBeLessThanOrEqual(8);
