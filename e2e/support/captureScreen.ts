@@ -31,6 +31,8 @@ export async function captureScreen(page, name) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.waitForTimeout(SETTLE_MS);
+    // Styles follow the colour scheme at once, but icons only after React has rendered again.
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5_000 })));
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
   }
   expect.soft(await listSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
