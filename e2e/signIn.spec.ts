@@ -117,6 +117,24 @@ test('changing the password of an old session asks for the current one first', a
   expect(await requestPasswordSignIn({ ...member, password: NEW_PASSWORD })).toHaveProperty('idToken');
 });
 
+test('changing the password signs out another phone at once, and not this one', async ({ page, browser }) => {
+  const member = await createMember();
+  const otherPage = await browser.newPage();
+  await openAsMember(otherPage, member, '/profile');
+  await expectProfile(otherPage, member.displayName);
+  // auth_time counts whole seconds.
+  await otherPage.waitForTimeout(1_000);
+
+  await openAsMember(page, member, '/profile');
+  await tapButton(page, 'Change password');
+  await saveNewPassword(page);
+  await expect(otherPage.getByRole('button', { name: 'Look around as a guest' })).toBeVisible();
+  await otherPage.close();
+
+  await backend.firestore.doc(`users/${member.id}`).update({ displayName: 'Still Here' });
+  await expectProfile(page, 'Still Here');
+});
+
 test('a link ends the password and session of whoever registered the address unverified', async ({
   page,
   browser,

@@ -26,6 +26,7 @@ const CALLABLES_BY_LEVEL = {
     'exportAccountData',
     'registerPushToken',
     'resetProfile',
+    'revokeOlderSessions',
     'setBlock',
     'setDisplayName',
   ],

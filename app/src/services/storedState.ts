@@ -74,8 +74,8 @@ export function useStoredState<Value>(definition: StoredStateDefinition<Value>):
   return { value: loadedValue ?? defaultValue, isLoaded, setValue, updateValue, resetValue };
 }
 
-/** Deletes everything that is stored for `userId`, on disk and in memory. */
-export async function clearUserStorage(userId: string): Promise<void> {
+/** Deletes everything that is stored for `userId`, or for the guest when it is null, on disk and in memory. */
+export async function clearUserStorage(userId: string | null): Promise<void> {
   const prefix = getUserStorageKey(userId, '');
   await removeStoredValues(await listStorageKeys(prefix));
   const otherEntries = Object.entries(useLoadedValues.getState()).filter(([key]) => !key.startsWith(prefix));

@@ -7,6 +7,7 @@ import { ensureUser } from './ensureUser';
 import { redeemSignInLink } from './redeemSignInLink';
 import { requestSignInLink } from './requestSignInLink';
 import { resetProfile } from './resetProfile';
+import { revokeOlderSessions } from './revokeOlderSessions';
 import { setDisplayName } from './setDisplayName';
 import { serveSignInLinkPage, SIGN_IN_LINK_PAGE_NAME } from './signInLinkPage';
 
@@ -15,6 +16,7 @@ export const accountFunctions: FunctionGroup = {
     requestSignInLink,
     redeemSignInLink,
     ensureUser,
+    revokeOlderSessions,
     setDisplayName,
     acceptRules,
     resetProfile,

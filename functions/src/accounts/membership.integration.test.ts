@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setUpTestBackend } from '../../test/testBackend';
 import { getUserReference } from '../core/users';
+import { authorizeUser } from '../core/guard';
 import { acceptRules } from './acceptRules';
 import { approveMember } from './approveMember';
 import { ensureUser } from './ensureUser';
@@ -8,6 +9,7 @@ import { grantModeratorRole } from './grantModeratorRole';
 import { getFamilyProfileReference, readDisplayNames, readFamilyProfile } from './profiles';
 import { RECENT_SIGN_IN_MS } from './recentSignIn';
 import { resetProfile } from './resetProfile';
+import { revokeOlderSessions } from './revokeOlderSessions';
 import { DISPLAY_NAME_LIMIT, setDisplayName } from './setDisplayName';
 
 const { auth, firestore, clock, dependencies, createUser, callOperation } = setUpTestBackend();
@@ -40,7 +42,9 @@ describe('ensureUser', () => {
   });
 
   test('does not recreate a deleted account', async () => {
-    await expect(callOperation({ id: 'deleted' }, ensureUser, {})).rejects.toMatchObject({ reason: 'not_found' });
+    await expect(callOperation({ id: 'deleted' }, ensureUser, {})).rejects.toMatchObject({
+      reason: 'not_found',
+    });
   });
 });
 
@@ -48,7 +52,9 @@ describe('setDisplayName', () => {
   test('publishes only the name', async () => {
     const user = await createUser();
     await callOperation(user, setDisplayName, { displayName: ' Two  Wheels ' });
-    expect((await firestore.doc(`publicProfiles/${user.id}`).get()).data()).toEqual({ displayName: 'Two Wheels' });
+    expect((await firestore.doc(`publicProfiles/${user.id}`).get()).data()).toEqual({
+      displayName: 'Two Wheels',
+    });
   });
 
   test('refuses a suspended member', async () => {
@@ -63,7 +69,9 @@ describe('setDisplayName', () => {
     for (let count = 0; count < DISPLAY_NAME_LIMIT.maxCount; count++) {
       await callOperation(user, setDisplayName, { displayName: `Name ${count}` });
     }
-    await expect(callOperation(user, setDisplayName, { displayName: 'Ana' })).rejects.toMatchObject({ reason: 'rate_limited' });
+    await expect(callOperation(user, setDisplayName, { displayName: 'Ana' })).rejects.toMatchObject({
+      reason: 'rate_limited',
+    });
   });
 });
 
@@ -78,12 +86,16 @@ describe('acceptRules', () => {
     'refuses an unfinished setup: %j',
     async (fields) => {
       const user = await createAccount({ memberStatus: null, ...fields });
-      await expect(callOperation(user, acceptRules, {})).rejects.toMatchObject({ reason: 'setup_incomplete' });
+      await expect(callOperation(user, acceptRules, {})).rejects.toMatchObject({
+        reason: 'setup_incomplete',
+      });
     },
   );
 
   test.each(['active', 'suspended'])('keeps the status %s', async (memberStatus) => {
-    expect(await callOperation(await createAccount({ memberStatus }), acceptRules, {})).toMatchObject({ memberStatus });
+    expect(await callOperation(await createAccount({ memberStatus }), acceptRules, {})).toMatchObject({
+      memberStatus,
+    });
   });
 });
 
@@ -120,7 +132,10 @@ describe('resetProfile', () => {
     await callOperation(user, setDisplayName, { displayName: 'Stranger' });
     await firestore.doc(`users/${user.id}/savedPlaces/park`).set({ savedAt: 1 });
 
-    expect(await callOperation(user, resetProfile, {})).toMatchObject({ displayName: null, memberStatus: null });
+    expect(await callOperation(user, resetProfile, {})).toMatchObject({
+      displayName: null,
+      memberStatus: null,
+    });
     expect(await readFamilyProfile(firestore, user.id)).toBeNull();
     expect((await readDisplayNames(firestore, [user.id])).size).toBe(0);
     expect((await firestore.collection(`users/${user.id}/savedPlaces`).get()).size).toBe(0);
@@ -135,7 +150,9 @@ describe('resetProfile', () => {
   test('needs a recent sign-in', async () => {
     const { id } = await createUser({ memberStatus: 'pending' });
     const identity = { userId: id, signedInAt: clock.now() - RECENT_SIGN_IN_MS - 1 };
-    await expect(resetProfile.execute(dependencies, identity, {})).rejects.toMatchObject({ reason: 'recent_sign_in_required' });
+    await expect(resetProfile.execute(dependencies, identity, {})).rejects.toMatchObject({
+      reason: 'recent_sign_in_required',
+    });
   });
 });
 
@@ -153,5 +170,36 @@ describe('grantModeratorRole', () => {
   ])('refuses with %s', async (reason, fields) => {
     const { email } = await createAccount(fields);
     await expect(grantModeratorRole(dependencies, email)).rejects.toMatchObject({ reason });
+  });
+});
+
+describe('revokeOlderSessions', () => {
+  function createIdentity(user, ageMs) {
+    return { userId: user.id, signedInAt: dependencies.clock.now() - ageMs };
+  }
+
+  async function createUserAndRevoke() {
+    const user = await createUser();
+    await revokeOlderSessions.execute(dependencies, createIdentity(user, 1_000), {});
+    return user;
+  }
+
+  test('refuses a session that signed in before the caller’s', async () => {
+    const identity = createIdentity(await createUserAndRevoke(), 2_000);
+    await expect(authorizeUser(firestore, identity, 'account')).rejects.toMatchObject({
+      reason: 'session_expired',
+    });
+  });
+
+  test('keeps the caller’s session', async () => {
+    const identity = createIdentity(await createUserAndRevoke(), 1_000);
+    await expect(authorizeUser(firestore, identity, 'account')).resolves.toBeDefined();
+  });
+
+  test('needs a recent sign-in', async () => {
+    const identity = createIdentity(await createUser(), RECENT_SIGN_IN_MS + 1);
+    await expect(revokeOlderSessions.execute(dependencies, identity, {})).rejects.toMatchObject({
+      reason: 'recent_sign_in_required',
+    });
   });
 });

@@ -5,8 +5,8 @@ import type { Dependencies } from '../core/dependencies';
 import { definePublicOperation } from '../core/operation';
 import { findAuthAccount } from './authAccounts';
 import { createUserIfMissing } from './ensureUser';
+import { advanceSessionCutoff } from './sessionCutoff';
 import { consumeSignInLink, generateSecret } from './signInLinks';
-import { updateUser } from './updateUser';
 
 /** Locks out whoever registered an address without proving that it is theirs. */
 async function revokePasswordAndSessions(
@@ -18,10 +18,7 @@ async function revokePasswordAndSessions(
   // auth_time counts whole seconds. The cut-off is the next second, so that it also covers a password
   // sign-in during this one, and the caller's new session must not start before it.
   const sessionsValidAfter = (Math.floor(clock.now() / SECOND_MS) + 1) * SECOND_MS;
-  await updateUser(firestore, userId, async (user) => ({
-    // A requested deletion has set a later cut-off, which must stay.
-    sessionsValidAfter: Math.max(user.sessionsValidAfter, sessionsValidAfter),
-  }));
+  await advanceSessionCutoff(firestore, userId, sessionsValidAfter);
   await sleep(Math.max(0, sessionsValidAfter - clock.now()));
   await auth.revokeRefreshTokens(userId);
 }

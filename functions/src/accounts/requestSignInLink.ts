@@ -3,12 +3,17 @@ import {
   SIGN_IN_LINK_LIFETIME_MINUTES,
   type SignInLinkPurpose,
 } from '@kinroam/domain/accounts';
+import { HOUR_MS } from '@kinroam/domain/time';
 import { SMTP_URL_SECRET } from '../core/dependencies';
 import { definePublicOperation } from '../core/operation';
+import type { RequestLimit } from '../core/requestThrottle';
 import type { LinkMail } from '../mail/linkMail';
 import { sendMail } from '../mail/sendMail';
 import { SIGN_IN_LINK_PAGE_NAME } from './signInLinkPage';
 import { createSignInLink } from './signInLinks';
+
+/** Stops one caller from mailing many recipients. Parents behind one carrier address share it. */
+const CLIENT_ADDRESS_LIMIT: RequestLimit = { maxCount: 100, windowMs: HOUR_MS };
 
 const MAIL_TEXT: Record<SignInLinkPurpose, Omit<LinkMail, 'url' | 'footnote'>> = {
   sign_in: {
@@ -47,5 +52,5 @@ export const requestSignInLink = definePublicOperation(
     await sendMail(settings, email, { ...MAIL_TEXT[purpose], url, footnote: FOOTNOTE });
     return {};
   },
-  { secrets: [SMTP_URL_SECRET] },
+  { secrets: [SMTP_URL_SECRET], maxInstances: 2, clientAddressLimit: CLIENT_ADDRESS_LIMIT },
 );

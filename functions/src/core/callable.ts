@@ -35,7 +35,7 @@ export function createCallable(
   operation: Operation,
   dependencies: Dependencies,
 ): CallableFunction<unknown, Promise<unknown>> {
-  const throttleRequest = createRequestThrottle(dependencies.clock);
+  const throttleRequest = createRequestThrottle(dependencies.clock, operation.clientAddressLimit);
   return onCall<unknown>({ ...DEFAULT_RUNTIME_OPTIONS, ...operation.runtimeOptions }, async (request) => {
     const identity = request.auth ? toIdentity(request.auth.token) : null;
     try {

@@ -4,6 +4,7 @@ import type { CallableOptions } from 'firebase-functions/https';
 import { z } from 'zod';
 import type { Dependencies } from './dependencies';
 import { authorizeUser, requireIdentity, type Identity } from './guard';
+import type { RequestLimit } from './requestThrottle';
 import { toWellFormedText } from './wellFormedText';
 
 export type RuntimeOptions = Pick<
@@ -15,6 +16,8 @@ export type RuntimeOptions = Pick<
 export interface Operation<C extends Contract = Contract> {
   contract: C;
   runtimeOptions: RuntimeOptions;
+  /** Per IP address and instance, in addition to the limit that every callable has. */
+  clientAddressLimit?: RequestLimit;
   execute(dependencies: Dependencies, identity: Identity | null, data: unknown): Promise<ResponseOf<C>>;
 }
 
@@ -46,11 +49,12 @@ function parseRequest<C extends Contract>(contract: C, data: unknown): RequestOf
 export function definePublicOperation<C extends Contract<'public'>>(
   contract: C,
   handleRequest: Handler<C, PublicContext>,
-  runtimeOptions: RuntimeOptions = {},
+  { clientAddressLimit, ...runtimeOptions }: RuntimeOptions & Pick<Operation, 'clientAddressLimit'> = {},
 ): Operation<C> {
   return {
     contract,
     runtimeOptions,
+    clientAddressLimit,
     execute: async (dependencies, identity, data) =>
       handleRequest({ ...dependencies, identity }, parseRequest(contract, data)),
   };

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newPasswordSchema } from '@kinroam/domain/accounts';
 import { useMutation } from '@tanstack/react-query';
-import { updatePassword } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,26 +11,24 @@ import { FormTextField } from '../../components/FormTextField';
 import { showNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../services/services';
+import { changePassword } from './changePassword';
 import { getNewPasswordFieldProps } from './credentialFields';
 import { FormIntroduction } from './FormIntroduction';
-import { getSignedInAccount } from './getSignedInAccount';
 import { ReauthenticationSheet } from './ReauthenticationSheet';
-import { runFirebaseRequest } from './runFirebaseRequest';
 import { useSignInNavigation } from './useSignInNavigation';
 
 const formSchema = z.object({ password: newPasswordSchema });
 
 export function NewPasswordScreen(): ReactElement {
   const { t } = useTranslation();
-  const { auth } = useServices();
+  const services = useServices();
   const { leaveSignIn } = useSignInNavigation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
   const passwordChange = useMutation({
-    mutationFn: async (password: string) =>
-      runFirebaseRequest(updatePassword(await getSignedInAccount(auth), password)),
+    mutationFn: (password: string) => changePassword(services, password),
     onSuccess: () => {
       showNotice({ message: t('auth.newPassword.saved') });
       leaveSignIn();

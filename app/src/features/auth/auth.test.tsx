@@ -20,7 +20,7 @@ import { AccessSheet } from './AccessSheet';
 import { useAccessPromptStore } from './accessPromptStore';
 import { FIREBASE_REQUEST_TIMEOUT_MS } from './runFirebaseRequest';
 import { authScreens } from './screens';
-import { changeSessionUser, storeUser, useSessionStore } from './sessionStore';
+import { changeSessionUser, signOutUser, storeUser, useSessionStore } from './sessionStore';
 import { SignInScreen } from './SignInScreen';
 import { useGatedAction } from './useGatedAction';
 import { useUserDocumentSync } from './useUserDocumentSync';
@@ -176,4 +176,13 @@ describe('after a session has expired', () => {
     await changeSessionUser(nextUserId);
     expect(await readStoredValue(QUEUE_KEY, z.string())).toBe(expectedValue);
   });
+});
+
+test('sign-out deletes what the user stored as a guest before signing in', async () => {
+  const searchesKey = getUserStorageKey(null, 'searches');
+  await changeSessionUser('ana');
+  await writeStoredValue(searchesKey, 'Home street');
+  await signOutUser({});
+  await changeSessionUser(null);
+  expect(await readStoredValue(searchesKey, z.string())).toBeNull();
 });

@@ -61,7 +61,11 @@ export async function changeSessionUser(userId: string | null): Promise<void> {
   useCurrentUserStore.setState({ userId });
 
   const retainedUserId = isSignOutRequested ? userId : (userId ?? lastUserId);
-  if (lastUserId !== null && lastUserId !== retainedUserId) await clearUserStorage(lastUserId);
+  if (lastUserId !== null && lastUserId !== retainedUserId) {
+    await clearUserStorage(lastUserId);
+    // The guest's values are this user's too: their searches, position and e-mail address before signing in.
+    await clearUserStorage(null);
+  }
   await storeSession({ lastUserId: retainedUserId, isSignedIn: userId !== null });
 }
 

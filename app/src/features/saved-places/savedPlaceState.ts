@@ -3,7 +3,7 @@ import {
   savedPlaceSchema,
   type SavedPlace,
   type SavedPlaceEdit,
-} from '@kinroam/domain/savedPlaces';
+} from '@kinroam/domain/saved-places';
 import { z } from 'zod';
 import type { StoredStateDefinition } from '../../services/storedState';
 

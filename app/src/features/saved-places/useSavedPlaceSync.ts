@@ -1,4 +1,5 @@
-import { applySavedPlaceEdits, savedPlaceSchema, type SavedPlaceEdit } from '@kinroam/domain/savedPlaces';
+import { ensureUserContract } from '@kinroam/domain/accounts';
+import { applySavedPlaceEdits, savedPlaceSchema, type SavedPlaceEdit } from '@kinroam/domain/saved-places';
 import {
   collection,
   deleteDoc,
@@ -11,7 +12,8 @@ import {
 import { t } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 import { showNotice } from '../../components/Notice';
-import { useServices } from '../../services/services';
+import { useIsOnline } from '../../services/connectivity';
+import { useServices, type Services } from '../../services/services';
 import { useStoredState } from '../../services/storedState';
 import { useReportUnsyncedEdits } from '../auth/unsyncedEdits';
 import { useSession } from '../auth/useSession';
@@ -21,18 +23,24 @@ function getSavedPlacesCollection(firestore: Firestore, userId: string): Collect
   return collection(firestore, 'users', userId, 'savedPlaces');
 }
 
-/** Resolves to whether the server accepted the edit. Offline it stays pending, while the SDK retries. */
-function sendEdit(
-  firestore: Firestore,
+/**
+ * Resolves to whether the server accepted the edit. Offline it stays pending, while the SDK retries.
+ * Rejects when the session, rather than the edit, may have been refused.
+ */
+async function sendEdit(
+  { firestore, callFunction }: Services,
   userId: string,
   { placeId, savedPlace }: SavedPlaceEdit,
 ): Promise<boolean> {
   const reference = doc(getSavedPlacesCollection(firestore, userId), placeId);
-  const write = savedPlace === null ? deleteDoc(reference) : setDoc(reference, savedPlace);
-  return write.then(
-    () => true,
-    () => false,
-  );
+  try {
+    await (savedPlace === null ? deleteDoc(reference) : setDoc(reference, savedPlace));
+    return true;
+  } catch {
+    // The rules give a revoked session the same error as an invalid edit.
+    await callFunction(ensureUserContract, {});
+    return false;
+  }
 }
 
 function useSavedPlaceDownload(userId: string | undefined): void {
@@ -53,9 +61,10 @@ function useSavedPlaceDownload(userId: string | undefined): void {
   }, [firestore, userId, setSyncedPlaces]);
 }
 
-/** Sends the queued edits one at a time. An edit stays in storage until the server has answered. */
+/** Sends the queued edits one at a time. An edit stays in storage until the server has accepted or refused it. */
 function useSavedPlaceUpload(userId: string | undefined): void {
-  const { firestore } = useServices();
+  const services = useServices();
+  const isOnline = useIsOnline();
   const { updateValue: updateSyncedPlaces } = useStoredState(SYNCED_PLACES_STATE);
   const { value: edits, updateValue: updateEdits } = useStoredState(QUEUED_EDITS_STATE);
   const [nextEdit] = edits;
@@ -69,15 +78,15 @@ function useSavedPlaceUpload(userId: string | undefined): void {
   });
 
   useEffect(() => {
-    if (userId === undefined || nextEdit === undefined) return;
+    if (userId === undefined || nextEdit === undefined || !isOnline) return;
     let isCurrent = true;
-    void sendEdit(firestore, userId, nextEdit).then((isAccepted) => {
+    sendEdit(services, userId, nextEdit).then((isAccepted) => {
       if (isCurrent) settleEdit(nextEdit, isAccepted);
-    });
+    }, console.warn);
     return () => {
       isCurrent = false;
     };
-  }, [firestore, userId, nextEdit]);
+  }, [services, userId, nextEdit, isOnline]);
 }
 
 export function useSavedPlaceSync(): void {

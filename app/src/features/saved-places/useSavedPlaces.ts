@@ -6,7 +6,7 @@ import {
   MAX_SAVED_PLACE_COUNT,
   type SavedPlace,
   type SavedPlaceEdit,
-} from '@kinroam/domain/savedPlaces';
+} from '@kinroam/domain/saved-places';
 import { useMemo } from 'react';
 import { useUserId } from '../../services/currentUser';
 import { useStoredState } from '../../services/storedState';

@@ -68,7 +68,7 @@ export const auth = {
   },
   newPassword: {
     title: 'Choose a new password',
-    introduction: 'Your other phones will be signed out within the hour.',
+    introduction: 'Your other phones will be signed out.',
     submit: 'Save password',
     saved: 'Password saved',
   },

@@ -32,6 +32,14 @@ export const ensureUserContract = defineContract({
   response: userSchema,
 });
 
+/** Refuses, from now on, every session that signed in before the caller's. */
+export const revokeOlderSessionsContract = defineContract({
+  name: 'revokeOlderSessions',
+  access: 'account',
+  request: emptyPayloadSchema,
+  response: emptyPayloadSchema,
+});
+
 export const setDisplayNameContract = defineContract({
   name: 'setDisplayName',
   access: 'account',

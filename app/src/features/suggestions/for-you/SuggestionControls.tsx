@@ -17,7 +17,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { CATEGORY_ICONS } from '../../../components/vocabularyIcons';
 import { useNearestCity } from '../../search/useNearestCity';
-import { RadioChips } from '../RadioChips';
+import { ScrollingRadioGroup } from '../ScrollingRadioGroup';
 import { useSuggestionSettings } from './useSuggestionSettings';
 
 interface SuggestionControlsProps {
@@ -68,7 +68,7 @@ export function SuggestionControls(props: SuggestionControlsProps): ReactElement
         onChange={(nextMode) => updateSettings({ mode: nextMode })}
         getLabel={(option) => t(`suggestions.modes.${option}`)}
       />
-      <RadioChips label={t('suggestions.categoryLabel')}>
+      <ScrollingRadioGroup label={t('suggestions.categoryLabel')}>
         {options.map(({ value, ...chipProps }) => (
           <Chip
             key={value}
@@ -78,7 +78,7 @@ export function SuggestionControls(props: SuggestionControlsProps): ReactElement
             onPress={() => onSelectionChange(value)}
           />
         ))}
-      </RadioChips>
+      </ScrollingRadioGroup>
     </View>
   );
 }

@@ -15,7 +15,7 @@ import { AMENITY_ICONS, CATEGORY_ICONS } from '../../../components/vocabularyIco
 import { useRouteParams } from '../../../navigation/routes';
 import { useDebouncedValue } from '../../../services/useDebouncedValue';
 import { useDevicePosition } from '../../../services/useDevicePosition';
-import { RadioChips } from '../RadioChips';
+import { ScrollingRadioGroup } from '../ScrollingRadioGroup';
 import { FacilityList, FacilityListSkeleton } from './FacilityList';
 
 /** After this long without a fix, the search starts from the first of the route's locations. */
@@ -63,7 +63,7 @@ export function NeedItNowScreen(): ReactElement {
         <Text variant="captionStrong" tone="secondary">
           {t('suggestions.facilities.originLabel')}
         </Text>
-        <RadioChips label={t('suggestions.facilities.originLabel')}>
+        <ScrollingRadioGroup label={t('suggestions.facilities.originLabel')}>
           <Chip
             role="radio"
             icon={LocateFixed}
@@ -81,7 +81,7 @@ export function NeedItNowScreen(): ReactElement {
               onPress={() => setLocationIndex(index)}
             />
           ))}
-        </RadioChips>
+        </ScrollingRadioGroup>
       </View>
       {isWaiting ? (
         <FacilityListSkeleton />

@@ -7,7 +7,11 @@ function createSave(placeId, savedAt) {
 
 const editsArbitrary = fc
   .array(fc.tuple(fc.constantFrom('a', 'b', 'c'), fc.boolean()))
-  .map((edits) => edits.map(([placeId, isSave], index) => (isSave ? createSave(placeId, index) : { placeId, savedPlace: null })));
+  .map((edits) =>
+    edits.map(([placeId, isSave], index) =>
+      isSave ? createSave(placeId, index) : { placeId, savedPlace: null },
+    ),
+  );
 
 test('the most recently saved place comes first', () => {
   const savedPlaces = applySavedPlaceEdits([createSave('a', 1).savedPlace], [createSave('b', 2)]);
@@ -15,7 +19,9 @@ test('the most recently saved place comes first', () => {
 });
 
 test('a removal hides a place that the server still has', () => {
-  expect(applySavedPlaceEdits([createSave('a', 1).savedPlace], [{ placeId: 'a', savedPlace: null }])).toEqual([]);
+  expect(applySavedPlaceEdits([createSave('a', 1).savedPlace], [{ placeId: 'a', savedPlace: null }])).toEqual(
+    [],
+  );
 });
 
 test('the compacted queue has the same effect as every edit in order', () => {

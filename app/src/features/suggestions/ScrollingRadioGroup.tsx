@@ -3,7 +3,13 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 /** One scrolling line of chips whose role is `radio`. */
-export function RadioChips({ label, children }: { label: string; children: ReactNode }): ReactElement {
+export function ScrollingRadioGroup({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.line}>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
