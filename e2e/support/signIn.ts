@@ -17,6 +17,8 @@ export async function fillCredentials(page, { email, password }) {
 export async function signInWithPassword(page, credentials) {
   await tapButton(page, 'Sign in');
   await expectHeading(page, 'Welcome back');
+  // A sheet that led here has its own "Sign in" until it has slid away.
+  await expect(page.getByRole('dialog')).toBeHidden();
   await fillCredentials(page, credentials);
   await tapButton(page, 'Sign in');
 }
