@@ -7,6 +7,7 @@ import { getFamilyProfileReference } from '@kinroam/functions/accounts/profiles'
 import { setDisplayName } from '@kinroam/functions/accounts/setDisplayName';
 import type { Dependencies } from '@kinroam/functions/core/dependencies';
 import { executeAs } from '@kinroam/functions/core/executeAs';
+import { backdateClock } from './backdateClock';
 
 export const TEST_PASSWORD = 'playground';
 
@@ -21,10 +22,9 @@ export interface MemberDescription {
 
 /** Takes a verified account through Family setup to `pending`. Repeating it changes nothing. */
 export async function registerMember(dependencies: Dependencies, member: MemberDescription): Promise<void> {
-  const { auth, firestore, clock } = dependencies;
+  const { auth, firestore } = dependencies;
   const { id, email, displayName, accountAgeDays, home, children } = member;
-  const joinedAt = clock.now() - accountAgeDays * DAY_MS;
-  const backdatedDependencies = { ...dependencies, clock: { now: () => joinedAt } };
+  const backdatedDependencies = backdateClock(dependencies, accountAgeDays * DAY_MS);
 
   if ((await findAuthAccount(auth, { uid: id })) === null) {
     await auth.createUser({ uid: id, email, password: TEST_PASSWORD, emailVerified: true });

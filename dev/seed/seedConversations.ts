@@ -5,6 +5,7 @@ import { openDirectConversation } from '@kinroam/functions/chat/openDirectConver
 import { sendMessage } from '@kinroam/functions/chat/sendMessage';
 import type { Dependencies } from '@kinroam/functions/core/dependencies';
 import { executeAs } from '@kinroam/functions/core/executeAs';
+import { backdateClock } from './backdateClock';
 import { MAIN_MEMBER } from './members';
 
 // Invented, model-written conversations.
@@ -35,11 +36,6 @@ const GROUP_MESSAGES: SeedMessage[] = [
 const REQUEST_MESSAGES: SeedMessage[] = [
   [QUIET, 1, 'Hi! I saw you went to the aquarium. Was the first hour really calm? We need a quiet start.'],
 ];
-
-function backdateClock(dependencies: Dependencies, ageMs: number): Dependencies {
-  const now = dependencies.clock.now() - ageMs;
-  return { ...dependencies, clock: { now: () => now } };
-}
 
 async function sendMessages(
   dependencies: Dependencies,

@@ -6,6 +6,7 @@ import { setReaction } from '@kinroam/functions/community/setReaction';
 import type { Dependencies } from '@kinroam/functions/core/dependencies';
 import { executeAs } from '@kinroam/functions/core/executeAs';
 import path from 'node:path';
+import { backdateClock } from './backdateClock';
 import { listCityPlaces } from './listCityPlaces';
 import { ESTABLISHED_MEMBERS, MAIN_MEMBER } from './members';
 import { POSTS, type PostDescription } from './postTexts';
@@ -13,25 +14,21 @@ import { uploadSeedPhoto } from './uploadSeedPhoto';
 
 const COMMENT_INTERVAL_MS = 25 * MINUTE_MS;
 
-function withClockAt(dependencies: Dependencies, time: number): Dependencies {
-  return { ...dependencies, clock: { now: () => time } };
-}
-
 async function seedPost(
   dependencies: Dependencies,
   { author, ageHours, groupId, text, comments = [] }: PostDescription,
   { postId, placeId, filePaths }: { postId: string; placeId: string | null; filePaths: string[] },
 ): Promise<void> {
   const authorId = `seed-${author}`;
-  const postedAt = dependencies.clock.now() - ageHours * HOUR_MS;
-  const postDependencies = withClockAt(dependencies, postedAt);
+  const ageMs = ageHours * HOUR_MS;
+  const postDependencies = backdateClock(dependencies, ageMs);
   const photoIds: string[] = [];
   for (const filePath of filePaths)
     photoIds.push(await uploadSeedPhoto(postDependencies, authorId, filePath));
   await executeAs(postDependencies, authorId, savePost, { postId, text, groupId, placeId, photoIds });
 
   for (const [index, [commenter, commentText]] of comments.entries()) {
-    const commentDependencies = withClockAt(dependencies, postedAt + (index + 1) * COMMENT_INTERVAL_MS);
+    const commentDependencies = backdateClock(dependencies, ageMs - (index + 1) * COMMENT_INTERVAL_MS);
     const request = { postId, commentId: `${postId}-comment-${index}`, text: commentText };
     await executeAs(commentDependencies, `seed-${commenter}`, saveComment, request);
   }

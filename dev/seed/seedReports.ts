@@ -8,6 +8,7 @@ import type { Dependencies } from '@kinroam/functions/core/dependencies';
 import { executeAs } from '@kinroam/functions/core/executeAs';
 import { createReport } from '@kinroam/functions/moderation/createReport';
 import { proposePlace } from '@kinroam/functions/reviews/proposePlace';
+import { backdateClock } from './backdateClock';
 import { MODERATOR } from './members';
 import { registerMember } from './registerMember';
 
@@ -46,10 +47,6 @@ const REPORTED_MESSAGES = [
   'Nothing to say?',
 ];
 
-function backdateBy({ clock, ...dependencies }: Dependencies, ageHours: number): Dependencies {
-  return { ...dependencies, clock: { now: () => clock.now() - ageHours * HOUR_MS } };
-}
-
 async function addApprovedMember(
   dependencies: Dependencies,
   id: string,
@@ -59,7 +56,9 @@ async function addApprovedMember(
   const email = `${id.replace('seed-', '')}@kinroam.test`;
   const children = [{ ageBand: '6-9' as const, interests: [], needs: [] }];
   await registerMember(dependencies, { id, email, displayName, accountAgeDays, home: null, children });
-  await executeAs(backdateBy(dependencies, accountAgeDays * 23), MODERATOR.id, approveMember, { userId: id });
+  await executeAs(backdateClock(dependencies, accountAgeDays * 23 * HOUR_MS), MODERATOR.id, approveMember, {
+    userId: id,
+  });
 }
 
 function createPost(
@@ -83,7 +82,7 @@ async function fileReports(
   reports: SeedReport[],
 ): Promise<void> {
   for (const [index, [reporterId, reason, detail]] of reports.entries()) {
-    const reporter = backdateBy(dependencies, reports.length - index);
+    const reporter = backdateClock(dependencies, (reports.length - index) * HOUR_MS);
     await executeAs(reporter, reporterId, createReport, { target, reason, detail });
   }
 }
@@ -93,26 +92,24 @@ async function seedReportedMessage(dependencies: Dependencies): Promise<void> {
   const { conversationId } = await executeAs(dependencies, CRITIC, openDirectConversation, { peerId });
   for (const [index, text] of REPORTED_MESSAGES.entries()) {
     const request = { conversationId, messageId: `seed-reported-${index}`, text };
-    await executeAs(backdateBy(dependencies, 9 - index), CRITIC, sendMessage, request);
+    await executeAs(backdateClock(dependencies, (9 - index) * HOUR_MS), CRITIC, sendMessage, request);
   }
   const target = { type: 'message', id: 'seed-reported-1', parentId: conversationId } as const;
   await fileReports(dependencies, target, [[peerId, 'harassment', 'I have never spoken to this person.']]);
 }
 
-export async function seedReports(
-  dependencies: Dependencies,
-): Promise<void> {
+export async function seedReports(dependencies: Dependencies): Promise<void> {
   await addApprovedMember(dependencies, SELLER, 'Deals 4 Families', 3);
   await addApprovedMember(dependencies, CRITIC, 'Straight Talker', 60);
 
   for (const [index, { authorId, ageHours, text, reports }] of REPORTED_POSTS.entries()) {
     const postId = `seed-reported-post-${index}`;
-    await createPost(backdateBy(dependencies, ageHours), authorId, postId, text);
+    await createPost(backdateClock(dependencies, ageHours * HOUR_MS), authorId, postId, text);
     await fileReports(dependencies, { type: 'post', id: postId, parentId: null }, reports);
   }
-  await createPost(backdateBy(dependencies, 5), SELLER, 'seed-held-post', HELD_POST_TEXT);
+  await createPost(backdateClock(dependencies, 5 * HOUR_MS), SELLER, 'seed-held-post', HELD_POST_TEXT);
   await seedReportedMessage(dependencies);
-  await executeAs(backdateBy(dependencies, 26), 'seed-chapter', proposePlace, {
+  await executeAs(backdateClock(dependencies, 26 * HOUR_MS), 'seed-chapter', proposePlace, {
     placeId: '5eed0000-0000-4000-8000-0000000000a1',
     name: 'Story Corner at the Community Garden',
     category: 'library',

@@ -7,6 +7,7 @@ import type { PlaceRow } from '@kinroam/functions/places/placeIndex/placeRow';
 import { refreshPlaceCover } from '@kinroam/functions/reviews/placeCovers';
 import { saveReview } from '@kinroam/functions/reviews/saveReview';
 import path from 'node:path';
+import { backdateClock } from './backdateClock';
 import { listCityPlaces } from './listCityPlaces';
 import { ESTABLISHED_MEMBERS, MAIN_MEMBER } from './members';
 import type { MemberDescription } from './registerMember';
@@ -86,8 +87,7 @@ async function postReview(
   { placeId, author, score, text, amenities, ageDays, photoName }: PlannedReview,
   index: number,
 ): Promise<void> {
-  const postedAt = dependencies.clock.now() - ageDays * DAY_MS;
-  const backdatedDependencies = { ...dependencies, clock: { now: () => postedAt } };
+  const backdatedDependencies = backdateClock(dependencies, ageDays * DAY_MS);
   const photoPaths =
     placeDataDirectory && photoName ? [path.join(placeDataDirectory, 'photos/playgrounds', photoName)] : [];
 
