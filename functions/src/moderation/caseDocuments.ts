@@ -29,6 +29,7 @@ export interface ModerationCase {
   /** The photos of the target that a `child_privacy` report has hidden. */
   hiddenPhotoIds: string[];
   openedAt: number;
+  /** The start of the retention period. `purgeEvidence` restarts it for a case that it keeps open. */
   lastReportedAt: number;
 }
 

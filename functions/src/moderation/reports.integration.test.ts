@@ -123,6 +123,16 @@ describe('a child privacy report', () => {
     expect(await isPhotoServed(photo)).toBe(true);
   });
 
+  test('from the same reporter hides a photo that an edit has added', async () => {
+    const [author, reporter] = [await createUser(), await createUser()];
+    const post = await writePost(author, { photoIds: [(await uploadDraft(author)).id] });
+    await fileReport(post, 'child_privacy', reporter);
+    const addedPhoto = await uploadDraft(author);
+    await writePost(author, { postId: post.id, photoIds: [addedPhoto.id] });
+    await fileReport(post, 'child_privacy', reporter);
+    expect(await isPhotoServed(addedPhoto, reporter)).toBe(false);
+  });
+
   test('hides a restored photo again only when it comes from a new reporter', async () => {
     const [{ photo }, reporter] = [await createReviewWithPhoto(), await createUser()];
     await fileReport(photo, 'child_privacy', reporter);
@@ -207,5 +217,28 @@ describe('evidence', () => {
     clock.advanceBy(1);
     await purgeEvidence(dependencies);
     expect(await countEvidence()).toBe(0);
+  });
+
+  test('of an undecided case that hides content is replaced, and the case can still be dismissed', async () => {
+    const author = await createUser();
+    const post = await writePost(author, { text: 'As reported' });
+    await fileThreeReports(post);
+    await writePost(author, { postId: post.id, text: 'Tidied up' });
+    clock.advanceBy(EVIDENCE_RETENTION_MS);
+    await purgeEvidence(dependencies);
+    expect(await readCase(post)).toMatchObject({ snapshot: { text: 'Tidied up' }, reports: [] });
+
+    await decideTarget(post, 'dismiss');
+    expect((await readTarget(post)).status).toBe('visible');
+  });
+
+  test('of an undecided case is purged when the hidden content has been deleted', async () => {
+    const author = await createUser();
+    const post = await writePost(author);
+    await fileThreeReports(post);
+    await callOperation(author, deletePost, { postId: post.id });
+    clock.advanceBy(EVIDENCE_RETENTION_MS);
+    await purgeEvidence(dependencies);
+    await expect(readCase(post)).rejects.toMatchObject({ reason: 'not_found' });
   });
 });

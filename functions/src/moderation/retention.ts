@@ -1,8 +1,9 @@
 import { EVIDENCE_RETENTION_MS } from '@kinroam/domain/moderation';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../core/dependencies';
 import { drainQueryInTransactions } from '../core/drainQuery';
-import { getCasesCollection, getReportsCollection } from './caseDocuments';
+import { getCasesCollection, getReportsCollection, type ModerationCase } from './caseDocuments';
+import { loadTarget } from './targets/loadTarget';
 
 /** Removes `userId` from the reports that they filed, which still count. Safe to repeat after an interruption. */
 export function anonymizeReports(firestore: Firestore, userId: string): Promise<void> {
@@ -12,8 +13,31 @@ export function anonymizeReports(firestore: Firestore, userId: string): Promise<
   );
 }
 
-/** Deletes expired reports, and the cases whose last report has expired, whether decided or not. */
-export async function purgeEvidence({ firestore, clock }: Dependencies): Promise<void> {
+/** An open case that hides existing content stays in the queue, with the current content as its only evidence. */
+async function expireCase(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  expiredCase: ModerationCase,
+): Promise<void> {
+  const { id, target, state, isAutoHidden, hiddenPhotoIds } = expiredCase;
+  const reference = getCasesCollection(dependencies.firestore).doc(id);
+  const isHidingContent = state === 'open' && (isAutoHidden || hiddenPhotoIds.length > 0);
+  const content = isHidingContent ? await loadTarget(dependencies, transaction, target) : null;
+  if (content === null) {
+    transaction.delete(reference);
+    return;
+  }
+  transaction.set(reference, {
+    ...expiredCase,
+    authorId: content.authorId,
+    evidence: { snapshot: content.snapshot, contextMessages: [] },
+    lastReportedAt: dependencies.clock.now(),
+  });
+}
+
+/** Deletes expired reports, and the evidence of the cases whose last report has expired. */
+export async function purgeEvidence(dependencies: Dependencies): Promise<void> {
+  const { firestore, clock } = dependencies;
   const cutoff = clock.now() - EVIDENCE_RETENTION_MS;
   // Each time is compared again in the transaction, because a new report reuses these documents.
   await drainQueryInTransactions(
@@ -22,6 +46,7 @@ export async function purgeEvidence({ firestore, clock }: Dependencies): Promise
   );
   await drainQueryInTransactions(
     getCasesCollection(firestore).where('lastReportedAt', '<=', cutoff),
-    (transaction, { lastReportedAt }, reference) => lastReportedAt <= cutoff && transaction.delete(reference),
+    (transaction, storedCase) =>
+      storedCase.lastReportedAt <= cutoff && expireCase(dependencies, transaction, storedCase),
   );
 }

@@ -3,9 +3,15 @@ import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithServices } from '../../../test/renderWithServices';
 import { signInTestUser } from '../../../test/signInTestUser';
+import { confirmAction } from '../../components/ConfirmDialog';
 import { CaseScreen } from './case/CaseScreen';
 import { ModerationQueueRow } from './ModerationQueueRow';
 import { QueueScreen } from './queue/QueueScreen';
+
+jest.mock('../../components/ConfirmDialog', () => ({
+  ...jest.requireActual('../../components/ConfirmDialog'),
+  confirmAction: jest.fn(async () => false),
+}));
 
 const snapshot = { text: 'Cheap tickets', photoIds: [], score: null, place: null, address: '' };
 const REPORTED_POST = {
@@ -67,6 +73,13 @@ test('a decision that timed out is repeated with the same id', async () => {
     await waitFor(() => expect(screen.getByLabelText('Dismiss')).toBeEnabled());
   }
   expect(decideCase.mock.calls[1]).toEqual(decideCase.mock.calls[0]);
+});
+
+test('releasing held content with a child privacy report asks first', async () => {
+  const current = { status: 'pending_review', snapshot };
+  await renderCase({ ...REPORTED_POST, current, reasons: ['child_privacy'], actions: ['release'] });
+  fireEvent.press(screen.getByLabelText('Release'));
+  expect(confirmAction).toHaveBeenCalledTimes(1);
 });
 
 test('a member with an unverified address cannot be approved', async () => {

@@ -17,9 +17,11 @@ export function isDuplicateReport(
   reason: ReportReason,
   contentVersion: ContentVersion,
 ): boolean {
-  if (reason === 'child_privacy' && earlierReport.reason !== 'child_privacy') return false;
+  const isEdited = contentVersion !== earlierReport.contentVersion;
+  // An edit can attach another copy of the photo that `earlierReport` hid.
+  if (reason === 'child_privacy' && (isEdited || earlierReport.reason !== 'child_privacy')) return false;
   if (earlierReport.state === 'open') return true;
-  return contentVersion !== null && contentVersion === earlierReport.contentVersion;
+  return contentVersion !== null && !isEdited;
 }
 
 interface AutoHideFacts {

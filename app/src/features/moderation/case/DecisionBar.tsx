@@ -24,7 +24,9 @@ export function DecisionBar({ detail }: { detail: CaseDetail }): ReactElement {
     selectedSanction !== null && detail.actions.includes(selectedSanction) ? selectedSanction : null;
 
   async function confirmChoice(choice: CaseChoice): Promise<boolean> {
-    if (choice !== 'dismiss' || !detail.reasons.includes('child_privacy')) return true;
+    // Releasing held content also dismisses its reports and restores the photos that they hid.
+    const isDismissal = choice === 'dismiss' || choice === 'release';
+    if (!isDismissal || !detail.reasons.includes('child_privacy')) return true;
     return confirmAction({
       title: t('moderation.case.privacyCheck.title'),
       message: t('moderation.case.privacyCheck.message'),
