@@ -1,4 +1,5 @@
 import { getMessagesCollection, getSummaryReference } from '@kinroam/functions/chat/conversationDocuments';
+import { getCasesCollection } from '@kinroam/functions/moderation/caseDocuments';
 import { getInboxCollection } from '@kinroam/functions/notifications/notifyUser';
 import { createMember, openAsMember } from './support/accounts';
 import {
@@ -78,6 +79,29 @@ test('a blocked member who writes in an existing thread causes no delivery, noti
   await sendMessageAs(friend, groupId, 'From a friend');
   await expect(getRow(page, 'From a friend')).toBeVisible();
   await expect(getRow(page, 'After the block')).toBeHidden();
+});
+
+test('a member reports a message in a request, and declines the request', async ({ page }) => {
+  const [member, stranger] = await Promise.all([createMember(), createMember()]);
+  const conversationId = await createRequest(stranger, member);
+  await sendMessageAs(stranger, conversationId, 'Cheap tickets here');
+  await openAsMember(page, member, '/messages');
+  await getRow(page, 'Cheap tickets here').click();
+  await expect(getButton(page, 'Decline')).toBeVisible();
+  await expect.poll(async () => (await getInboxCollection(backend.firestore, member.id).get()).size).toBe(0);
+
+  await getRow(page, 'Cheap tickets here').click();
+  await getButton(page, 'Report message').click();
+  await page.getByRole('radio', { name: /^Spam/ }).click();
+  await getButton(page, 'Send report').click();
+  const casesQuery = getCasesCollection(backend.firestore).where('authorId', '==', stranger.id);
+  await expect
+    .poll(async () => (await casesQuery.get()).docs.map((document) => document.get('target')))
+    .toMatchObject([{ type: 'message', parentId: conversationId }]);
+
+  await getButton(page, 'Decline').click();
+  await getButton(page.getByRole('alertdialog'), 'Decline request').click();
+  await expect(page.getByText('No messages yet')).toBeVisible();
 });
 
 test('a failed message survives a restart, and a retry sends it once', async ({ page }) => {

@@ -31,13 +31,14 @@ async function openAcceptedDirect() {
   return conversationId;
 }
 
-async function createAcceptedGroup() {
+async function createGroup(title = 'Picnic') {
   const conversationId = randomUUID();
-  await callOperation(sender, createGroupConversation, {
-    conversationId,
-    title: 'Picnic',
-    invitedIds: [recipient.id],
-  });
+  await callOperation(sender, createGroupConversation, { conversationId, title, invitedIds: [recipient.id] });
+  return conversationId;
+}
+
+async function createAcceptedGroup() {
+  const conversationId = await createGroup();
   await callOperation(recipient, acceptConversation, { conversationId });
   return conversationId;
 }
@@ -98,6 +99,20 @@ describe('requests', () => {
     await callOperation(recipient, acceptConversation, { conversationId });
     await sendText(conversationId);
     expect(await countMessages(conversationId)).toBe(4);
+  });
+
+  test('a declined request cannot be repeated as a group invitation', async () => {
+    await callOperation(recipient, leaveConversation, { conversationId: await openDirect() });
+    await expect(createGroup()).rejects.toMatchObject({ reason: 'invitee_request_pending' });
+  });
+
+  test.each(['Deals at example.com', 'Online casino'])('the group title "%s" is refused', async (title) => {
+    await expect(createGroup(title)).rejects.toMatchObject({ reason: 'group_title_not_allowed' });
+  });
+
+  test('a declined invitation leaves the inbox', async () => {
+    await callOperation(recipient, leaveConversation, { conversationId: await createGroup() });
+    expect((await getInboxCollection(firestore, recipient.id).get()).size).toBe(0);
   });
 
   test('a declined request cannot be sent again', async () => {

@@ -6,6 +6,7 @@ import type {
   Firestore,
   Transaction,
 } from 'firebase-admin/firestore';
+import { createHash } from 'node:crypto';
 import { getCollection } from '../core/collections';
 import type { MemberContext } from '../core/operation';
 import { getUserReference } from '../core/users';
@@ -14,6 +15,13 @@ export function getConversationsCollection(
   firestore: Firestore,
 ): CollectionReference<Conversation, Conversation> {
   return getCollection<Conversation>(firestore, 'conversations');
+}
+
+/** The same for either order of `memberIds`. */
+export function getDirectConversationId(memberIds: string[]): string {
+  return createHash('sha256')
+    .update([...memberIds].sort().join('/'))
+    .digest('hex');
 }
 
 export function getMessagesCollection(

@@ -1,9 +1,11 @@
 import {
+  getConversationNotificationId,
   leaveConversationContract,
   MAX_REQUEST_MESSAGE_COUNT,
   type Conversation,
 } from '@kinroam/domain/chat';
 import { defineMemberOperation } from '../core/operation';
+import { getInboxCollection } from '../notifications/notifyUser';
 import { getConversationsCollection, getSummaryReference } from './conversationDocuments';
 
 export function removeMember(conversation: Conversation, userId: string): Conversation {
@@ -28,6 +30,9 @@ export const leaveConversation = defineMemberOperation(
     const isEmpty = await firestore.runTransaction(async (transaction) => {
       const storedConversation = (await transaction.get(reference)).data();
       transaction.delete(getSummaryReference(firestore, user.id, conversationId));
+      transaction.delete(
+        getInboxCollection(firestore, user.id).doc(getConversationNotificationId(conversationId)),
+      );
       if (!storedConversation?.memberIds.includes(user.id)) return false;
 
       const conversation = applyDeparture(storedConversation, user.id);

@@ -1,4 +1,4 @@
-import type { Conversation } from '@kinroam/domain/chat';
+import { getConversationNotificationId, type Conversation } from '@kinroam/domain/chat';
 import type { MemberContext } from '../core/operation';
 import { notifyUser } from '../notifications/notifyUser';
 
@@ -11,7 +11,7 @@ export async function notifyRecipients(
   await Promise.all(
     recipientIds.map((recipientId) =>
       notifyUser(context, recipientId, {
-        id: `conversation-${conversation.id}`,
+        id: getConversationNotificationId(conversation.id),
         event: {
           type: conversation.pendingMemberIds.includes(recipientId) ? 'message_request' : 'message',
           actorId: context.user.id,

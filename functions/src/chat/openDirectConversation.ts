@@ -1,9 +1,8 @@
 import { openDirectConversationContract } from '@kinroam/domain/chat';
-import { createHash } from 'node:crypto';
 import { defineMemberOperation } from '../core/operation';
 import { checkDailyLimit } from '../safety/checkDailyLimit';
 import { acceptRequest } from './acceptConversation';
-import { getConversationsCollection } from './conversationDocuments';
+import { getConversationsCollection, getDirectConversationId } from './conversationDocuments';
 import { requireContactableMembers } from './requireContactableMembers';
 
 export const openDirectConversation = defineMemberOperation(
@@ -12,7 +11,7 @@ export const openDirectConversation = defineMemberOperation(
     const { firestore, clock, user } = context;
     await requireContactableMembers(context, [peerId]);
     const memberIds = [user.id, peerId].sort();
-    const conversationId = createHash('sha256').update(memberIds.join('/')).digest('hex');
+    const conversationId = getDirectConversationId(memberIds);
     const reference = getConversationsCollection(firestore).doc(conversationId);
 
     await firestore.runTransaction(async (transaction) => {

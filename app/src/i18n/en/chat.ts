@@ -114,4 +114,7 @@ export const chat = {
 export const chatErrors = {
   member_unavailable: 'This member can’t be messaged.',
   request_not_accepted: 'You can write more once the request has been accepted.',
+  invitee_request_pending:
+    'Someone you chose hasn’t accepted your message request, so you can’t invite them yet.',
+  group_title_not_allowed: 'Choose a group name without links, adverts or strong language.',
 } as const;

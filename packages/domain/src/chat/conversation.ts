@@ -49,6 +49,11 @@ export const conversationSummarySchema = conversationSchema
   });
 export type ConversationSummary = z.infer<typeof conversationSummarySchema>;
 
+/** The id of a conversation's one entry in a member's inbox. */
+export function getConversationNotificationId(conversationId: string): string {
+  return `conversation-${conversationId}`;
+}
+
 /** How many more messages can be sent while nobody else has accepted; null when there is no such limit. */
 export function countRemainingRequestMessages(conversation: Conversation): number | null {
   const { memberIds, pendingMemberIds, requestMessageCount } = conversation;

@@ -10,7 +10,11 @@ import { outboxEntrySchema } from '../outboxEntry';
 import { useOutboxSender } from '../useOutboxSender';
 import { ChatThreadScreen } from './ChatThreadScreen';
 
-jest.mock('firebase/firestore', () => ({ doc: jest.fn(), updateDoc: jest.fn(async () => {}) }));
+jest.mock('firebase/firestore', () => ({
+  doc: jest.fn(),
+  deleteDoc: jest.fn(async () => {}),
+  updateDoc: jest.fn(async () => {}),
+}));
 jest.mock('../chatQueries', () => ({ createMessagesQuery: jest.fn(), MESSAGE_PAGE_SIZE: 30 }));
 jest.mock('../../../services/liveList');
 jest.mock('../../../format/dates', () => ({

@@ -1,11 +1,12 @@
+import { getConversationNotificationId } from '@kinroam/domain/chat';
 import { useFocusEffect } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { doc, updateDoc } from 'firebase/firestore';
+import { deleteDoc, doc, updateDoc } from 'firebase/firestore';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../../services/services';
 
-/** Resets the unread count when the thread comes into view and when it leaves it, not for each message. */
+/** Clears the unread count and the inbox entry when the thread enters and leaves view, not for each message. */
 export function useMarkRead(conversationId: string, userId: string, isEnabled: boolean): void {
   const { firestore } = useServices();
   useFocusEffect(
@@ -17,6 +18,9 @@ export function useMarkRead(conversationId: string, userId: string, isEnabled: b
         const summary = doc(firestore, 'users', userId, 'conversationSummaries', conversationId);
         // No summary exists before the first message, or after leaving.
         updateDoc(summary, { unreadCount: 0 }).catch(() => undefined);
+        const notificationId = getConversationNotificationId(conversationId);
+        // After a failure the entry stays in the inbox, where it can still be marked as read.
+        deleteDoc(doc(firestore, 'users', userId, 'inbox', notificationId)).catch(() => undefined);
       }
 
       markRead();
