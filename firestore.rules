@@ -189,6 +189,8 @@ service cloud.firestore {
 
       match /inbox/{notificationId} {
         allow read: if isOwner(userId);
+        // Reading a thread removes its entry. A moderator's notice stays.
+        allow delete: if isUnsuspendedOwner(userId) && notificationId.matches('conversation-.+');
       }
 
       match /memberships/topicGroups {

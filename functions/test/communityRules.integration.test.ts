@@ -84,6 +84,7 @@ describe('blocks, memberships and notifications', () => {
   testAccess('users/owner/screening/recentTexts', { recentTexts: [] }, {});
   testAccess('users/owner/memberships/topicGroups', { groupIds: [] }, { owner: ['get'] });
   testAccess('users/owner/inbox/approval', { createdAt: 0 }, OWNER_CAN_READ);
+  testAccess('users/owner/inbox/conversation-thread', { createdAt: 0 }, { owner: ['get', 'list', 'delete'] });
   testAccess('users/owner/readMarkers/inbox', { readAt: 1 }, { owner: ['get', 'list', 'create', 'update'] });
   testAccess('users/owner/settings/notifications', DEFAULT_NOTIFICATION_SETTINGS, {
     owner: ['get', 'create', 'update'],

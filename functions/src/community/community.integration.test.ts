@@ -12,6 +12,8 @@ import { setReaction } from './setReaction';
 
 const { firestore, clock, createUser, callOperation } = setUpTestBackend();
 
+const LONG_TEXT = 'Come to my shop for the cheapest buggies in town';
+
 let author;
 let reader;
 beforeEach(async () => {
@@ -81,6 +83,27 @@ describe('posts', () => {
     expect((await readPost(postId)).status).toBe('hidden');
   });
 
+  test('a deleted post that is written again under its id is held', async () => {
+    const postId = await writePost(author, { text: LONG_TEXT });
+    await callOperation(author, deletePost, { postId });
+    clock.advanceBy(1);
+    await writePost(author, { postId, text: LONG_TEXT });
+    expect((await readPost(postId)).holdReason).toBe('repeated_text');
+  });
+
+  test('a change of group does not hold a released post again', async () => {
+    const postId = await writePost(author, { text: 'Online casino' });
+    await getPostsCollection(firestore).doc(postId).update({ status: 'visible', holdReason: null });
+    await writePost(author, { postId, text: 'Online casino', groupId: 'budget' });
+    expect((await readPost(postId)).status).toBe('visible');
+  });
+
+  test('a member can edit a hundred times a day', async () => {
+    const postId = await writePost(author);
+    for (let index = 0; index < 100; index++) await writePost(author, { postId, text: `Edit ${index}` });
+    await expect(writePost(author, { postId })).rejects.toMatchObject({ retryAt: clock.now() + DAY_MS });
+  });
+
   test('another member cannot edit a post', async () => {
     const postId = await writePost(author);
     await expect(writePost(reader, { postId })).rejects.toMatchObject({ reason: 'not_owner' });
@@ -125,6 +148,20 @@ describe('comments', () => {
     const postId = await writePost(author);
     await writeComment(await createNewUser(), postId, { text: 'example.com' });
     expect((await readPost(postId)).commentCount).toBe(0);
+  });
+
+  test('a text that is repeated on another post under the same comment id is held', async () => {
+    const [firstPostId, secondPostId] = [await writePost(author), await writePost(author)];
+    const commentId = await writeComment(reader, firstPostId, { text: LONG_TEXT });
+    await writeComment(reader, secondPostId, { commentId, text: LONG_TEXT });
+    expect((await readPost(secondPostId)).commentCount).toBe(0);
+  });
+
+  test('an edit that releases a held comment notifies the author of the post', async () => {
+    const postId = await writePost(author);
+    const commentId = await writeComment(reader, postId, { text: 'Online casino' });
+    await writeComment(reader, postId, { commentId });
+    expect((await getInboxCollection(firestore, author.id).get()).size).toBe(1);
   });
 
   test('a new account can write twenty a day', async () => {

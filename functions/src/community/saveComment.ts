@@ -1,9 +1,9 @@
 import { saveCommentContract, type Comment } from '@kinroam/domain/community';
 import { getScreenedStatus } from '@kinroam/domain/safety';
 import { defineMemberOperation } from '../core/operation';
-import { notifyUser } from '../notifications/notifyUser';
-import { checkDailyLimit } from '../safety/checkDailyLimit';
-import { screenContent } from '../safety/screenContent';
+import { getScreeningId, screenContent } from '../safety/screenContent';
+import { checkSaveLimit } from './checkSaveLimit';
+import { notifyPostAuthor } from './notifyPostAuthor';
 import { getCommentsCollection, requireAuthor, requireVisiblePost } from './postDocuments';
 import { writeComment } from './writeComment';
 
@@ -11,37 +11,38 @@ export const saveComment = defineMemberOperation(saveCommentContract, async (con
   const { firestore, clock, user } = context;
   const { postId, commentId, text } = request;
   const post = await requireVisiblePost(context, postId);
+  const reference = getCommentsCollection(firestore, postId).doc(commentId);
 
-  const { status, isCreated } = await firestore.runTransaction(async (transaction) => {
-    const storedComment = (
-      await transaction.get(getCommentsCollection(firestore, postId).doc(commentId))
-    ).data();
+  const { status, isPublished } = await firestore.runTransaction(async (transaction) => {
+    const storedComment = (await transaction.get(reference)).data();
     requireAuthor(storedComment, user.id);
     // A retried request repeats the stored text and is no edit.
-    if (storedComment?.text === text) return { status: storedComment.status, isCreated: false };
+    if (storedComment?.text === text) return { status: storedComment.status, isPublished: false };
 
-    const recordCreation = storedComment ? null : await checkDailyLimit(context, transaction, 'comment');
-    const { holdReason, recordText } = await screenContent(context, transaction, { id: commentId, text });
     const now = clock.now();
+    const createdAt = storedComment?.createdAt ?? now;
+    const recordSave = await checkSaveLimit(context, transaction, 'comment', storedComment !== undefined);
+    const id = getScreeningId(reference.path, createdAt);
+    const { holdReason, recordText } = await screenContent(context, transaction, { id, text });
     const comment: Comment = {
       id: commentId,
       postId,
       authorId: user.id,
       text,
-      createdAt: storedComment?.createdAt ?? now,
+      createdAt,
       editedAt: storedComment ? now : null,
       ...getScreenedStatus(storedComment?.status, holdReason),
     };
 
     writeComment(firestore, transaction, storedComment, comment);
     recordText();
-    recordCreation?.();
-    return { status: comment.status, isCreated: storedComment === undefined };
+    recordSave();
+    return {
+      status: comment.status,
+      isPublished: comment.status === 'visible' && storedComment?.status !== 'visible',
+    };
   });
 
-  if (isCreated && status === 'visible') {
-    const event = { type: 'comment', actorId: user.id, postId } as const;
-    await notifyUser(context, post.authorId, { id: `comment-${postId}-${user.id}`, event });
-  }
+  if (isPublished) await notifyPostAuthor(context, post, user.id);
   return { status };
 });

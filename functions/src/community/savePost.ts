@@ -4,8 +4,8 @@ import { getScreenedStatus } from '@kinroam/domain/safety';
 import { defineMemberOperation } from '../core/operation';
 import { NO_ATTACHMENTS, prepareAttachmentChange } from '../photos/attachments';
 import { requireVisiblePlace } from '../places/requireVisiblePlace';
-import { checkDailyLimit } from '../safety/checkDailyLimit';
-import { screenContent } from '../safety/screenContent';
+import { getScreeningId, screenContent } from '../safety/screenContent';
+import { checkSaveLimit } from './checkSaveLimit';
 import { getPostsCollection, requireAuthor } from './postDocuments';
 
 export const savePost = defineMemberOperation(savePostContract, async (context, request) => {
@@ -17,8 +17,10 @@ export const savePost = defineMemberOperation(savePostContract, async (context, 
   return firestore.runTransaction(async (transaction) => {
     const storedPost = (await transaction.get(reference)).data();
     requireAuthor(storedPost, user.id);
-    const recordCreation = storedPost ? null : await checkDailyLimit(context, transaction, 'post');
-    const { holdReason, recordText } = await screenContent(context, transaction, { id: postId, text });
+    const now = clock.now();
+    const recordSave = await checkSaveLimit(context, transaction, 'post', storedPost !== undefined);
+    const id = getScreeningId(reference.path, storedPost?.createdAt ?? now);
+    const screening = await screenContent(context, transaction, { id, text });
     const { attachments, writePhotos } = await prepareAttachmentChange(firestore, transaction, {
       ownerId: user.id,
       parent: { collection: 'posts', id: postId },
@@ -27,7 +29,6 @@ export const savePost = defineMemberOperation(savePostContract, async (context, 
       photoIds: request.photoIds,
     });
 
-    const now = clock.now();
     const newPost = {
       id: postId,
       authorId: user.id,
@@ -36,9 +37,13 @@ export const savePost = defineMemberOperation(savePostContract, async (context, 
       reactionCount: 0,
       commentCount: 0,
     };
+    // Unchanged text keeps its status, or a change of group would hold again what a moderator released.
+    const { status, holdReason } =
+      storedPost?.text === text ? storedPost : getScreenedStatus(storedPost?.status, screening.holdReason);
     const post: Post = {
       ...(storedPost ?? newPost),
-      ...getScreenedStatus(storedPost?.status, holdReason),
+      status,
+      holdReason,
       ...attachments,
       text,
       groupId,
@@ -50,8 +55,8 @@ export const savePost = defineMemberOperation(savePostContract, async (context, 
 
     transaction.set(reference, isEdited ? { ...post, editedAt: now } : post);
     writePhotos(post.status === 'visible');
-    recordText();
-    recordCreation?.();
+    screening.recordText();
+    recordSave();
     return { status: post.status };
   });
 });

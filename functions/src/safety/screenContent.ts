@@ -24,6 +24,11 @@ export interface Screening {
   recordText(): void;
 }
 
+/** A `content.id` that differs when the client reuses a document id, under another parent or after a deletion. */
+export function getScreeningId(documentPath: string, createdAt: number): string {
+  return `${documentPath}@${createdAt}`;
+}
+
 /** Screens the text of a new or edited post, comment or review. */
 export async function screenContent(
   { firestore, clock, user }: Pick<MemberContext, 'firestore' | 'clock' | 'user'>,

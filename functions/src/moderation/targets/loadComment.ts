@@ -1,6 +1,6 @@
+import { notifyPostAuthor } from '../../community/notifyPostAuthor';
 import { getCommentsCollection, getPostsCollection } from '../../community/postDocuments';
 import { writeComment } from '../../community/writeComment';
-import { notifyUser } from '../../notifications/notifyUser';
 import { createSnapshot, type TargetLoader } from './loadedTarget';
 
 export const loadComment: TargetLoader = async (dependencies, transaction, { id, parentId: postId }) => {
@@ -21,10 +21,6 @@ export const loadComment: TargetLoader = async (dependencies, transaction, { id,
     isAccessibleTo: (userId) => post.status === 'visible' || post.authorId === userId,
     setStatus: (status) =>
       writeComment(firestore, transaction, comment, { ...comment, status, holdReason: null }),
-    announceRelease: () =>
-      notifyUser(dependencies, post.authorId, {
-        id: `comment-${postId}-${comment.authorId}`,
-        event: { type: 'comment', actorId: comment.authorId, postId },
-      }),
+    announceRelease: () => notifyPostAuthor(dependencies, post, comment.authorId),
   };
 };
