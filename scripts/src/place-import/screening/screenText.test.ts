@@ -10,6 +10,10 @@ test.each([
   ['KZ-Gedenkstätte Dachau', '', 'distressing'],
   ['侵华日军南京大屠杀遇难同胞纪念馆', '', 'distressing'],
   ['Tama Tech', 'Former Japanese amusement park', 'closed'],
+  ['Woodward’s Gardens', '19th-century amusement park in San Francisco, California', 'closed'],
+  ['Dreamland', 'Early 20th-century amusement park at Coney Island', 'closed'],
+  ['Boston Museum', 'Theatre, zoo, and art museum in 19th-century Boston', 'closed'],
+  ['Green Gables', '19th century farm in Prince Edward Island', null],
   ['Hamburger Bahnhof', 'Art museum in a former railway station', null],
 ])('a museum named "%s" (%s) has the skip reason %s', (name, description, expectedReason) => {
   expect(getTextSkipReason({ name, description, alternateNames: [], category: 'museum' })).toBe(
