@@ -10,6 +10,8 @@ const MAX_CACHED_DAY_COUNT = 50_000;
 /** As in "Su,PH" or "PH,Su". */
 const HOLIDAY_IN_DAY_LIST_PATTERN = /(?<=Mo|Tu|We|Th|Fr|Sa|Su), ?PH\b|\bPH, ?/g;
 const HOLIDAY_RULE_PATTERN = /(^|[;,]) *PH\b[^;]*/g;
+/** School holidays differ by region, which a place does not record. The library logs an error or misses them. */
+const SCHOOL_HOLIDAY_PATTERN = /\bSH\b/i;
 
 // A parser holds tens of kilobytes of closures, so few are kept, and their results are kept longer.
 const parsers = new LRUCache<string, OpeningHours>({ max: MAX_CACHED_PARSER_COUNT });
@@ -73,6 +75,7 @@ export function expandOpeningHours(
   countryCode: string,
   localDate: string,
 ): OpenInterval[] | null {
+  if (SCHOOL_HOLIDAY_PATTERN.test(openingHours)) return null;
   const key = `${localDate}|${countryCode}|${openingHours}`;
   const cachedDay = expandedDays.get(key);
   if (cachedDay) return cachedDay.intervals;

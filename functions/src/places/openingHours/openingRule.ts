@@ -6,12 +6,12 @@ export interface OpeningRule extends Coordinates {
   /** OpenStreetMap `opening_hours` syntax, or null for the daylight rule. */
   openingHours: string | null;
   timeZone: string;
-  /** Selects the holidays. Empty when the hours name none, so that countries share parsed hours. */
+  /** Selects the public holidays. Empty when the hours name none, so that countries share parsed hours. */
   countryCode: string;
 }
 
 const DAYLIGHT_CATEGORIES: Category[] = ['playground', 'park', 'beach'];
-const HOLIDAY_PATTERN = /\b[PS]H\b/i;
+const HOLIDAY_PATTERN = /\bPH\b/i;
 
 /** Half a degree moves sunrise and sunset by about a minute. */
 function roundToHalfDegree(degrees: number): number {

@@ -54,6 +54,16 @@ describe('opening hours', () => {
     },
   );
 
+  test.each(['DE', 'AT'])(
+    'hours that depend on school holidays are unknown in %s, with no log',
+    (countryCode) => {
+      const logError = jest.spyOn(console, 'error').mockClear();
+      const openingHours = 'Mo-Fr 14:00-18:00; SH 09:00-18:00';
+      expect(getIntervalsOn({ openingHours, countryCode }, '2027-07-20')).toBeUndefined();
+      expect(logError).not.toHaveBeenCalled();
+    },
+  );
+
   test("a sun event with an offset is in the place's time zone", () => {
     const [{ end }] = getIntervalsOn({ ...NEW_YORK, openingHours: '08:00-(sunset-01:00)' }, '2027-01-12');
     expect(Math.abs(end - (15 * 60 + 49))).toBeLessThan(5);
