@@ -1,10 +1,11 @@
-import type { OpeningSchedule } from '@kinroam/domain/places';
-import type { Candidate, PlannerInput, SearchArea } from '@kinroam/domain/planner';
+import type { OpeningSchedule, PlaceSnapshot } from '@kinroam/domain/places';
+import { excludeRepeats, type Candidate, type PlannerInput, type SearchArea } from '@kinroam/domain/planner';
 import type { MemberContext } from '../core/operation';
 import type { OpeningRule } from '../places/openingHours/openingRule';
 import { expandOpeningRule } from '../places/openingHours/openingSchedule';
 import { openPlaceIndex, type PlaceIndex } from '../places/placeIndex/openPlaceIndex';
 import { toRowSnapshot } from '../places/placeIndex/placeRow';
+import { listLeavesInRadius } from '../places/placeIndex/rowQueries';
 import { rankRows } from '../suggestions/rankRows';
 import { readRecentlyReviewedPlaceIds } from '../suggestions/readRecentlyReviewedPlaceIds';
 
@@ -25,32 +26,48 @@ function createScheduleLookup(): (rule: OpeningRule | null, date: string) => Ope
   };
 }
 
-/** Returns a function that lists the family's suggestions in an area of `index`, best first. */
-export function createCandidateFinder(index: PlaceIndex, input: PlannerInput): FindCandidates {
+/** The places among `placeIds` that are in or near `area`. */
+async function findPlacesById(
+  index: PlaceIndex,
+  { origin, radiusMeters }: SearchArea,
+  placeIds: ReadonlySet<string>,
+): Promise<PlaceSnapshot[]> {
+  if (placeIds.size === 0) return [];
+  const leaves = listLeavesInRadius(index.leaves, origin, radiusMeters).map(({ leaf }) => leaf);
+  const loadedLeaves = await index.loadRows(leaves);
+  return loadedLeaves
+    .flatMap(({ content }) => content.filter(({ id }) => placeIds.has(id)))
+    .map(toRowSnapshot);
+}
+
+/**
+ * Returns a function that lists the family's suggestions in an area, best first. It omits the places in
+ * `input.excludedPlaceIds`, those that the member reviewed recently, and the repeats of both.
+ * `shouldExcludeRepeats` selects the omitted places whose repeats are omitted too.
+ */
+export async function openCandidateFinder(
+  { firestore, clock, user }: MemberContext,
+  input: PlannerInput,
+  shouldExcludeRepeats: (excludedPlace: PlaceSnapshot) => boolean = () => true,
+): Promise<FindCandidates> {
+  const [index, reviewedPlaceIds] = await Promise.all([
+    openPlaceIndex(firestore),
+    readRecentlyReviewedPlaceIds(firestore, user.id, clock.now()),
+  ]);
   const { children } = input;
-  const excludedPlaceIds = new Set(input.excludedPlaceIds);
+  const excludedPlaceIds = new Set([...input.excludedPlaceIds, ...reviewedPlaceIds]);
   const getSchedule = createScheduleLookup();
+
   return async (area, limitPerCategory) => {
     const rankedRows = await rankRows(index, { ...area, children, excludedPlaceIds, limitPerCategory });
-    return rankedRows.map(({ row, score, matchedInterestCount }) => ({
+    const candidates = rankedRows.map(({ row, score, matchedInterestCount }): Candidate => ({
       place: toRowSnapshot(row),
       score,
       matchedInterestCount,
       hasListedHours: Boolean(row.openingRule?.openingHours),
       getSchedule: (date) => getSchedule(row.openingRule, date),
     }));
+    const excludedPlaces = await findPlacesById(index, area, excludedPlaceIds);
+    return excludeRepeats(candidates, excludedPlaces.filter(shouldExcludeRepeats));
   };
-}
-
-/** As suggestions do, it also excludes the places that the member reviewed recently. */
-export async function openCandidateFinder(
-  { firestore, clock, user }: MemberContext,
-  input: PlannerInput,
-): Promise<FindCandidates> {
-  const [index, reviewedPlaceIds] = await Promise.all([
-    openPlaceIndex(firestore),
-    readRecentlyReviewedPlaceIds(firestore, user.id, clock.now()),
-  ]);
-  const excludedPlaceIds = [...input.excludedPlaceIds, ...reviewedPlaceIds];
-  return createCandidateFinder(index, { ...input, excludedPlaceIds });
 }

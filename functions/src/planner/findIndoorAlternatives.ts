@@ -1,6 +1,7 @@
 import {
   findIndoorAlternativesContract,
   getAlternativesArea,
+  isIndoor,
   listIndoorAlternatives,
 } from '@kinroam/domain/planner';
 import { defineMemberOperation } from '../core/operation';
@@ -10,7 +11,8 @@ import { ALTERNATIVE_CANDIDATES_PER_CATEGORY, openCandidateFinder } from './find
 export const findIndoorAlternatives = defineMemberOperation(
   findIndoorAlternativesContract,
   async (context, request) => {
-    const findCandidates = await openCandidateFinder(context, request);
+    // The indoor pool beside an outdoor pool is a repeat of it, but its best replacement.
+    const findCandidates = await openCandidateFinder(context, request, isIndoor);
     const searches = await Promise.all(
       request.stops.map(async (stop) => {
         const area = getAlternativesArea(stop, request.settings);

@@ -27,7 +27,12 @@ async function planDay(user, overrides = {}) {
   return (await backend.callOperation(user, generateItinerary, { ...request, ...overrides })).days[0];
 }
 
-beforeAll(() => replacePlaceIndex(backend.firestore, async () => places.map(toPlaceRow)));
+const zooCoordinates = { lat: 48, lng: 11 };
+const zooPlaces = ['zoo', 'aquarium'].map((category) =>
+  createTestPlace({ id: category, name: category, category, ...zooCoordinates }),
+);
+
+beforeAll(() => replacePlaceIndex(backend.firestore, async () => [...places, ...zooPlaces].map(toPlaceRow)));
 
 it('plans from the index and its opening hours, for a pending member too', async () => {
   const day = await planDay(await backend.createUser({ memberStatus: 'pending' }));
@@ -41,6 +46,11 @@ it('leaves out excluded and recently reviewed places', async () => {
     .set({ reviewedAt: backend.clock.now() });
   const day = await planDay(user, { excludedPlaceIds: ['museum'] });
   expect(listPlaceIds(day).sort()).toEqual(['library', 'playground', 'restaurant']);
+});
+
+it('leaves out the aquarium of a zoo that is already in the trip', async () => {
+  const overrides = { destination: zooCoordinates, excludedPlaceIds: ['zoo'] };
+  expect((await planDay(await backend.createUser(), overrides)).stops).toEqual([]);
 });
 
 it('returns an empty day far from every place', async () => {
@@ -73,4 +83,14 @@ it('finds open indoor places for a stop', async () => {
     stops,
   });
   expect(alternatives[0].places.map(({ id }) => id)).toEqual(['museum', 'library']);
+});
+
+it('offers the aquarium of a zoo as its indoor replacement', async () => {
+  const { alternatives } = await backend.callOperation(await backend.createUser(), findIndoorAlternatives, {
+    ...request,
+    excludedPlaceIds: ['zoo'],
+    date: request.dates[0],
+    stops: [{ stopId: 'stop', ...zooCoordinates, plannedTime: '11:00' }],
+  });
+  expect(alternatives[0].places.map(({ id }) => id)).toEqual(['aquarium']);
 });

@@ -21,13 +21,18 @@ export interface DayContext {
   children: Child[];
 }
 
-/** Two listings of one category within this distance are usually one place, or parts of one. */
+/** Two listings of one kind within this distance are usually one place, or parts of one. */
 const DUPLICATE_RADIUS_METERS = 150;
 /** The same, for a zoo and its aquarium. */
 export const MAX_DUPLICATE_RADIUS_METERS = 500;
 
 function isAnimalPark({ category }: PlaceSnapshot): boolean {
   return category === 'zoo' || category === 'aquarium';
+}
+
+/** A natural history museum and its aquarium are often listed separately. */
+function isExhibition({ category }: PlaceSnapshot): boolean {
+  return category === 'museum' || category === 'aquarium';
 }
 
 export function isMeal({ category }: PlaceSnapshot): boolean {
@@ -50,11 +55,8 @@ export function isRepeat(first: PlaceSnapshot, second: PlaceSnapshot): boolean {
   if (first.name === second.name) return true;
   if (isAnimalPark(first) && isAnimalPark(second))
     return getDistanceMeters(first, second) <= MAX_DUPLICATE_RADIUS_METERS;
-  return (
-    first.category === second.category &&
-    !isMeal(first) &&
-    getDistanceMeters(first, second) <= DUPLICATE_RADIUS_METERS
-  );
+  const isSameKind = first.category === second.category || (isExhibition(first) && isExhibition(second));
+  return isSameKind && !isMeal(first) && getDistanceMeters(first, second) <= DUPLICATE_RADIUS_METERS;
 }
 
 export function excludeRepeats<Item extends Candidate>(candidates: Item[], places: PlaceSnapshot[]): Item[] {

@@ -1,5 +1,5 @@
 export * from './alternatives';
-export type { Candidate } from './candidates';
+export { excludeRepeats, isIndoor, type Candidate } from './candidates';
 export * from './contracts';
 export * from './dayChecks';
 export * from './explanations';

@@ -174,6 +174,11 @@ describe('a planned day', () => {
     expect(planCategories(candidates, { dayCount: 2 })).toEqual([['zoo'], []]);
   });
 
+  it('treats a museum and the aquarium inside it as one place', () => {
+    const candidates = [museum, createCandidate(5, 'aquarium', 50)];
+    expect(planCategories(candidates, { dayCount: 2 })).toEqual([['aquarium'], []]);
+  });
+
   it('shares few places between the days, and reports the shortage', () => {
     const days = planItinerary([museum, park, playground], createRequest({ dayCount: 3 }));
     expect(days.map(({ stops }) => stops.length)).toEqual([1, 1, 1]);
