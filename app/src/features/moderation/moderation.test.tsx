@@ -79,7 +79,7 @@ test('releasing held content with a child privacy report asks first', async () =
   const current = { status: 'pending_review', snapshot };
   await renderCase({ ...REPORTED_POST, current, reasons: ['child_privacy'], actions: ['release'] });
   fireEvent.press(screen.getByLabelText('Release'));
-  expect(confirmAction).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(confirmAction).toHaveBeenCalledTimes(1));
 });
 
 test('a member with an unverified address cannot be approved', async () => {
