@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import type { LiveListResult } from '../services/useLiveList';
 import { SPACING } from '../theme/tokens';
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
-import { ListCell } from './ListCell';
+import { RecyclingList } from './RecyclingList';
 import { Skeleton, SkeletonGroup } from './Skeleton';
 import { Spinner } from './Spinner';
 
@@ -55,10 +55,9 @@ export function LiveListView<Item>(props: LiveListViewProps<Item>): ReactElement
       );
     }
     return (
-      <FlashList
+      <RecyclingList
         data={list.items}
         contentContainerStyle={LIST_CONTENT_STYLE}
-        CellRendererComponent={ListCell}
         onEndReached={list.loadMore}
         ListHeaderComponent={header}
         ListFooterComponent={list.hasMore && !list.isDisconnected ? <LoadingFooter /> : null}

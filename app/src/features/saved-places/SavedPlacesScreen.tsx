@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { OfflineBanner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
 import { SkeletonGroup } from '../../components/Skeleton';
 import { useAppNavigation } from '../../navigation/routes';
@@ -72,7 +72,7 @@ export function SavedPlacesScreen(): ReactElement {
   return (
     <Screen title={t('savedPlaces.title')} isScrollable={false}>
       <OfflineBanner style={styles.item} />
-      <FlashList
+      <RecyclingList
         data={savedPlaces}
         keyExtractor={({ place }) => place.id}
         // By default the list would hide a place that is added at the top, as Undo does.

@@ -1,5 +1,4 @@
 import { TRIP_PHASES, type Trip, type TripPhase } from '@kinroam/domain/trips';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { OfflineBanner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
@@ -19,8 +19,8 @@ import { useAccess } from '../auth/useAccess';
 import { useGatedAction } from '../auth/useGatedAction';
 import { refreshTrips } from './tripActions';
 import { TRIP_CARD_HEIGHT, TripCard } from './TripCard';
-import { TripSyncBanners } from './TripSyncBanners';
 import { useTripStore } from './tripStore';
+import { TripSyncBanners } from './TripSyncBanners';
 import { useAreTripsLoading, useTripsByPhase } from './useTrips';
 
 const LIST_CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg };
@@ -38,7 +38,7 @@ function TripList({ items }: { items: TripListItem[] }): ReactElement {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}

@@ -1,5 +1,5 @@
 import type { Conversation } from '@kinroam/domain/chat';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +8,13 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
 import { IconButton } from '../../../components/IconButton';
-import { ListCell } from '../../../components/ListCell';
+import { RecyclingList } from '../../../components/RecyclingList';
 import type { LiveListResult } from '../../../services/useLiveList';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import { ThreadIntroduction } from './ThreadIntroduction';
-import { ThreadSkeleton } from './ThreadSkeleton';
 import type { ThreadRow } from './threadRows';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 /** In list heights. Within it the list follows new messages; beyond it the reader's position is kept. */
 const AUTOSCROLL_THRESHOLD = 0.3;
@@ -61,7 +61,7 @@ export function MessageList({ conversation, title, list }: MessageListProps): Re
   const menuRow = rows.find(({ id }) => id === menuMessageId);
   return (
     <View style={styles.container}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={rows}
         keyExtractor={({ id }) => id}
@@ -69,7 +69,6 @@ export function MessageList({ conversation, title, list }: MessageListProps): Re
           <MessageRow {...item} isGroup={conversation.kind === 'group'} onOpenMenu={setMenuMessageId} />
         )}
         ListHeaderComponent={list.hasMore ? loadEarlierButton : introduction}
-        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={SCROLL_POSITION}
         onStartReached={list.loadMore}
         onScroll={({ nativeEvent }) => setShowsLatestButton(isScrolledUp(nativeEvent))}

@@ -1,14 +1,14 @@
 import { commentSchema, type Comment, type Post } from '@kinroam/domain/community';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
-import { ListCell } from '../../../components/ListCell';
 import { Divider } from '../../../components/ListRow';
 import { DisconnectedBanner, LIST_CONTENT_STYLE } from '../../../components/LiveListView';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
@@ -86,12 +86,11 @@ export function PostThread({ post }: { post: Post }): ReactElement {
       }
     >
       {comments.isDisconnected && <DisconnectedBanner />}
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={comments.items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CommentRow comment={item} onEdit={editComment} />}
-        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -1,11 +1,11 @@
 import type { Coordinates } from '@kinroam/domain/geo';
 import { MAX_PLACE_LIST_OFFSET, type PlaceFilters } from '@kinroam/domain/places';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/tokens';
@@ -72,7 +72,7 @@ export function PlaceList(props: PlaceListProps): ReactElement {
     return <ScrollView contentContainerStyle={[CONTENT_STYLE, { flexGrow: 1 }]}>{emptyState}</ScrollView>;
   }
   return (
-    <FlashList
+    <RecyclingList
       data={results.places}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -1,11 +1,11 @@
 import { hasFewPlaces, mergeExclusions, type PlannedDay, type PlannerInput } from '@kinroam/domain/planner';
 import type { Trip } from '@kinroam/domain/trips';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { Text } from '../../../components/Text';
 import { SettingsSummary } from '../settings/SettingsSummary';
 import { PlannedDaySection } from './PlannedDaySection';
@@ -28,7 +28,7 @@ export function PlanPreview({ trip, days, input, onChangeDay }: PlanPreviewProps
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={days}
         keyExtractor={({ date }) => date}
         ListHeaderComponent={

@@ -3,7 +3,7 @@ import {
   SUGGESTION_RADIUS_METERS,
   type Suggestion,
 } from '@kinroam/domain/suggestions';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { OfflineBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SkeletonGroup } from '../../../components/Skeleton';
 import { Spinner } from '../../../components/Spinner';
@@ -108,7 +109,7 @@ export function SuggestionList({ query, emptyAction }: SuggestionListProps): Rea
       onTouchCancel={() => setIsTouched(false)}
     >
       {isShowingSavedData && <OfflineBanner isShowingSavedData onRetry={refreshList} style={styles.banner} />}
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={listItems(suggestions ?? [], highlights.length > 0)}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.place.id)}

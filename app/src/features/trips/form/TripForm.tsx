@@ -7,17 +7,15 @@ import {
   type TripLocation,
   type ValidTripDraft,
 } from '@kinroam/domain/trips';
-import { usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
-import { confirmAction } from '../../../components/ConfirmDialog';
 import { FormTextField } from '../../../components/FormTextField';
 import { playHaptic } from '../../../components/haptics';
 import { showErrorNotice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
 import { DestinationField } from './DestinationField';
 import { TripDatesField } from './TripDatesField';
 
@@ -25,20 +23,6 @@ export function getDefaultTitle(destination: TripLocation | null): string {
   return destination === null
     ? ''
     : fitTripTitle(t('trips.form.defaultTitle', { destination: destination.name }));
-}
-
-/** Asks before the screen closes while `isEnabled`. */
-function useDiscardConfirmation(isEnabled: boolean): void {
-  const navigation = useAppNavigation();
-  usePreventRemove(isEnabled, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: t('trips.form.discardTitle'),
-      confirmLabel: t('trips.form.discard'),
-      cancelLabel: t('trips.form.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
 }
 
 interface TripFormProps {
@@ -65,7 +49,11 @@ export function TripForm({
   const destination = useController({ control, name: 'destination' });
   const dates = useController({ control, name: 'dates' });
   const [savedTripId, setSavedTripId] = useState<string | null>(null);
-  useDiscardConfirmation(formState.isDirty && savedTripId === null);
+  useDiscardConfirmation(formState.isDirty && savedTripId === null, {
+    title: t('trips.form.discardTitle'),
+    confirmLabel: t('trips.form.discard'),
+    cancelLabel: t('trips.form.keepEditing'),
+  });
 
   // An effect, so that the discard confirmation is off before the screen is left.
   const leaveScreen = useEffectEvent(onSaved);
