@@ -1,7 +1,7 @@
 import { familyProfileSchema, type Child, type HomeArea } from '@kinroam/domain/family';
 import { DAY_MS } from '@kinroam/domain/time';
 import { acceptRules } from '@kinroam/functions/accounts/acceptRules';
-import { findAuthAccount } from '@kinroam/functions/accounts/authAccounts';
+import { findAuthAccount, markVerifiedBySignInLink } from '@kinroam/functions/accounts/authAccounts';
 import { ensureUser } from '@kinroam/functions/accounts/ensureUser';
 import { getFamilyProfileReference } from '@kinroam/functions/accounts/profiles';
 import { setDisplayName } from '@kinroam/functions/accounts/setDisplayName';
@@ -27,8 +27,9 @@ export async function registerMember(dependencies: Dependencies, member: MemberD
   const backdatedDependencies = backdateClock(dependencies, accountAgeDays * DAY_MS);
 
   if ((await findAuthAccount(auth, { uid: id })) === null) {
-    await auth.createUser({ uid: id, email, password: TEST_PASSWORD, emailVerified: true });
+    await auth.createUser({ uid: id, email, password: TEST_PASSWORD });
   }
+  await markVerifiedBySignInLink(auth, id, email);
   await executeAs(backdatedDependencies, id, ensureUser, {});
   await executeAs(backdatedDependencies, id, setDisplayName, { displayName });
   const family = familyProfileSchema.parse({ home, children, savedFilters: null });

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@kinroam/domain/time';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Dependencies } from '../core/dependencies';
 import { definePublicOperation } from '../core/operation';
-import { findAuthAccount } from './authAccounts';
+import { findAuthAccount, isVerifiedBySignInLink, markVerifiedBySignInLink } from './authAccounts';
 import { createUserIfMissing } from './ensureUser';
 import { advanceSessionCutoff } from './sessionCutoff';
 import { consumeSignInLink, generateSecret } from './signInLinks';
@@ -28,14 +28,15 @@ export const redeemSignInLink = definePublicOperation(
   async (context, { token, email }) => {
     const { auth, identity } = context;
     const purpose = await consumeSignInLink(context, token, email);
-    const account =
-      (await findAuthAccount(auth, { email })) ?? (await auth.createUser({ email, emailVerified: true }));
+    const existingAccount = await findAuthAccount(auth, { email });
+    const account = existingAccount ?? (await auth.createUser({ email }));
     await createUserIfMissing(context, account.uid, email);
 
-    const wasPasswordRevoked = !account.emailVerified && identity?.userId !== account.uid;
+    const isVerified = isVerifiedBySignInLink(account);
+    const wasPasswordRevoked = existingAccount !== null && !isVerified && identity?.userId !== account.uid;
     if (wasPasswordRevoked) await revokePasswordAndSessions(context, account.uid);
     // Last, so that the next link repeats a revocation that was interrupted.
-    if (!account.emailVerified) await auth.updateUser(account.uid, { emailVerified: true });
+    if (!isVerified) await markVerifiedBySignInLink(auth, account.uid, email);
 
     return { customToken: await auth.createCustomToken(account.uid), purpose, wasPasswordRevoked };
   },

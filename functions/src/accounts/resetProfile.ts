@@ -6,7 +6,7 @@ import { getPublicProfileReference } from './profiles';
 import { requireRecentSignIn } from './recentSignIn';
 import { updateUser } from './updateUser';
 
-const PROFILE_COLLECTION_NAMES = ['profiles', 'savedPlaces', 'trips'];
+const PROFILE_COLLECTION_NAMES = ['profiles', 'savedPlaces', 'trips', 'settings'];
 
 export const resetProfile = defineMemberOperation(resetProfileContract, async (context) => {
   const { firestore, user } = context;

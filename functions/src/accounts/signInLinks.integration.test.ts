@@ -29,7 +29,10 @@ test('a link for a new address creates a verified account without a member statu
   await redeemLink(link);
   const { uid, emailVerified } = await auth.getUserByEmail(link.email);
   expect(emailVerified).toBe(true);
-  expect((await firestore.doc(`users/${uid}`).get()).data()).toMatchObject({ role: 'member', memberStatus: null });
+  expect((await firestore.doc(`users/${uid}`).get()).data()).toMatchObject({
+    role: 'member',
+    memberStatus: null,
+  });
 });
 
 test('the stored link holds neither the token nor the address', async () => {
@@ -49,7 +52,10 @@ test('a link works once', async () => {
 test('one token redeemed twice at once gives one session', async () => {
   const link = await createLink();
   const results = await Promise.allSettled([redeemLink(link), redeemLink(link)]);
-  expect(results.map((result) => result.reason?.reason ?? 'session').sort()).toEqual(['session', 'sign_in_link_used']);
+  expect(results.map((result) => result.reason?.reason ?? 'session').sort()).toEqual([
+    'session',
+    'sign_in_link_used',
+  ]);
 });
 
 test('a link works just before 15 minutes', async () => {
@@ -92,21 +98,34 @@ describe('for an account with a password', () => {
   });
 
   test('a link opened elsewhere keeps the password of a verified account', async () => {
-    const { uid, link } = await createAccountAndLink(true);
-    expect(await redeemLink(link)).toMatchObject({ wasPasswordRevoked: false });
+    const { uid, link } = await createAccountAndLink(false);
+    await redeemLink(link, { id: uid });
+    const token = await createSignInLink(dependencies, link.email, 'sign_in');
+    expect(await redeemLink({ ...link, token })).toMatchObject({ wasPasswordRevoked: false });
     expect(await hasOriginalPassword(uid)).toBe(true);
   });
 
-  test.each([null, { id: 'other' }])('a link opened by %j ends the password of an unverified account', async (caller) => {
-    const { uid, link } = await createAccountAndLink(false);
-    expect(await redeemLink(link, caller)).toMatchObject({ wasPasswordRevoked: true });
+  test("a link opened elsewhere ends the password of an account that only Firebase's own mail verified", async () => {
+    const { uid, link } = await createAccountAndLink(true);
+    await redeemLink(link);
     expect(await hasOriginalPassword(uid)).toBe(false);
   });
+
+  test.each([null, { id: 'other' }])(
+    'a link opened by %j ends the password of an unverified account',
+    async (caller) => {
+      const { uid, link } = await createAccountAndLink(false);
+      expect(await redeemLink(link, caller)).toMatchObject({ wasPasswordRevoked: true });
+      expect(await hasOriginalPassword(uid)).toBe(false);
+    },
+  );
 
   test('a link opened elsewhere ends the sessions of an unverified account, to the same second', async () => {
     const { uid, link } = await createAccountAndLink(false);
     await redeemLink(link);
-    await expect(authorizeUser(firestore, { userId: uid, signedInAt: clock.now() }, 'account')).rejects.toMatchObject({
+    await expect(
+      authorizeUser(firestore, { userId: uid, signedInAt: clock.now() }, 'account'),
+    ).rejects.toMatchObject({
       reason: 'session_expired',
     });
   });
