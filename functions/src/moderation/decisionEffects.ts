@@ -8,7 +8,7 @@ import {
   type Standing,
 } from '@kinroam/domain/moderation';
 import type { ModerationOutcome } from '@kinroam/domain/notifications';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../core/dependencies';
 import { getUserReference } from '../core/users';
 import { setPhotoHidden } from '../photos/attachments';
@@ -73,10 +73,25 @@ const prepareContentStatus: EffectPreparer = async (_dependencies, _transaction,
   };
 };
 
+/** A photo that a moderator hid in its own case stays hidden, whatever is decided about its post or review. */
+async function excludeSanctionedPhotos(
+  firestore: Firestore,
+  transaction: Transaction,
+  photoIds: string[],
+): Promise<string[]> {
+  const photoCases = await Promise.all(
+    photoIds.map((id) =>
+      transaction.get(getCasesCollection(firestore).doc(getCaseId({ type: 'photo', id, parentId: null }))),
+    ),
+  );
+  return photoIds.filter((_, index) => photoCases[index]?.data()?.state !== 'actioned');
+}
+
 const preparePhotoRestoration: EffectPreparer = async ({ firestore }, transaction, state, { action }) => {
   const moderationCase = action === 'restore' ? state.storedCase : state.openCase;
   if (isSanction(action) || moderationCase === null) return null;
-  const photos = await readPhotos(firestore, transaction, moderationCase.hiddenPhotoIds);
+  const photoIds = await excludeSanctionedPhotos(firestore, transaction, moderationCase.hiddenPhotoIds);
+  const photos = await readPhotos(firestore, transaction, photoIds);
   if (photos.length === 0) return null;
   const isTargetRestoredToo = getContentOutcome(state, action) !== null;
   return {

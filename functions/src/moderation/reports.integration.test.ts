@@ -123,6 +123,15 @@ describe('a child privacy report', () => {
     expect(await isPhotoServed(photo)).toBe(true);
   });
 
+  test('on a review is dismissed without restoring a photo that was hidden in its own case', async () => {
+    const { photo, review } = await createReviewWithPhoto();
+    await fileReport(photo);
+    await fileReport(review, 'child_privacy');
+    await decideTarget(photo, 'hide');
+    await decideTarget(review, 'dismiss');
+    expect(await isPhotoServed(photo)).toBe(false);
+  });
+
   test('from the same reporter hides a photo that an edit has added', async () => {
     const [author, reporter] = [await createUser(), await createUser()];
     const post = await writePost(author, { photoIds: [(await uploadDraft(author)).id] });

@@ -9,7 +9,7 @@ import { defineMemberOperation, type MemberContext } from '../core/operation';
 import { checkRateLimit, type RateLimit } from '../core/rateLimits';
 import { NO_ATTACHMENTS, prepareAttachmentChange } from '../photos/attachments';
 import { requireVisiblePlace } from '../places/requireVisiblePlace';
-import { screenContent } from '../safety/screenContent';
+import { getScreeningId, screenContent } from '../safety/screenContent';
 import { prepareAmenityVotes } from './amenityVotes';
 import { writeReview } from './reviewChanges';
 import { getReviewedPlacesCollection, getReviewsCollection } from './reviewDocuments';
@@ -54,7 +54,9 @@ async function replaceReview(
   { reviewId, placeId, content, photoIds }: SaveRequest,
 ): Promise<Review> {
   const { firestore, clock, user } = context;
-  const screening = await screenContent(context, transaction, { id: reviewId, text: content.text });
+  const createdAt = current?.createdAt ?? clock.now();
+  const id = getScreeningId(getReviewsCollection(firestore).doc(reviewId).path, createdAt);
+  const screening = await screenContent(context, transaction, { id, text: content.text });
   const photoChange = await prepareAttachmentChange(firestore, transaction, {
     ownerId: user.id,
     parent: { collection: 'reviews', id: reviewId },
@@ -71,7 +73,7 @@ async function replaceReview(
     ...photoChange.attachments,
     amenityAnswers: current?.amenityAnswers ?? {},
     ...getScreenedStatus(current?.status, screening.holdReason),
-    createdAt: current?.createdAt ?? clock.now(),
+    createdAt,
     editedAt: current === null ? null : clock.now(),
   };
   writeReview(context, transaction, current, review);

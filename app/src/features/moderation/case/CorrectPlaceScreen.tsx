@@ -4,8 +4,7 @@ import {
   placeCorrectionSchema,
   type PlaceCorrection,
 } from '@kinroam/domain/moderation';
-import { CATEGORIES, MAX_PLACE_NAME_LENGTH, type Category } from '@kinroam/domain/places';
-import { MIN_PLACE_NAME_LENGTH } from '@kinroam/domain/reviews';
+import { CATEGORIES, type Category } from '@kinroam/domain/places';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
@@ -22,6 +21,7 @@ import { useDiscardConfirmation } from '../../../components/useDiscardConfirmati
 import { CATEGORY_ICONS } from '../../../components/vocabularyIcons';
 import { useAppNavigation, useRouteParams } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
+import { PlaceNameField } from '../../reviews/add-place/PlaceNameField';
 
 export function CorrectPlaceScreen(): ReactElement {
   const { t } = useTranslation();
@@ -67,18 +67,7 @@ export function CorrectPlaceScreen(): ReactElement {
 
   return (
     <Screen title={t('moderation.correction.title')} footer={footer}>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('reviews.addPlace.name')}
-        invalidMessage={t('reviews.addPlace.nameInvalid', {
-          minimum: MIN_PLACE_NAME_LENGTH,
-          maximum: MAX_PLACE_NAME_LENGTH,
-        })}
-        autoCapitalize="words"
-        autoComplete="off"
-        returnKeyType="done"
-      />
+      <PlaceNameField control={control} name="name" />
       <FormTextField
         control={control}
         name="address"

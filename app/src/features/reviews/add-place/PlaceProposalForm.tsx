@@ -1,6 +1,6 @@
 import type { Coordinates } from '@kinroam/domain/geo';
-import { CATEGORIES, MAX_PLACE_NAME_LENGTH, type Category } from '@kinroam/domain/places';
-import { MIN_PLACE_NAME_LENGTH, placeProposalSchema, type PlaceProposal } from '@kinroam/domain/reviews';
+import { CATEGORIES, type Category } from '@kinroam/domain/places';
+import { placeProposalSchema, type PlaceProposal } from '@kinroam/domain/reviews';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type UseFormReturn } from 'react-hook-form';
@@ -11,7 +11,6 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { CheckboxRow } from '../../../components/CheckboxRow';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { FormTextField } from '../../../components/FormTextField';
 import { ListGroup } from '../../../components/ListRow';
 import { showNotice } from '../../../components/Notice';
 import { RadioChips } from '../../../components/RadioChips';
@@ -20,6 +19,7 @@ import { Text } from '../../../components/Text';
 import { CATEGORY_ICONS } from '../../../components/vocabularyIcons';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useIsOnline } from '../../../services/connectivity';
+import { PlaceNameField } from './PlaceNameField';
 import { SimilarPlacesSheet } from './SimilarPlacesSheet';
 import { useProposePlace } from './useProposePlace';
 
@@ -96,18 +96,7 @@ export function PlaceProposalForm({
 
   return (
     <Screen title={t('reviews.addPlace.title')} footer={footer}>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('reviews.addPlace.name')}
-        invalidMessage={t('reviews.addPlace.nameInvalid', {
-          minimum: MIN_PLACE_NAME_LENGTH,
-          maximum: MAX_PLACE_NAME_LENGTH,
-        })}
-        autoCapitalize="words"
-        autoComplete="off"
-        returnKeyType="done"
-      />
+      <PlaceNameField control={control} name="name" />
       <CategoryField control={control} />
       <ListGroup>
         <CheckboxRow
