@@ -31,7 +31,6 @@ export const exportCursorSchema = z.object({
   sectionName: exportSectionNameSchema,
   documentPath: z.string().regex(/^[A-Za-z]{1,40}(\/[A-Za-z0-9][\w-]{0,299}){1,3}$/),
 });
-export type ExportCursor = z.infer<typeof exportCursorSchema>;
 
 export const exportPageSchema = z.object({
   sections: z.partialRecord(exportSectionNameSchema, z.array(z.unknown())),
