@@ -12,7 +12,12 @@ const getThumbnails = (page) => page.getByRole('button', { name: 'Open photo 1 o
 
 async function postPhotoReview(author, content) {
   const [place, photoId] = await Promise.all([createReviewablePlace(), uploadDraftPhoto(author)]);
-  await executeAs(backend, author.id, saveReview, createReviewRequest(place.id, { content, photoIds: [photoId] }));
+  await executeAs(
+    backend,
+    author.id,
+    saveReview,
+    createReviewRequest(place.id, { content, photoIds: [photoId] }),
+  );
   return { placePath: `/places/${place.id}`, photoId };
 }
 
@@ -23,10 +28,12 @@ async function choosePhotoOption(page, optionName) {
 }
 
 async function requestAsGuest(page, photoId) {
-  return (await page.request.get(getPhotoUrl(backend.getSettings().functionsBaseUrl, photoId, 'full'))).status();
+  return (
+    await page.request.get(getPhotoUrl(backend.getSettings().functionsBaseUrl, photoId, 'full'))
+  ).status();
 }
 
-test("a child privacy report from the viewer hides the photo at once", async ({ page }) => {
+test('a child privacy report from the viewer hides the photo at once', async ({ page }) => {
   const { placePath, photoId } = await postPhotoReview(await createMember());
   await openAsMember(page, await createMember(), placePath);
 
@@ -39,7 +46,9 @@ test("a child privacy report from the viewer hides the photo at once", async ({ 
   expect(await requestAsGuest(page, photoId)).toBe(404);
 });
 
-test("a block from the viewer removes the member's review and photo, from the stored copy too", async ({ page }) => {
+test("a block from the viewer removes the member's review and photo, from the stored copy too", async ({
+  page,
+}) => {
   const author = await createMember();
   const { placePath } = await postPhotoReview(author);
   await openAsMember(page, await createMember(), placePath);
@@ -61,7 +70,14 @@ test("the photo of a held review loads with its author's token only", async ({ p
 
   await openAsMember(page, author, placePath);
 
-  await expect.poll(() => getThumbnails(page).locator('img').last().evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+  await expect
+    .poll(() =>
+      getThumbnails(page)
+        .locator('img')
+        .last()
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBeGreaterThan(0);
   expect(await requestAsGuest(page, photoId)).toBe(404);
 });
 

@@ -3,12 +3,7 @@ import { executeAs } from '@kinroam/functions/core/executeAs';
 import { saveReview } from '@kinroam/functions/reviews/saveReview';
 import sharp from 'sharp';
 import { createReviewRequest } from '../functions/test/reviewFixtures';
-import {
-  drawChequerboard,
-  GPS_EXIF,
-  listMetadataKinds,
-  measureDetail,
-} from '../functions/test/testImages';
+import { drawChequerboard, GPS_EXIF, listMetadataKinds, measureDetail } from '../functions/test/testImages';
 import { createMember, openAsMember } from './support/accounts';
 import {
   confirmPhoto,
@@ -168,12 +163,7 @@ test('servePhoto answers neither for a draft nor for an original, not even to th
   expect((await fetchPhoto('full')).status()).toBe(404);
 
   const place = await createReviewablePlace();
-  await executeAs(
-    backend,
-    owner.id,
-    saveReview,
-    createReviewRequest(place.id, { photoIds: [photoId] }),
-  );
+  await executeAs(backend, owner.id, saveReview, createReviewRequest(place.id, { photoIds: [photoId] }));
 
   expect((await fetchPhoto('original')).status()).toBe(404);
   expect((await fetchPhoto('full')).headers()).toMatchObject({

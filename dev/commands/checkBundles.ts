@@ -20,7 +20,9 @@ const PLACEHOLDER_SETTINGS = {
 
 async function checkSourceMap(sourceMapPath: string): Promise<void> {
   const { sources }: { sources: string[] } = JSON.parse(await readFile(sourceMapPath, 'utf8'));
-  const devSources = sources.filter((source) => DEV_SOURCE_PATTERN.test(source.replace(/node_modules\/.*/, '')));
+  const devSources = sources.filter((source) =>
+    DEV_SOURCE_PATTERN.test(source.replace(/node_modules\/.*/, '')),
+  );
   if (devSources.length > 0) throw new Error(`${sourceMapPath} lists dev files: ${devSources.join(', ')}`);
 }
 
@@ -39,7 +41,11 @@ async function checkAppBundles(outputDirectory: string): Promise<void> {
   // A page with the placeholder token must not reach a later release build.
   registerCleanup(() => rm(path.join(APP_DIRECTORY, 'generated'), { recursive: true, force: true }));
   await runProgram('npm', ['run', 'build:map-page', '--workspace', 'app'], { env });
-  await runExpo(APP_DIRECTORY, ['export', '--source-maps', '--output-dir', outputDirectory], PLACEHOLDER_SETTINGS);
+  await runExpo(
+    APP_DIRECTORY,
+    ['export', '--source-maps', '--output-dir', outputDirectory],
+    PLACEHOLDER_SETTINGS,
+  );
 
   for (const platform of ['ios', 'android']) {
     const directory = path.join(outputDirectory, '_expo/static/js', platform);

@@ -166,5 +166,8 @@ export const CLOSINGS_BY_SCORE: Record<number, string[]> = {
     'It gets busy after school.',
     'Good for an easy hour or two.',
   ],
-  3: ['It was a bit untidy on the day we went.', 'Fine if you are nearby, but I would not make a special trip.'],
+  3: [
+    'It was a bit untidy on the day we went.',
+    'Fine if you are nearby, but I would not make a special trip.',
+  ],
 };

@@ -8,14 +8,27 @@ import {
   NEEDS,
   toPlaceSnapshot,
 } from '@kinroam/domain/places';
-import { collection, collectionGroup, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
 import { createTestPlace } from '../../packages/domain/test/placeFixtures';
 import { ACTORS, isAllowed, setUpRulesTest } from './rulesHarness';
 
 const { getClient, listAllowedOperations, testAccess } = setUpRulesTest();
 
 const CHILD = { ageBand: '3-5', interests: ['animals'], needs: [] };
-const FAMILY = { home: { name: 'Noe Valley', lat: 37.75, lng: -122.43 }, children: [CHILD], savedFilters: null };
+const FAMILY = {
+  home: { name: 'Noe Valley', lat: 37.75, lng: -122.43 },
+  children: [CHILD],
+  savedFilters: null,
+};
 const PLACE = toPlaceSnapshot(createTestPlace({ id: 'park' }));
 const SAVED_PLACE = { place: PLACE, savedAt: 1 };
 
@@ -81,8 +94,17 @@ describe('family profiles', () => {
 
   test('the largest profile that the domain allows is accepted', async () => {
     const lists = { interests: [...INTERESTS], needs: [...NEEDS] };
-    const children = Array.from({ length: MAX_CHILD_COUNT }, (_, index) => ({ ageBand: AGE_BANDS[index % AGE_BANDS.length], ...lists }));
-    const savedFilters = { ...EMPTY_FILTERS, ...lists, categories: [...CATEGORIES], ageBands: [...AGE_BANDS], minScore: 4.5 };
+    const children = Array.from({ length: MAX_CHILD_COUNT }, (_, index) => ({
+      ageBand: AGE_BANDS[index % AGE_BANDS.length],
+      ...lists,
+    }));
+    const savedFilters = {
+      ...EMPTY_FILTERS,
+      ...lists,
+      categories: [...CATEGORIES],
+      ageBands: [...AGE_BANDS],
+      minScore: 4.5,
+    };
     const home = createHomeArea({ lat: -33.8688, lng: 151.2093 }, '東'.repeat(200));
     expect(await canWrite(PATH, { home, children, savedFilters })).toBe(true);
   });
@@ -99,7 +121,9 @@ describe('family profiles', () => {
   test.each(
     Object.entries({
       'a named child': { children: [{ ...CHILD, name: 'Mia' }] },
-      'a named last child': { children: [...Array(MAX_CHILD_COUNT - 1).fill(CHILD), { ...CHILD, name: 'Mia' }] },
+      'a named last child': {
+        children: [...Array(MAX_CHILD_COUNT - 1).fill(CHILD), { ...CHILD, name: 'Mia' }],
+      },
       'a birthdate as the age band': { children: [{ ...CHILD, ageBand: '2021-04-01' }] },
       'free text as a need': { children: [{ ...CHILD, needs: ['anything'] }] },
       'too many children': { children: Array(MAX_CHILD_COUNT + 1).fill(CHILD) },
@@ -118,7 +142,9 @@ describe('saved places', () => {
   testAccess(PATH, SAVED_PLACE, { owner: ['get', 'list', 'create', 'update', 'delete'] });
 
   test('a suspended member only reads their own', async () => {
-    expect(await listAllowedOperations('suspended', 'users/suspended/savedPlaces/park', SAVED_PLACE)).toEqual(['get', 'list']);
+    expect(await listAllowedOperations('suspended', 'users/suspended/savedPlaces/park', SAVED_PLACE)).toEqual(
+      ['get', 'list'],
+    );
   });
 
   test.each([
@@ -129,9 +155,12 @@ describe('saved places', () => {
     expect(await canWrite(PATH, { ...SAVED_PLACE, place: { ...PLACE, ...changes } })).toBe(true);
   });
 
-  test.each([{ id: 'zoo' }, { name: 'x'.repeat(121) }, { lat: 91 }, { note: 'extra' }])('a place with %j is refused', async (changes) => {
-    expect(await canWrite(PATH, { ...SAVED_PLACE, place: { ...PLACE, ...changes } })).toBe(false);
-  });
+  test.each([{ id: 'zoo' }, { name: 'x'.repeat(121) }, { lat: 91 }, { note: 'extra' }])(
+    'a place with %j is refused',
+    async (changes) => {
+      expect(await canWrite(PATH, { ...SAVED_PLACE, place: { ...PLACE, ...changes } })).toBe(false);
+    },
+  );
 });
 
 describe('documents that only Functions write', () => {
@@ -147,10 +176,19 @@ describe('documents that only Functions write', () => {
 
 describe('collections that no client reads or writes', () => {
   test.each([
-'places','placeIndex','placeIndexLeaves','placeIndexUpdates','placeIndexReplays','regionPrefixes','cityCells','signInLinks','rateCounters','photoBytes'
-])('%s', async (name) => {
- for (const actor of ['guest', 'owner', 'suspended', 'moderator']) {
- expect(await listAllowedOperations(actor, `${name}/owner`, { ownerId: 'owner' })).toEqual([]);
-}
-});
+    'places',
+    'placeIndex',
+    'placeIndexLeaves',
+    'placeIndexUpdates',
+    'placeIndexReplays',
+    'regionPrefixes',
+    'cityCells',
+    'signInLinks',
+    'rateCounters',
+    'photoBytes',
+  ])('%s', async (name) => {
+    for (const actor of ['guest', 'owner', 'suspended', 'moderator']) {
+      expect(await listAllowedOperations(actor, `${name}/owner`, { ownerId: 'owner' })).toEqual([]);
+    }
+  });
 });

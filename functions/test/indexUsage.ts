@@ -7,7 +7,11 @@ function getIndexKey({ collectionGroup, queryScope, fields }) {
 }
 
 const singleFieldIndexes = fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes }) =>
-  indexes.map(({ queryScope, ...mode }) => ({ collectionGroup, queryScope, fields: [{ fieldPath, ...mode }] })),
+  indexes.map(({ queryScope, ...mode }) => ({
+    collectionGroup,
+    queryScope,
+    fields: [{ fieldPath, ...mode }],
+  })),
 );
 const declaredKeys = new Set([...indexes, ...singleFieldIndexes].map(getIndexKey));
 

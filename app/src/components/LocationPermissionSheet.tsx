@@ -58,4 +58,6 @@ export function LocationPermissionSheet({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({ picture: { aspectRatio: 2, borderRadius: theme.radii.card } }));
+const styles = StyleSheet.create((theme) => ({
+  picture: { aspectRatio: 2, borderRadius: theme.radii.card },
+}));

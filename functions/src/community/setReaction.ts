@@ -1,4 +1,9 @@
-import { applyReaction, setReactionContract, type OwnReactions, type Reaction } from '@kinroam/domain/community';
+import {
+  applyReaction,
+  setReactionContract,
+  type OwnReactions,
+  type Reaction,
+} from '@kinroam/domain/community';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 import { defineMemberOperation } from '../core/operation';
@@ -21,8 +26,14 @@ export async function writeReaction(
   });
 }
 
-async function recordOwnReaction(firestore: Firestore, { postId, userId }: Reaction, hasReacted: boolean): Promise<void> {
-  const reference = getCollection<OwnReactions>(getUserReference(firestore, userId), 'activity').doc('reactions');
+async function recordOwnReaction(
+  firestore: Firestore,
+  { postId, userId }: Reaction,
+  hasReacted: boolean,
+): Promise<void> {
+  const reference = getCollection<OwnReactions>(getUserReference(firestore, userId), 'activity').doc(
+    'reactions',
+  );
   await firestore.runTransaction(async (transaction) => {
     const ownReactions = (await transaction.get(reference)).data() ?? { postIds: [] };
     transaction.set(reference, applyReaction(ownReactions, postId, hasReacted));

@@ -44,7 +44,11 @@ function erasePixels(image: RawImage, mask: PixelRectangle): void {
 }
 
 /** The colours just outside `mask`, leaving out those that another of `allMasks` covers. */
-function sampleSurroundings(image: RawImage, mask: PixelRectangle, allMasks: PixelRectangle[]): ColorSample[] {
+function sampleSurroundings(
+  image: RawImage,
+  mask: PixelRectangle,
+  allMasks: PixelRectangle[],
+): ColorSample[] {
   const { left, top, right, bottom } = clipRectangle(expandRectangle(mask, 1), image);
   const positions = Array.from({ length: SAMPLE_COUNT_PER_EDGE }, (_, index) => {
     const fraction = (index + 0.5) / SAMPLE_COUNT_PER_EDGE;

@@ -22,7 +22,10 @@ export function toPixelRectangle({ x, y, w, h }: BlurBox, { width, height }: Ima
   };
 }
 
-export function expandRectangle({ left, top, right, bottom }: PixelRectangle, margin: number): PixelRectangle {
+export function expandRectangle(
+  { left, top, right, bottom }: PixelRectangle,
+  margin: number,
+): PixelRectangle {
   return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
 }
 

@@ -29,15 +29,16 @@ const STORED_DATA = html`<h2>What we keep, and who sees it</h2>
       If one is reported, moderators see it with a few messages around it.
     </li>
     <li>
-      <strong>Reports and blocks.</strong> Moderators see reports and earlier decisions about a member. Nobody is told who reported them, and a block sends no notification.
+      <strong>Reports and blocks.</strong> Moderators see reports and earlier decisions about a member. Nobody
+      is told who reported them, and a block sends no notification.
     </li>
   </ul>`;
 
 const DEVICE_DATA = html`<h2>Location and photos</h2>
   <p>
     If you allow it, the app uses your location while it’s open, and sends it to our server to find what’s
-    nearby. We keep no location history. Our server saves a position only when you choose it for your home area, a
-    trip or a place you add.
+    nearby. We keep no location history. Our server saves a position only when you choose it for your home
+    area, a trip or a place you add.
   </p>
   <p>
     Your phone removes location data from a photo before sending it. Our server then covers the areas you

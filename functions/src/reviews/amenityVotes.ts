@@ -1,6 +1,11 @@
 import { AMENITIES } from '@kinroam/domain/places';
 import { getCountedAnswers, type AmenityAnswers, type Review } from '@kinroam/domain/reviews';
-import { FieldValue, type DocumentReference, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 import type { MemberContext } from '../core/operation';
 import { getUserReference } from '../core/users';
@@ -57,10 +62,17 @@ export async function prepareAmenityVotes(
   const after = { ...before, ...answers };
 
   return (reviewBefore, reviewAfter) => {
-    if (Object.keys(answers).length > 0) transaction.set(reference, { answers: after, updatedAt: clock.now() });
+    if (Object.keys(answers).length > 0)
+      transaction.set(reference, { answers: after, updatedAt: clock.now() });
     if (reviewAfter !== null) {
       transaction.update(getReviewsCollection(firestore).doc(reviewAfter.id), { amenityAnswers: after });
     }
-    updateVoteCounts(context, transaction, placeId, getCountedAnswers(before, reviewBefore), getCountedAnswers(after, reviewAfter));
+    updateVoteCounts(
+      context,
+      transaction,
+      placeId,
+      getCountedAnswers(before, reviewBefore),
+      getCountedAnswers(after, reviewAfter),
+    );
   };
 }

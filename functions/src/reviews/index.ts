@@ -12,6 +12,17 @@ import { saveReview } from './saveReview';
 import { voteOnAmenities } from './voteOnAmenities';
 
 export const reviewFunctions: FunctionGroup = {
-  operations: [deleteReview, findSimilarPlaces, getReviewOverview, listOwnReviews, listPlacePhotos, listProposedPlaces, listReviews, proposePlace, saveReview, voteOnAmenities],
+  operations: [
+    deleteReview,
+    findSimilarPlaces,
+    getReviewOverview,
+    listOwnReviews,
+    listPlacePhotos,
+    listProposedPlaces,
+    listReviews,
+    proposePlace,
+    saveReview,
+    voteOnAmenities,
+  ],
   createEventFunctions: (dependencies) => ({ refreshPlaceCover: createPlaceCoverTrigger(dependencies) }),
 };

@@ -13,9 +13,17 @@ export async function readPage<Item extends PageCursor>(
   cursor: PageCursor | null,
   pageSize: number,
 ): Promise<Page<Item>> {
-  const orderedQuery = query.orderBy('createdAt', 'desc').orderBy(FieldPath.documentId(), 'desc').limit(pageSize);
-  const snapshot = await (cursor === null ? orderedQuery : orderedQuery.startAfter(cursor.createdAt, cursor.id)).get();
+  const orderedQuery = query
+    .orderBy('createdAt', 'desc')
+    .orderBy(FieldPath.documentId(), 'desc')
+    .limit(pageSize);
+  const snapshot = await (
+    cursor === null ? orderedQuery : orderedQuery.startAfter(cursor.createdAt, cursor.id)
+  ).get();
   const items = snapshot.docs.map((document) => document.data());
   const lastItem = items[pageSize - 1];
-  return { items, nextCursor: lastItem === undefined ? null : { createdAt: lastItem.createdAt, id: lastItem.id } };
+  return {
+    items,
+    nextCursor: lastItem === undefined ? null : { createdAt: lastItem.createdAt, id: lastItem.id },
+  };
 }

@@ -9,7 +9,12 @@ import { getReviewedPlacesCollection, getReviewsCollection } from './reviewDocum
 // These functions only write. `review` must have been read in the same transaction, or the rollup can drift.
 
 /** Replaces `before` with `after`, and keeps the place's rollup in step. */
-export function writeReview(context: WriteContext, transaction: Transaction, before: Review | null, after: Review): void {
+export function writeReview(
+  context: WriteContext,
+  transaction: Transaction,
+  before: Review | null,
+  after: Review,
+): void {
   transaction.set(getReviewsCollection(context.firestore).doc(after.id), after);
   updateRollup(context, transaction, after.placeId, before, after);
 }
@@ -24,7 +29,13 @@ export function setReviewStatus(
   const { placeId, amenityAnswers } = review;
   const changedReview = { ...review, status, holdReason: null };
   writeReview(context, transaction, review, changedReview);
-  updateVoteCounts(context, transaction, placeId, getCountedAnswers(amenityAnswers, review), getCountedAnswers(amenityAnswers, changedReview));
+  updateVoteCounts(
+    context,
+    transaction,
+    placeId,
+    getCountedAnswers(amenityAnswers, review),
+    getCountedAnswers(amenityAnswers, changedReview),
+  );
   setParentVisibility(context.firestore, transaction, review.photoIds, status === 'visible');
 }
 
@@ -46,6 +57,11 @@ export function removeReview(context: WriteContext, transaction: Transaction, re
 
 /** Leaves the scores and text as a "Former member" review, without author, photos or ages. */
 export function anonymizeReview(context: WriteContext, transaction: Transaction, review: Review): void {
-  writeReview(context, transaction, review, { ...review, ...NO_ATTACHMENTS, authorId: null, childAgeBands: [] });
+  writeReview(context, transaction, review, {
+    ...review,
+    ...NO_ATTACHMENTS,
+    authorId: null,
+    childAgeBands: [],
+  });
   deleteAuthorData(context, transaction, review);
 }

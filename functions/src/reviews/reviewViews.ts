@@ -34,6 +34,7 @@ export function toMemberView(review: Review, author: User | undefined): ReviewVi
 
 /** Reads the author's name each time, so that a changed name shows on old reviews. */
 export async function readMemberView(firestore: Firestore, review: Review): Promise<ReviewView> {
-  const author = review.authorId === null ? undefined : (await getUserReference(firestore, review.authorId).get()).data();
+  const author =
+    review.authorId === null ? undefined : (await getUserReference(firestore, review.authorId).get()).data();
   return toMemberView(review, author);
 }

@@ -9,8 +9,14 @@ import { getReviewedPlacesCollection, getReviewsCollection } from './reviewDocum
 
 const AMENITY_VOTE_LIMIT: RateLimit = { name: 'amenityVotes', maxCount: 300, windowMs: DAY_MS };
 
-async function readOwnReview({ firestore, user }: MemberContext, transaction: Transaction, placeId: string): Promise<Review | null> {
-  const reviewedPlace = (await transaction.get(getReviewedPlacesCollection(firestore, user.id).doc(placeId))).data();
+async function readOwnReview(
+  { firestore, user }: MemberContext,
+  transaction: Transaction,
+  placeId: string,
+): Promise<Review | null> {
+  const reviewedPlace = (
+    await transaction.get(getReviewedPlacesCollection(firestore, user.id).doc(placeId))
+  ).data();
   if (reviewedPlace === undefined) return null;
   return (await transaction.get(getReviewsCollection(firestore).doc(reviewedPlace.reviewId))).data() ?? null;
 }

@@ -78,12 +78,15 @@ function containsAllWords(nameKey: string, shorterNameKey: string): boolean {
 
 /** A map and a list often give one venue a short and a long name: "Museo (Nacional) del Prado". */
 function isVenueNameVariant(first: NamedPlace, second: NamedPlace): boolean {
-  if (first.place.category !== second.place.category || !VENUE_CATEGORIES.includes(first.place.category)) return false;
+  if (first.place.category !== second.place.category || !VENUE_CATEGORIES.includes(first.place.category))
+    return false;
   if (first.place.sourceIds.some(isOsmSourceId) === second.place.sourceIds.some(isOsmSourceId)) return false;
   return (
     isWithinRadius(first.place, second.place, NAME_VARIANT_RADIUS_METERS) &&
     first.nameKeys.some((firstKey) =>
-      second.nameKeys.some((secondKey) => containsAllWords(firstKey, secondKey) || containsAllWords(secondKey, firstKey)),
+      second.nameKeys.some(
+        (secondKey) => containsAllWords(firstKey, secondKey) || containsAllWords(secondKey, firstKey),
+      ),
     )
   );
 }
@@ -91,10 +94,16 @@ function isVenueNameVariant(first: NamedPlace, second: NamedPlace): boolean {
 function isSamePlace(first: NamedPlace, second: NamedPlace): boolean {
   const radius = DUPLICATE_RADIUS_METERS[first.place.category];
   if (!hasOwnName(first.place) || !hasOwnName(second.place)) {
-    return first.place.category === second.place.category && isWithinRadius(first.place, second.place, radius.unnamed);
+    return (
+      first.place.category === second.place.category &&
+      isWithinRadius(first.place, second.place, radius.unnamed)
+    );
   }
   if (!first.nameKeys.some((key) => second.nameKeys.includes(key))) return isVenueNameVariant(first, second);
-  return hasCompatibleCategory(first.place, second.place) && isWithinRadius(first.place, second.place, radius.named);
+  return (
+    hasCompatibleCategory(first.place, second.place) &&
+    isWithinRadius(first.place, second.place, radius.named)
+  );
 }
 
 /** Finds, among `places`, the other records of a place. */

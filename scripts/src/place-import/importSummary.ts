@@ -1,6 +1,20 @@
 import { formatCount } from '../support/progress';
 
-export const SKIP_REASONS = ['adult', 'closed', 'customers_only', 'distressing', 'duplicate', 'id_conflict', 'invalid_row', 'missing_geometry', 'no_family_signal', 'not_an_outing', 'part_of_larger_place', 'private', 'unnamed'] as const;
+export const SKIP_REASONS = [
+  'adult',
+  'closed',
+  'customers_only',
+  'distressing',
+  'duplicate',
+  'id_conflict',
+  'invalid_row',
+  'missing_geometry',
+  'no_family_signal',
+  'not_an_outing',
+  'part_of_larger_place',
+  'private',
+  'unnamed',
+] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
 /** The reasons for which a place that an earlier import stored leaves the directory. */

@@ -34,7 +34,11 @@ interface PhotoSource {
 
 function usePhotoSource({ photoId, variant, requiresToken }: MemberPhotoProps): PhotoSource {
   const { auth, config } = useServices();
-  const { data: idToken, isError, refetch } = useQuery({
+  const {
+    data: idToken,
+    isError,
+    refetch,
+  } = useQuery({
     queryKey: ['idToken', useUserId()],
     queryFn: async () => {
       await auth.authStateReady();
@@ -48,7 +52,11 @@ function usePhotoSource({ photoId, variant, requiresToken }: MemberPhotoProps): 
     if (!requiresToken) return { uri };
     return idToken ? { uri, headers: { Authorization: `Bearer ${idToken}` } } : null;
   }, [config, photoId, variant, requiresToken, idToken]);
-  return { source, hasTokenFailed: source === null && isError, refreshToken: () => void (requiresToken && refetch()) };
+  return {
+    source,
+    hasTokenFailed: source === null && isError,
+    refreshToken: () => void (requiresToken && refetch()),
+  };
 }
 
 interface LoadOutcome {
@@ -58,7 +66,11 @@ interface LoadOutcome {
 }
 
 /** An outcome holds only for its own source, and a failure while offline ends with the reconnection. */
-function getLoadStatus(outcome: LoadOutcome | null, source: ImageSource | null, isOnline: boolean): LoadOutcome['status'] | 'loading' {
+function getLoadStatus(
+  outcome: LoadOutcome | null,
+  source: ImageSource | null,
+  isOnline: boolean,
+): LoadOutcome['status'] | 'loading' {
   if (outcome?.source !== source) return 'loading';
   return outcome.status === 'failed' && !outcome.wasOnline && isOnline ? 'loading' : outcome.status;
 }

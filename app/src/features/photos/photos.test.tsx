@@ -68,9 +68,17 @@ test('an import lowers the JPEG quality until the photo fits, and deletes the ot
 });
 
 test('an import onto a full disk leaves no temporary file', async () => {
-  const image = { width: 8, height: 6, saveAsync: async () => ({ uri: 'saved', base64: 'AAAA' }), release: jest.fn() };
+  const image = {
+    width: 8,
+    height: 6,
+    saveAsync: async () => ({ uri: 'saved', base64: 'AAAA' }),
+    release: jest.fn(),
+  };
   ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image, release: jest.fn() });
-  const photoService = { deleteTemporaryFile: jest.fn(), storeDraftFile: jest.fn().mockRejectedValue(new Error('ENOSPC')) };
+  const photoService = {
+    deleteTemporaryFile: jest.fn(),
+    storeDraftFile: jest.fn().mockRejectedValue(new Error('ENOSPC')),
+  };
 
   await expect(importPhoto(photoService, 'picked')).rejects.toMatchObject({ reason: 'storage_full' });
 
@@ -80,7 +88,9 @@ test('an import onto a full disk leaves no temporary file', async () => {
 test('a photo is not uploaded as another user', async () => {
   const auth = { authStateReady: async () => {}, currentUser: { uid: 'second' } };
 
-  await expect(uploadPhoto({ auth }, 'first', {}, jest.fn())).rejects.toMatchObject({ reason: 'session_expired' });
+  await expect(uploadPhoto({ auth }, 'first', {}, jest.fn())).rejects.toMatchObject({
+    reason: 'session_expired',
+  });
 });
 
 describe('a published photo', () => {
@@ -91,7 +101,9 @@ describe('a published photo', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
-    await waitFor(() => expect(screen.UNSAFE_getByType(Image).props.source.headers).toEqual({ Authorization: 'Bearer token' }));
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(Image).props.source.headers).toEqual({ Authorization: 'Bearer token' }),
+    );
   });
 
   test('that failed offline loads after the reconnection', () => {

@@ -50,7 +50,9 @@ export function usePhotoField(draftName: string, publishedPhotoIds: string[]): P
       setUploadState({ status: 'uploading', fraction: 0 });
       const jpegBase64 = await readDraftFile(services.platform.photos, fileId);
       const request = { photoId, jpegBase64, blurBoxes, confirmedNoIdentifiableChild: true };
-      await uploadPhoto(services, userId, request, (fraction) => setUploadState({ status: 'uploading', fraction }));
+      await uploadPhoto(services, userId, request, (fraction) =>
+        setUploadState({ status: 'uploading', fraction }),
+      );
       setUploadState({ status: 'uploaded' });
       return photoId;
     } catch (error) {

@@ -40,7 +40,10 @@ function UnreadableEditsBanner(): ReactNode {
       tone="danger"
       icon={CircleAlert}
       message={t('trips.sync.unreadable', { count })}
-      action={{ label: t('trips.sync.dismiss'), onPress: () => void dismissUnreadableEdits().catch(showErrorNotice) }}
+      action={{
+        label: t('trips.sync.dismiss'),
+        onPress: () => void dismissUnreadableEdits().catch(showErrorNotice),
+      }}
     />
   );
 }

@@ -16,6 +16,13 @@ export interface TripState extends ReplicaState {
   loadAttemptCount: number;
 }
 
-export const EMPTY_TRIP_STATE = { trips: {}, queue: [], unreadableEditCount: 0, revision: null, engine: null, syncError: null };
+export const EMPTY_TRIP_STATE = {
+  trips: {},
+  queue: [],
+  unreadableEditCount: 0,
+  revision: null,
+  engine: null,
+  syncError: null,
+};
 
 export const useTripStore = create<TripState>(() => ({ ...EMPTY_TRIP_STATE, loadAttemptCount: 0 }));

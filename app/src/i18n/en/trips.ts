@@ -122,8 +122,10 @@ export const trips = {
     waiting_other: 'Saved on this phone · {{count}} changes waiting to sync',
     refused_one: '{{count}} change couldn’t be saved',
     refused_other: '{{count}} changes couldn’t be saved',
-    unreadable_one: '{{count}} change on this phone was damaged before it could sync. Please check your trips.',
-    unreadable_other: '{{count}} changes on this phone were damaged before they could sync. Please check your trips.',
+    unreadable_one:
+      '{{count}} change on this phone was damaged before it could sync. Please check your trips.',
+    unreadable_other:
+      '{{count}} changes on this phone were damaged before they could sync. Please check your trips.',
     review: 'Review',
     refusedTitle: 'Changes not saved',
     dismiss: 'Dismiss',

@@ -13,7 +13,10 @@ describe('emailSchema', () => {
 });
 
 test('a new password needs 8 characters', () => {
-  expect(['1234567', '12345678'].map((password) => newPasswordSchema.safeParse(password).success)).toEqual([false, true]);
+  expect(['1234567', '12345678'].map((password) => newPasswordSchema.safeParse(password).success)).toEqual([
+    false,
+    true,
+  ]);
 });
 
 describe('displayNameSchema', () => {
@@ -29,13 +32,19 @@ describe('displayNameSchema', () => {
     expect(displayNameSchema.safeParse(name).success).toBe(false);
   });
 
-  test.each(['ana@example.com', 'cheap-toys.com', 'Call 415 555 0100'])('rejects the contact details in %j', (name) => {
-    expect(displayNameSchema.safeParse(name).success).toBe(false);
-  });
+  test.each(['ana@example.com', 'cheap-toys.com', 'Call 415 555 0100'])(
+    'rejects the contact details in %j',
+    (name) => {
+      expect(displayNameSchema.safeParse(name).success).toBe(false);
+    },
+  );
 
-  test.each(['Former member', 'Kinroam Team', 'Ｍoderator', 'Mode\u200Brator'])('rejects the reserved name %j', (name) => {
-    expect(displayNameSchema.safeParse(name).success).toBe(false);
-  });
+  test.each(['Former member', 'Kinroam Team', 'Ｍoderator', 'Mode\u200Brator'])(
+    'rejects the reserved name %j',
+    (name) => {
+      expect(displayNameSchema.safeParse(name).success).toBe(false);
+    },
+  );
 
   test('the server accepts unchanged what the form has accepted', () => {
     fc.assert(

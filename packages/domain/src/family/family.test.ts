@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { applyFamilyToFilters, createHomeArea, EMPTY_FAMILY_PROFILE, getNextSetupStep, listSuitedChildren } from '.';
+import {
+  applyFamilyToFilters,
+  createHomeArea,
+  EMPTY_FAMILY_PROFILE,
+  getNextSetupStep,
+  listSuitedChildren,
+} from '.';
 import { getDistanceMeters } from '../geo';
 import { EMPTY_FILTERS } from '../places';
 
@@ -13,7 +19,11 @@ const family = {
 
 describe('createHomeArea', () => {
   test('keeps two decimals', () => {
-    expect(createHomeArea({ lat: 37.76941, lng: -122.44673 }, null)).toEqual({ lat: 37.77, lng: -122.45, name: null });
+    expect(createHomeArea({ lat: 37.76941, lng: -122.44673 }, null)).toEqual({
+      lat: 37.77,
+      lng: -122.45,
+      name: null,
+    });
   });
 
   test('stays within 800 m of the position', () => {

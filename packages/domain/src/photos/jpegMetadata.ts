@@ -40,7 +40,8 @@ function hasGpsDirectory(tiff: DataView): boolean {
 
 function hasGpsTags(app1Payload: Uint8Array): boolean {
   const text = Array.from(app1Payload, (byte) => String.fromCharCode(byte)).join('');
-  if (text.startsWith(EXIF_HEADER)) return hasGpsDirectory(toDataView(app1Payload.subarray(EXIF_HEADER.length)));
+  if (text.startsWith(EXIF_HEADER))
+    return hasGpsDirectory(toDataView(app1Payload.subarray(EXIF_HEADER.length)));
   return /G(ps|PS)(Latitude|Longitude)/.test(text);
 }
 

@@ -16,7 +16,9 @@ test.each([
   [2_000, true],
   [2_001, false],
 ])('a text of %i characters, ignoring outer spaces, is valid: %s', (length, expected) => {
-  expect(reviewContentSchema.safeParse({ ...content, text: `  ${'x'.repeat(length)} ` }).success).toBe(expected);
+  expect(reviewContentSchema.safeParse({ ...content, text: `  ${'x'.repeat(length)} ` }).success).toBe(
+    expected,
+  );
 });
 
 test.each([0, 6, 4.5])('a score of %d is refused', (score) => {
@@ -29,7 +31,9 @@ test('age bands are stored once each and in order', () => {
 });
 
 test('a nearby place whose name differs only in case and accents is a duplicate', () => {
-  expect(isDuplicatePlace({ ...playground, name: 'blue bóat playground' }, moveNorth(playground, 200))).toBe(true);
+  expect(isDuplicatePlace({ ...playground, name: 'blue bóat playground' }, moveNorth(playground, 200))).toBe(
+    true,
+  );
 });
 
 test('a distant place of the same name is not similar', () => {
@@ -46,7 +50,9 @@ test('one shared word of several does not make a place similar', () => {
 
 test('similarity is symmetric', () => {
   const place = fc.record({
-    name: fc.array(fc.constantFrom('Blue', 'Boat', 'Park', 'the'), { minLength: 1 }).map((words) => words.join(' ')),
+    name: fc
+      .array(fc.constantFrom('Blue', 'Boat', 'Park', 'the'), { minLength: 1 })
+      .map((words) => words.join(' ')),
     category: fc.constantFrom(...CATEGORIES.slice(0, 2)),
     lat: fc.double({ min: 0, max: 0.004, noNaN: true }),
     lng: fc.constant(0),

@@ -36,8 +36,19 @@ test('offline, the form opens and posting is disabled with a notice', async () =
 test('a form that opened offline shows the existing review once it loads', async () => {
   const text = 'A calm and shady place for a picnic.';
   const ownReview = {
-    id: 'review', placeId: 'place', author: { type: 'member', id: 'test-user', displayName: 'Fog and Oatcakes' },
-    score: 4, safety: 4, cleanliness: 4, kidFun: 4, text, childAgeBands: [], photoIds: [], status: 'visible', createdAt: 0, editedAt: null,
+    id: 'review',
+    placeId: 'place',
+    author: { type: 'member', id: 'test-user', displayName: 'Fog and Oatcakes' },
+    score: 4,
+    safety: 4,
+    cleanliness: 4,
+    kidFun: 4,
+    text,
+    childAgeBands: [],
+    photoIds: [],
+    status: 'visible',
+    createdAt: 0,
+    editedAt: null,
   };
   const functions = {};
   onlineManager.setOnline(false);
