@@ -29,7 +29,7 @@ export const MODERATOR = describeMember('moderator', 'Harbour Light', 720, MARIN
   describeChild('10-12', ['history', 'books']),
 ]);
 
-export const PENDING_MEMBER = describeMember('pending', 'Puddle Jumpers', 1, MISSION, [
+export const PENDING_MEMBER = describeMember('pending', 'Sandcastle Crew', 1, MISSION, [
   describeChild('3-5', ['water', 'animals']),
 ]);
 

@@ -10,6 +10,11 @@ const VARIANTS = [
   { suffix: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
 ];
 
+async function waitUntilSettled(page) {
+  await page.waitForTimeout(SETTLE_MS);
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5_000 })));
+}
+
 async function listSeriousViolations(page) {
   const builder = new AxeBuilder({ page });
   // The screen behind a dialog is dimmed and inactive.
@@ -27,12 +32,12 @@ async function listSeriousViolations(page) {
 
 /** Writes `screenshots/<name>.<variant>.png` for each variant, and checks the screen with axe. */
 export async function captureScreen(page, name) {
+  // Chromium drops a colour scheme's change event if a render reads the media query first, leaving icons in the old colours.
+  await waitUntilSettled(page);
   for (const { suffix, colorScheme, viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(SETTLE_MS);
-    // Styles follow the colour scheme at once, but icons only after React has rendered again.
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5_000 })));
+    await waitUntilSettled(page);
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
   }
   expect.soft(await listSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
