@@ -11,6 +11,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { LocationPermissionSheet } from '../../components/LocationPermissionSheet';
 import { showErrorNotice, showNotice } from '../../components/Notice';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
+import { formatNumber } from '../../format/numbers';
 import { useDevicePosition } from '../../services/useDevicePosition';
 import { formatPlaceCount } from './formatPlaceCount';
 import { MapCard } from './MapCard';
@@ -57,6 +59,7 @@ export function MapControls(props: MapControlsProps): ReactElement {
     onError: showErrorNotice,
   });
   const places = placeCount === undefined ? null : formatPlaceCount(placeCount);
+  const listLabel = useIsNarrowScreen() && placeCount !== undefined ? formatNumber(placeCount) : places;
 
   function locateDevice(): void {
     if (permission === 'granted') locateMutation.mutate();
@@ -75,7 +78,7 @@ export function MapControls(props: MapControlsProps): ReactElement {
             isPill
             isFloating
             icon={List}
-            label={places ?? t('map.showList')}
+            label={listLabel ?? t('map.showList')}
             aria-label={places ? t('map.showListLabel', { places }) : undefined}
             onPress={onShowList}
           />

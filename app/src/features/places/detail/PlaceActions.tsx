@@ -5,17 +5,15 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { showErrorNotice } from '../../../components/Notice';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useServices } from '../../../services/services';
 import { useReportAction } from '../../safety/useSafetyActions';
 import { useOpenInGoogleMaps } from '../useOpenInGoogleMaps';
-
-/** Below this window width, at a font scale of 1, the full label leaves no room for a second button. */
-const MIN_WIDTH_FOR_FULL_LABEL = 390;
 
 export function SharePlaceButton({ place }: { place: PlaceSnapshot }): ReactElement {
   const { t } = useTranslation();
@@ -44,8 +42,7 @@ export function PlaceFooter({
 }): ReactElement {
   const { t } = useTranslation();
   const openInGoogleMaps = useOpenInGoogleMaps();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = Boolean(mainAction) && width / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
+  const isCompact = useIsNarrowScreen() && Boolean(mainAction);
   return (
     <View style={styles.footer}>
       <Button
