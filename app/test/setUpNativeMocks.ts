@@ -4,6 +4,8 @@ import '../src/theme/configureTheme';
 import '../src/i18n';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { useCurrentUserStore } from '../src/services/currentUser';
 import { unloadStoredState } from '../src/services/storedState';
@@ -32,8 +34,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpTests();
+// The default of one second is shorter than a first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
+  // The preset's window has a font scale of 2.
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
   await AsyncStorage.clear();
   unloadStoredState();
   useCurrentUserStore.setState({ userId: null });

@@ -3,7 +3,7 @@ import { EMPTY_FILTERS, toPlaceSnapshot } from '@kinroam/domain/places';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { createTestPlace } from '../../../../packages/domain/test/placeFixtures';
 import { renderWithServices } from '../../../test/renderWithServices';
 import { signInTestUser } from '../../../test/signInTestUser';
@@ -71,6 +71,12 @@ describe('start position', () => {
     await renderMap();
     expect(listCameras()).toMatchObject([{ center: { lat: HOME.lat, lng: HOME.lng } }]);
   });
+});
+
+test('on a narrow screen the list button shows the count alone', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 320 } });
+  await renderMap();
+  expect(await screen.findByRole('button', { name: /1 place/ })).toHaveTextContent('1');
 });
 
 describe('page bridge', () => {

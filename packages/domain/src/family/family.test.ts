@@ -27,9 +27,9 @@ describe('createHomeArea', () => {
   });
 
   test('stays within 800 m of the position', () => {
-    const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+    const createDegrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
     fc.assert(
-      fc.property(fc.record({ lat: degrees(90), lng: degrees(180) }), (position) => {
+      fc.property(fc.record({ lat: createDegrees(90), lng: createDegrees(180) }), (position) => {
         expect(getDistanceMeters(position, createHomeArea(position, null))).toBeLessThan(800);
       }),
     );
