@@ -26,7 +26,15 @@ async function startTripNearHome(page) {
   await page.getByRole('button', { name: 'Your home area' }).click();
 }
 
+/** The sortable list ignores touches until it has measured its rows and positioned each one absolutely. */
+function isInPositionedRow(handle) {
+  let ancestor = handle;
+  while (ancestor && getComputedStyle(ancestor).position !== 'absolute') ancestor = ancestor.parentElement;
+  return ancestor?.querySelectorAll('[data-testid=drag-handle]').length === 1;
+}
+
 async function dragByTouch(page, source, target) {
+  await expect.poll(() => source.evaluate(isInPositionedRow)).toBe(true);
   const [from, to] = await Promise.all([source.boundingBox(), target.boundingBox()]);
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, y) =>
