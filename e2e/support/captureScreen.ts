@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { setFontScale } from './fontScale';
 import { expect } from './test';
 
 const SETTLE_MS = 450;
@@ -6,6 +7,8 @@ const DIALOG_SELECTOR = '[role=dialog], [role=alertdialog]';
 
 const VARIANTS = [
   { suffix: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  // Below 390 points the app selects the layouts that it also selects for large text.
+  { suffix: 'large-text', colorScheme: 'light', viewport: { width: 375, height: 812 }, fontScale: 2 },
   { suffix: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
   { suffix: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
 ];
@@ -34,11 +37,16 @@ async function listSeriousViolations(page) {
 export async function captureScreen(page, name) {
   // Chromium drops a colour scheme's change event if a render reads the media query first, leaving icons in the old colours.
   await waitUntilSettled(page);
-  for (const { suffix, colorScheme, viewport } of VARIANTS) {
+  for (const { suffix, colorScheme, viewport, fontScale = 1 } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await waitUntilSettled(page);
+    if (fontScale !== 1) {
+      await setFontScale(page, fontScale);
+      await waitUntilSettled(page);
+    }
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
+    await setFontScale(page, 1);
   }
   expect.soft(await listSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
 }
