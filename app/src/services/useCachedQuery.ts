@@ -3,7 +3,8 @@ import { useQuery, type QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { useIsOnline } from './connectivity';
 import { useUserId } from './currentUser';
-import { readCacheEntry, removeCacheEntry, writeCacheEntry } from './offlineCache';
+import { removeCacheEntry, writeCacheEntry } from './offlineCache';
+import { useCacheEntry } from './useCacheEntry';
 
 interface CachedQueryOptions<Data> {
   /** The user id is appended, so invalidating this prefix works. */
@@ -48,12 +49,8 @@ export function useCachedQuery<Data>(options: CachedQueryOptions<Data>): CachedQ
   const { error } = serverQuery;
   const isRefused = error !== null && !isTransientError(error);
   const isUnreachable = !isRefused && (!isOnline || serverQuery.errorUpdatedAt > serverQuery.dataUpdatedAt);
-  const storedQuery = useQuery({
-    queryKey: ['offlineCache', cacheName, userId],
-    enabled: isEnabled && isUnreachable && serverQuery.data === undefined,
-    gcTime: 0,
-    queryFn: () => readCacheEntry(userId, cacheName, schema),
-  });
+  const needsStoredCopy = isEnabled && isUnreachable && serverQuery.data === undefined;
+  const storedQuery = useCacheEntry(cacheName, schema, needsStoredCopy);
 
   const data = isRefused ? undefined : (serverQuery.data ?? storedQuery.data ?? undefined);
   const isLoading = data === undefined && (serverQuery.isFetching || storedQuery.isFetching);

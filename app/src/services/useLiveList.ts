@@ -1,14 +1,14 @@
 import { OperationError } from '@kinroam/domain/callable';
 import { SECOND_MS } from '@kinroam/domain/time';
-import { useQuery } from '@tanstack/react-query';
 import type { Firestore, Query } from 'firebase/firestore';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { z } from 'zod';
 import { useIsOnline } from './connectivity';
 import { useUserId } from './currentUser';
 import { startLiveList, type LiveList, type LiveListState } from './liveList';
-import { readCacheEntry, writeCacheEntry } from './offlineCache';
+import { writeCacheEntry } from './offlineCache';
 import { useServices } from './services';
+import { useCacheEntry } from './useCacheEntry';
 
 /** A healthy listener also answers from cache for a moment, when it starts or a document leaves it. */
 const DISCONNECT_DELAY_MS = 3 * SECOND_MS;
@@ -79,12 +79,7 @@ export function useLiveList<Item>(options: LiveListOptions<Item>): LiveListResul
   const state = isEnabled && latest?.key === key ? latest.state : undefined;
   const isDropped = useDelayedCondition(state?.isFromCache ?? false, DISCONNECT_DELAY_MS);
   const isDisconnected = !isOnline || isDropped;
-  const storedQuery = useQuery({
-    queryKey: ['offlineCache', cacheName, userId],
-    enabled: isEnabled && isDisconnected && !state?.items,
-    gcTime: 0,
-    queryFn: () => readCacheEntry(userId, cacheName, z.array(schema)),
-  });
+  const storedQuery = useCacheEntry(cacheName, z.array(schema), isEnabled && isDisconnected && !state?.items);
 
   function getError(): Error | null {
     if (state?.error) return state.error;

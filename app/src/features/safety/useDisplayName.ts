@@ -4,8 +4,9 @@ import { useQuery } from '@tanstack/react-query';
 import { doc, getDoc } from 'firebase/firestore';
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../services/currentUser';
-import { readCacheEntry, writeCacheEntry } from '../../services/offlineCache';
+import { writeCacheEntry } from '../../services/offlineCache';
 import { useServices } from '../../services/services';
+import { useCacheEntry } from '../../services/useCacheEntry';
 import { runFirebaseRequest } from '../auth/runFirebaseRequest';
 import { useSession } from '../auth/useSession';
 
@@ -34,11 +35,8 @@ export function useDisplayName(memberId: string | null): string | undefined {
     gcTime: Infinity,
     queryFn: () => (memberId === null ? null : fetchDisplayName(memberId)),
   });
-  const storedQuery = useQuery({
-    queryKey: ['offlineCache', cacheName, userId],
-    enabled: isOtherMember && serverQuery.data === undefined,
-    queryFn: () => readCacheEntry(userId, cacheName, publicProfileSchema),
-  });
+  const needsStoredCopy = isOtherMember && serverQuery.data === undefined;
+  const storedQuery = useCacheEntry(cacheName, publicProfileSchema, needsStoredCopy);
 
   if (memberId === null) return undefined;
   if (memberId === userId) return user?.displayName ?? undefined;

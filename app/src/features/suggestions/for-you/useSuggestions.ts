@@ -11,12 +11,13 @@ import {
   type SuggestionRank,
 } from '@kinroam/domain/suggestions';
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { DIRECTORY_TIMEOUT_MS } from '../../../services/callFunction';
 import { useIsOnline } from '../../../services/connectivity';
 import { useUserId } from '../../../services/currentUser';
-import { readCacheEntry, writeCacheEntry } from '../../../services/offlineCache';
+import { writeCacheEntry } from '../../../services/offlineCache';
 import { useServices } from '../../../services/services';
+import { useCacheEntry } from '../../../services/useCacheEntry';
 import { useFamily } from '../../family/useFamily';
 import { useAreTripsLoading, useRecentTripPlaceIds } from '../../trips/useTrips';
 import type { SuggestionSettings } from './useSuggestionSettings';
@@ -82,12 +83,8 @@ export function useSuggestions(query: SuggestionQuery): SuggestionResults {
     placeholderData: (data, previousQuery) => (previousQuery?.queryKey[0] === listName ? data : undefined),
   });
   const isUnreachable = !isOnline || (serverQuery.isError && isTransientError(serverQuery.error));
-  const storedQuery = useQuery({
-    queryKey: ['offlineCache', listName, userId],
-    queryFn: () => readCacheEntry(userId, listName, suggestionPageSchema),
-    enabled: isUnreachable && serverQuery.data === undefined,
-    gcTime: 0,
-  });
+  const needsStoredCopy = isUnreachable && serverQuery.data === undefined;
+  const storedQuery = useCacheEntry(listName, suggestionPageSchema, needsStoredCopy);
 
   const pages = serverQuery.data?.pages ?? (storedQuery.data ? [storedQuery.data] : undefined);
   const isShowingSavedData = pages !== undefined && (!isOnline || serverQuery.isError || !serverQuery.data);
