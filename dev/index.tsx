@@ -7,6 +7,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { Platform } from 'react-native';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { reportRootFontScale } from './browser/fontScale';
 import { getFunctionsBaseUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from './emulatorSettings';
 import mapPage from './generated/map.html';
 
@@ -20,4 +21,5 @@ const services = createServices(
 connectAuthEmulator(services.auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
 connectFirestoreEmulator(services.firestore, host, PORTS.firestore);
 
+if (isBrowser) reportRootFontScale();
 registerApp(services);

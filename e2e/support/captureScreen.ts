@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { setFontScale } from './fontScale';
+import { scaleText, setRootFontScale } from './fontScale';
 import { expect } from './test';
 
 const SETTLE_MS = 450;
@@ -7,7 +7,6 @@ const DIALOG_SELECTOR = '[role=dialog], [role=alertdialog]';
 
 const VARIANTS = [
   { suffix: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
-  // Below 390 points the app selects the layouts that it also selects for large text.
   { suffix: 'large-text', colorScheme: 'light', viewport: { width: 375, height: 812 }, fontScale: 2 },
   { suffix: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
   { suffix: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
@@ -39,14 +38,14 @@ export async function captureScreen(page, name) {
   await waitUntilSettled(page);
   for (const { suffix, colorScheme, viewport, fontScale = 1 } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
+    await setRootFontScale(page, fontScale);
     await page.setViewportSize(viewport);
     await waitUntilSettled(page);
     if (fontScale !== 1) {
-      await setFontScale(page, fontScale);
+      await scaleText(page, fontScale);
       await waitUntilSettled(page);
     }
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
-    await setFontScale(page, 1);
   }
   expect.soft(await listSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
 }

@@ -1,8 +1,8 @@
 /**
- * Emulates the system's font scale, which react-native-web ignores. Runs in the page.
+ * Scales the visible text as a phone does; react-native-web ignores the font scale. Runs in the page.
  * The scale of each text element is capped by its `maxFontSizeMultiplier`, read from React's fiber tree.
  */
-function applyFontScale(fontScale) {
+function applyTextScale(fontScale) {
   function getElementScale(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
     for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
@@ -13,8 +13,6 @@ function applyFontScale(fontScale) {
     return fontScale;
   }
 
-  document.querySelector('#font-scale')?.remove();
-  if (fontScale === 1) return;
   const rules = [...document.querySelectorAll('[dir], input, textarea')].map((element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scale = getElementScale(element);
@@ -29,6 +27,14 @@ function applyFontScale(fontScale) {
   document.head.append(styleElement);
 }
 
-export async function setFontScale(page, fontScale) {
-  await page.evaluate(applyFontScale, fontScale);
+/** Removes the scale of `scaleText`, and sets the `fontScale` that the app reads after the next resize. */
+export async function setRootFontScale(page, fontScale) {
+  await page.evaluate((scale) => {
+    document.querySelector('#font-scale')?.remove();
+    document.documentElement.style.fontSize = `${scale * 100}%`;
+  }, fontScale);
+}
+
+export async function scaleText(page, fontScale) {
+  await page.evaluate(applyTextScale, fontScale);
 }
