@@ -36,9 +36,15 @@ function createMap(style: StyleSpecification, { center, zoom }: MapCamera): Mapb
   return map;
 }
 
-function applyCssVariables({ palette, topInset, bottomInset }: MapScene): void {
+function applyCssVariables({ palette, topInset, bottomInset, controlsInset }: MapScene): void {
   const { isDark, categories, ...colors } = palette;
-  const variables = { ...colors, ...categories, topInset: `${topInset}px`, bottomInset: `${bottomInset}px` };
+  const variables = {
+    ...colors,
+    ...categories,
+    topInset: `${topInset}px`,
+    bottomInset: `${bottomInset}px`,
+    controlsInset: `${controlsInset}px`,
+  };
   for (const [name, value] of Object.entries(variables)) document.body.style.setProperty(`--${name}`, value);
   document.body.classList.toggle('dark', isDark);
 }

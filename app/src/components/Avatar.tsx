@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { selectBySeed } from '../illustrations/selectBySeed';
-import { CATEGORY_COLORS } from '../theme/tokens';
+import { AVATAR_SIZE, CATEGORY_COLORS } from '../theme/tokens';
 import { Text } from './Text';
 
 const { toilets, ...BRIGHT_COLORS } = CATEGORY_COLORS;
@@ -17,7 +17,7 @@ function getInitials(name: string): string {
   return initials.filter((_, index) => index === 0 || index === initials.length - 1).join('');
 }
 
-export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactElement {
+export function Avatar({ name, size = AVATAR_SIZE }: { name: string; size?: number }): ReactElement {
   return (
     <View aria-hidden style={styles.avatar(size, selectBySeed(AVATAR_COLORS, name))}>
       <Text variant="labelStrong" tone="onColor" allowFontScaling={false} style={styles.initials(size)}>

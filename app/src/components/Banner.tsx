@@ -9,6 +9,9 @@ import { STATUS_COLOR_NAMES, type StatusTone } from '../theme/tokens';
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
+
+const BODY_PADDING = 10;
 
 interface BannerProps {
   message: string;
@@ -28,24 +31,27 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const textTone = STATUS_COLOR_NAMES[tone].tone;
+  const isLargeText = useIsLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner(tone), style]}
     >
-      <Icon icon={icon} size={18} tone={textTone} />
-      <View style={styles.text}>
-        {title ? (
-          <Text variant="labelStrong" tone={textTone}>
-            {title}
+      {!isLargeText && <Icon icon={icon} size={18} tone={textTone} />}
+      <View style={styles.body}>
+        <View style={styles.text(isLargeText)}>
+          {title ? (
+            <Text variant="labelStrong" tone={textTone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="label" tone={textTone}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="label" tone={textTone}>
-          {message}
-        </Text>
+        </View>
+        {action && <Button variant="quiet" {...action} style={styles.action} />}
       </View>
-      {action && <Button variant="quiet" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -76,6 +82,20 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
     borderRadius: radii.thumbnail,
     backgroundColor: colors[STATUS_COLOR_NAMES[tone].background],
   }),
-  text: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '40%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: BODY_PADDING,
+  },
+  // With large text the action wraps below a text that needs the whole line.
+  text: (isLargeText: boolean) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isLargeText ? 'auto' : '55%',
+  }),
+  // The touch target extends into the padding.
+  action: { maxWidth: '100%', marginVertical: -BODY_PADDING },
 }));

@@ -5,6 +5,7 @@ import { Scene, type SceneName } from '../illustrations/Scene';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const PICTURE_WIDTH = 220;
 
@@ -20,9 +21,10 @@ interface EmptyStateProps {
 
 export function EmptyState(props: EmptyStateProps): ReactElement {
   const { title, message, scene = 'park', action, isCompact, children } = props;
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      {!isCompact && <Scene category={scene} style={styles.picture} />}
+      {!isCompact && !isLargeText && <Scene category={scene} style={styles.picture} />}
       <Text role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
         {title}
       </Text>

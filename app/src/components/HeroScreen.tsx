@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../theme/tokens';
 import { BackButton } from './BackButton';
 import { ScreenFooter } from './ScreenFooter';
+import { MAX_TITLE_FONT_SCALE } from './ScreenHeader';
 import { Text } from './Text';
 
 const COVER_HEIGHT = 260;
@@ -39,7 +40,13 @@ export function HeroScreen(props: HeroScreenProps): ReactElement {
       {isFocused && cover && !isCollapsed ? <StatusBar style="dark" /> : null}
       <View style={[styles.bar, isCollapsed && styles.collapsedBar]}>
         <BackButton />
-        <Text aria-hidden variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <Text
+          aria-hidden
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {isCollapsed ? title : ''}
         </Text>
         {actions}

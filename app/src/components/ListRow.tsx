@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -15,14 +16,27 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-la
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; null removes it. Put a control here only without `onPress`. */
   trailing?: ReactNode;
+  /** A button or a tag after the text, or below it with large text. */
+  action?: ReactNode;
   onPress?(): void;
   isDestructive?: boolean;
   isDisabled?: boolean;
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, icon, leading, trailing, onPress, isDestructive, isDisabled, ...ariaProps } =
-    props;
+  const {
+    title,
+    subtitle,
+    icon,
+    leading,
+    trailing,
+    action,
+    onPress,
+    isDestructive,
+    isDisabled,
+    ...ariaProps
+  } = props;
+  const isLargeText = useIsLargeText();
   const tone = isDestructive ? 'danger' : 'foreground';
   const content = (
     <>
@@ -37,7 +51,9 @@ export function ListRow(props: ListRowProps): ReactElement {
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && action ? <View style={styles.stackedAction}>{action}</View> : null}
       </View>
+      {!isLargeText && action ? <View>{action}</View> : null}
       {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={18} tone="secondary" /> : trailing}
     </>
   );
@@ -84,6 +100,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: theme.spacing.sm,
   },
   text: { flex: 1 },
+  stackedAction: { alignItems: 'flex-start', marginTop: theme.spacing.xs },
   title: { fontWeight: '500' },
   disabled: { opacity: 0.4 },
   divider: { height: 1, backgroundColor: theme.colors.divider },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LiveListResult } from '../services/useLiveList';
-import { SPACING } from '../theme/tokens';
+import { RADII, SPACING } from '../theme/tokens';
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
 import { RecyclingList } from './RecyclingList';
@@ -36,12 +36,18 @@ export function LiveListView<Item>(props: LiveListViewProps<Item>): ReactElement
   }, [list]);
 
   function renderBody(): ReactElement {
-    if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
+    if (list.error) {
+      return (
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <ErrorState error={list.error} onRetry={list.retry} />
+        </ScrollView>
+      );
+    }
     if (list.items === undefined) {
       return (
         <SkeletonGroup style={styles.inset}>
           {SKELETON_ROW_KEYS.map((key) => (
-            <Skeleton key={key} height={skeletonHeight} radius={20} />
+            <Skeleton key={key} height={skeletonHeight} radius={RADII.card} />
           ))}
         </SkeletonGroup>
       );

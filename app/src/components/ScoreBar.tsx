@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatScore } from '../format/numbers';
 import { Text } from './Text';
@@ -9,6 +9,7 @@ const MAX_SCORE = 5;
 
 export function ScoreBar({ label, score }: { label: string; score: number }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const scoreText = formatScore(score);
   return (
     <View
@@ -17,7 +18,7 @@ export function ScoreBar({ label, score }: { label: string; score: number }): Re
       aria-label={t('common.score.outOfFive', { label, score: scoreText })}
       style={styles.row}
     >
-      <Text variant="label" style={styles.label}>
+      <Text variant="label" style={styles.label(fontScale)}>
         {label}
       </Text>
       <View style={styles.track}>
@@ -28,9 +29,9 @@ export function ScoreBar({ label, score }: { label: string; score: number }): Re
   );
 }
 
-const styles = StyleSheet.create(({ colors, spacing, radii }, runtime) => ({
+const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { width: 80 * runtime.fontScale },
+  label: (fontScale: number) => ({ width: 80 * fontScale }),
   track: { flex: 1, height: 6, flexDirection: 'row', borderRadius: radii.full, backgroundColor: colors.fill },
   bar: (fraction: number) => ({
     width: `${fraction * 100}%`,

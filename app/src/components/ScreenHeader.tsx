@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native-unistyles';
 import { BackButton } from './BackButton';
 import { Text } from './Text';
 
+/** The header does not scroll away, so its title scales as little as the system's navigation bar does. */
+export const MAX_TITLE_FONT_SCALE = 1.3;
+
 export interface ScreenHeaderProps {
   title?: string;
   /** A tab has a large title and no Back button. */
@@ -25,6 +28,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
             variant={isTab ? 'largeTitle' : 'heading'}
             numberOfLines={isTab ? 1 : 2}
             adjustsFontSizeToFit={isTab}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
             {title}
           </Text>

@@ -4,7 +4,12 @@ import { StyleSheet } from 'react-native-unistyles';
 import { TYPOGRAPHY, type TextVariant, type Tone } from '../theme/tokens';
 
 /** Large type scales less than body text, as the system's own does, so that a word still fits on a line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, largeTitle: 1.4, title: 1.6 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  largeTitle: 1.4,
+  title: 1.5,
+  heading: 1.7,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

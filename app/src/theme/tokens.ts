@@ -5,6 +5,7 @@ import type { Category } from '@kinroam/domain/places';
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADII = { thumbnail: 12, control: 14, card: 20, sheet: 26, full: 999 } as const;
 export const MIN_TOUCH_TARGET = 44;
+export const AVATAR_SIZE = 40;
 export const ICON_STROKE_WIDTH = 1.75;
 export const ANIMATION_DURATION_MS = 220;
 export const HEADING_FONT_FAMILY = 'Fraunces_600SemiBold';

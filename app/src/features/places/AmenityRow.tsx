@@ -40,12 +40,8 @@ export function AmenityRow({
       icon={AMENITY_ICONS[evidence.amenity]}
       title={t(`vocabulary.amenities.${evidence.amenity}`)}
       subtitle={formatAmenityEvidence(evidence)}
-      trailing={
-        <>
-          {action}
-          <AmenityStateIcon state={evidence.state} />
-        </>
-      }
+      action={action}
+      trailing={<AmenityStateIcon state={evidence.state} />}
     />
   );
 }

@@ -8,6 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { TagList } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { CategoryLabel } from './CategoryLabel';
 import { PlaceCover } from './PlaceCover';
 
@@ -31,6 +32,7 @@ export function PlaceCard({
   action,
   children,
 }: PlaceCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card isPadded={false}>
       <Touchable onPress={() => onPress()}>
@@ -40,7 +42,7 @@ export function PlaceCard({
             <CategoryLabel category={place.category} detail={detail} />
             <ScoreLabel score={place.score} reviewCount={place.reviewCount} />
           </View>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={isLargeText ? 4 : 2}>
             {place.name}
           </Text>
           {children ? <TagList>{children}</TagList> : null}
@@ -68,6 +70,12 @@ export function PlaceCardSkeleton(): ReactElement {
 const styles = StyleSheet.create(({ spacing }) => ({
   cover: { height: COVER_HEIGHT },
   text: { gap: 6, padding: spacing.lg, paddingTop: spacing.md },
-  facts: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   action: { position: 'absolute', top: spacing.md, right: spacing.md },
 }));

@@ -8,6 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { TagList } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { RADII } from '../../theme/tokens';
 import { CategoryLabel } from './CategoryLabel';
 import { OpenStateLabel } from './OpenStateLabel';
@@ -30,13 +31,14 @@ interface PlaceRowProps {
 
 export function PlaceRow(props: PlaceRowProps): ReactElement {
   const { place, onPress, detail = place.locality, trailing, children, isFloating } = props;
+  const isLargeText = useIsLargeText();
   return (
     <Card isPadded={false} isFloating={isFloating} style={styles.card}>
       <Touchable onPress={() => onPress()} style={styles.content}>
-        <PlaceCover place={place} style={styles.thumbnail} />
+        {!isLargeText && <PlaceCover place={place} style={styles.thumbnail} />}
         <View style={styles.text}>
           <CategoryLabel category={place.category} detail={detail} />
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
             {place.name}
           </Text>
           <View style={styles.facts}>

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { ExpandableText } from '../../components/ExpandableText';
-import { Icon } from '../../components/Icon';
+import { IconAvatar } from '../../components/IconAvatar';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { formatAgeBands } from '../../format/ageBands';
@@ -33,13 +33,7 @@ function AuthorHeading({
   const name = author.type === 'member' ? author.displayName : anonymousName;
   return (
     <>
-      {author.type === 'member' ? (
-        <Avatar name={name} />
-      ) : (
-        <View style={styles.anonymousAvatar}>
-          <Icon icon={UserRound} tone="secondary" />
-        </View>
-      )}
+      {author.type === 'member' ? <Avatar name={name} /> : <IconAvatar icon={UserRound} />}
       <View style={styles.name}>
         <Text variant="bodyStrong">{isOwn ? t('reviews.card.you') : name}</Text>
         <Text variant="caption" tone="secondary">
@@ -91,16 +85,8 @@ export function ReviewCard({ review, renderHeading }: ReviewCardProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginEnd: -spacing.sm },
-  anonymousAvatar: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.fill,
-  },
   name: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 }));

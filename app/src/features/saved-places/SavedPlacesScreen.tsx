@@ -7,12 +7,12 @@ import { OfflineBanner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
-import { SkeletonGroup } from '../../components/Skeleton';
 import { useAppNavigation } from '../../navigation/routes';
 import { useIsOnline } from '../../services/connectivity';
 import { GuestInvitation } from '../auth/GuestInvitation';
 import { useAccess } from '../auth/useAccess';
-import { PlaceRow, PlaceRowSkeleton } from '../places/PlaceRow';
+import { PlaceListSkeleton } from '../places/PlaceListSkeleton';
+import { PlaceRow } from '../places/PlaceRow';
 import { SavePlaceButton } from './SavePlaceButton';
 import { useSavedPlaces } from './useSavedPlaces';
 
@@ -34,15 +34,7 @@ function NoSavedPlaces({ isLoading }: { isLoading: boolean }): ReactElement {
       />
     );
   }
-  if (isLoading) {
-    return (
-      <SkeletonGroup>
-        <PlaceRowSkeleton />
-        <PlaceRowSkeleton />
-        <PlaceRowSkeleton />
-      </SkeletonGroup>
-    );
-  }
+  if (isLoading) return <PlaceListSkeleton />;
   return (
     <EmptyState
       scene="beach"

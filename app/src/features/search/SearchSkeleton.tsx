@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { RADII } from '../../theme/tokens';
-import { SEARCH_ROW_ICON_SIZE } from './SearchRow';
+import { AVATAR_SIZE, RADII } from '../../theme/tokens';
 
 const TITLE_WIDTHS = ['45%', '60%', '35%', '55%', '40%'] as const;
 
@@ -12,7 +11,7 @@ export function SearchSkeleton(): ReactElement {
     <SkeletonGroup>
       {TITLE_WIDTHS.map((titleWidth) => (
         <View key={titleWidth} style={styles.row}>
-          <Skeleton width={SEARCH_ROW_ICON_SIZE} height={SEARCH_ROW_ICON_SIZE} radius={RADII.full} />
+          <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={RADII.full} />
           <View style={styles.text}>
             <Skeleton width={titleWidth} height={14} />
             <Skeleton width="70%" height={12} />

@@ -6,10 +6,9 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
 import { RecyclingList } from '../../../components/RecyclingList';
-import { SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/tokens';
-import { PlaceRowSkeleton } from '../../places/PlaceRow';
+import { PlaceListSkeleton } from '../../places/PlaceListSkeleton';
 import { formatPlaceCount } from '../formatPlaceCount';
 import { PlaceResultRow } from './PlaceResultRow';
 import type { ListResults } from './useListResults';
@@ -28,16 +27,6 @@ interface PlaceListProps {
   onRefresh(): Promise<void>;
 }
 
-function SkeletonRows({ rowCount }: { rowCount: number }): ReactElement {
-  return (
-    <SkeletonGroup>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <PlaceRowSkeleton key={index} />
-      ))}
-    </SkeletonGroup>
-  );
-}
-
 function ListFooter({ results, addPlaceAction }: PlaceListProps): ReactElement {
   const { t } = useTranslation();
   const rowCount = results.places?.length ?? 0;
@@ -45,7 +34,7 @@ function ListFooter({ results, addPlaceAction }: PlaceListProps): ReactElement {
     const action = { label: t('common.retry'), onPress: results.fetchNextPage };
     return <Banner message={t('map.list.nextPageFailed')} action={action} />;
   }
-  if (results.hasNextPage) return <SkeletonRows rowCount={1} />;
+  if (results.hasNextPage) return <PlaceListSkeleton rowCount={1} />;
   return (
     <View style={styles.footer}>
       {rowCount > MAX_PLACE_LIST_OFFSET && (
@@ -92,7 +81,7 @@ export function PlaceList(props: PlaceListProps): ReactElement {
           </Text>
         </View>
       }
-      ListEmptyComponent={<SkeletonRows rowCount={SKELETON_ROW_COUNT} />}
+      ListEmptyComponent={<PlaceListSkeleton rowCount={SKELETON_ROW_COUNT} />}
       ListFooterComponent={results.places && <ListFooter {...props} />}
       onEndReached={results.hasNextPage && !results.isNextPageFailed ? results.fetchNextPage : undefined}
       onEndReachedThreshold={1}

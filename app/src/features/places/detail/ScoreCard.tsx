@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '../../../components/Card';
 import { ScoreBar } from '../../../components/ScoreBar';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { formatScore } from '../../../format/numbers';
 
 export function ScoreCard({
@@ -15,9 +16,10 @@ export function ScoreCard({
   place: PlaceDetail;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View role="group" aria-label={t('common.score.familyScore')}>
-      <Card style={styles.card}>
+      <Card style={!isLargeText && styles.row}>
         <View style={styles.score}>
           <Text variant={score === null ? 'title' : 'display'}>
             {score === null ? t('common.score.new') : formatScore(score)}
@@ -28,7 +30,7 @@ export function ScoreCard({
               : t('common.score.reviewCount', { count: reviewCount })}
           </Text>
         </View>
-        <View style={styles.details}>
+        <View style={[styles.details, !isLargeText && styles.inlineDetails]}>
           {subScores === null ? (
             <Text variant="label" tone="secondary">
               {t('places.score.threshold', { count: MIN_REVIEW_COUNT_FOR_SCORE })}
@@ -44,9 +46,9 @@ export function ScoreCard({
   );
 }
 
-const styles = StyleSheet.create(({ spacing }, runtime) => ({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+const styles = StyleSheet.create(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   score: { alignItems: 'center' },
-  // With large text the details wrap below the score.
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * runtime.fontScale, gap: 6 },
+  details: { gap: 6 },
+  inlineDetails: { flex: 1 },
 }));
