@@ -17,6 +17,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'outage', testDir: 'e2e', testMatch: '*.outage.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   use: {
