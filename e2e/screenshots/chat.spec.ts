@@ -1,4 +1,4 @@
-import { createMember, openAsMember } from '../support/accounts';
+import { createMember, openAsGuest, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import {
   createDirectConversation,
@@ -9,6 +9,16 @@ import {
   sendFromComposer,
   sendMessageAs,
 } from '../support/chat';
+import {
+  ARABIC_DISPLAY_NAME,
+  CJK_DISPLAY_NAME,
+  LONG_DISPLAY_NAME,
+  LONG_NOTE,
+  LONG_TITLE,
+  MULTILINGUAL_TEXTS,
+  THAI_DISPLAY_NAME,
+} from '../support/longText';
+import { expectHeading, tapButton } from '../support/signIn';
 import { expect, test } from '../support/test';
 
 const DISPLAY_NAMES = ['Fog and Oatcakes', 'Tide Pool Dad', 'Snack Captain', 'The Very Muddy Boots Brigade'];
@@ -78,4 +88,41 @@ test('pending member', async ({ page }) => {
   await openAsMember(page, await createMember({ status: 'pending' }), '/messages');
   await expect(page.getByText('No messages yet')).toBeVisible();
   await captureScreen(page, 'chat-pending');
+});
+
+test('unavailable conversation and guest', async ({ page }) => {
+  await openAsMember(page, await createMember(), '/messages/absent');
+  await expectHeading(page, 'This conversation isn’t available');
+  await captureScreen(page, 'chat-unavailable');
+
+  await openAsGuest(page, '/messages');
+  await expectHeading(page, 'Sign in to message other parents');
+  await captureScreen(page, 'chat-guest');
+});
+
+test('long names in chat', async ({ page }) => {
+  const member = await createMember();
+  const [stranger, ...peers] = await Promise.all(
+    [LONG_DISPLAY_NAME, CJK_DISPLAY_NAME, THAI_DISPLAY_NAME, ARABIC_DISPLAY_NAME].map((displayName) =>
+      createMember({ displayName }),
+    ),
+  );
+  const groupId = await createGroup(LONG_TITLE, stranger, [member, ...peers]);
+  for (const [index, peer] of peers.entries()) await sendMessageAs(peer, groupId, MULTILINGUAL_TEXTS[index]);
+  await sendMessageAs(peers[0], await createDirectConversation(member, peers[0]), 'ありがとう！');
+  await sendMessageAs(stranger, await createRequest(stranger, member), LONG_NOTE);
+  await openAsMember(page, member, '/messages');
+  await expect(getRow(page, LONG_DISPLAY_NAME)).toBeVisible();
+  await captureScreen(page, 'chat-list-long');
+
+  await getRow(page, LONG_TITLE).click();
+  await expect(getRow(page, MULTILINGUAL_TEXTS[2])).toBeVisible();
+  await captureScreen(page, 'chat-group-long');
+
+  await tapButton(page, 'Back');
+  await getRow(page, LONG_DISPLAY_NAME).click();
+  await expect(getRow(page, 'Accept')).toBeVisible();
+  await captureScreen(page, 'chat-request-long');
+  await tapButton(page, 'Conversation options');
+  await captureScreen(page, 'chat-menu-long');
 });

@@ -1,9 +1,17 @@
+import { getPostsCollection } from '@kinroam/functions/community/postDocuments';
 import { executeAs } from '@kinroam/functions/core/executeAs';
 import { setBlock } from '@kinroam/functions/safety/setBlock';
 import { MAIN_MEMBER, NEW_MEMBER } from '../../dev/seed/members';
+import { createTestSnapshot } from '../../packages/domain/test/tripFixtures';
 import { createMember, openAsGuest, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { getArticle, selectMenuAction } from '../support/community';
+import { createComment, createPost, getArticle, selectMenuAction } from '../support/community';
+import {
+  ARABIC_DISPLAY_NAME,
+  LONG_DISPLAY_NAME,
+  LONG_PLACE_NAMES,
+  MULTILINGUAL_TEXTS,
+} from '../support/longText';
 import { expectHeading, tapButton } from '../support/signIn';
 import { backend, expect, test } from '../support/test';
 
@@ -80,4 +88,51 @@ test('guest', async ({ page }) => {
   await openAsGuest(page, '/community');
   await expectHeading(page, 'A private place for parents');
   await captureScreen(page, 'community-guest');
+  await page.goto('/inbox');
+  await expectHeading(page, 'Sign in to see your notifications');
+  await captureScreen(page, 'notifications-guest');
+});
+
+test('empty lists and an unavailable post', async ({ page }) => {
+  await openAsMember(page, await createMember(), '/inbox');
+  await expectHeading(page, 'You’re all caught up');
+  await captureScreen(page, 'notifications-empty');
+
+  await page.goto('/posts/absent');
+  await expectHeading(page, 'This post isn’t available');
+  await captureScreen(page, 'community-post-unavailable');
+
+  await page.goto('/profile');
+  await tapButton(page, 'Blocked members');
+  await expectHeading(page, 'You haven’t blocked anyone');
+  await captureScreen(page, 'blocked-members-empty');
+});
+
+test('long names and large counts in the community', async ({ page }) => {
+  const author = await createMember({ displayName: ARABIC_DISPLAY_NAME });
+  const commenter = await createMember({ displayName: LONG_DISPLAY_NAME });
+  const { postId } = await createPost(author, { text: MULTILINGUAL_TEXTS[2] });
+  await createComment(commenter, postId, MULTILINGUAL_TEXTS[1]);
+  await getPostsCollection(backend.firestore)
+    .doc(postId)
+    .update({
+      place: createTestSnapshot(1, { name: LONG_PLACE_NAMES[0], score: 4.8, reviewCount: 12_345 }),
+      reactionCount: 123_456,
+      commentCount: 12_345,
+    });
+  await openAsMember(page, author, `/posts/${postId}`);
+  await expect(getArticle(page, LONG_DISPLAY_NAME)).toBeVisible();
+  await captureScreen(page, 'community-post-long');
+  await page.getByRole('button', { name: LONG_DISPLAY_NAME }).click();
+  await captureScreen(page, 'member-card-long');
+
+  await page.goto('/inbox');
+  await expect(page.getByText(LONG_DISPLAY_NAME)).toBeVisible();
+  await captureScreen(page, 'notifications-long');
+
+  await executeAs(backend, author.id, setBlock, { userId: commenter.id, isBlocked: true });
+  await page.goto('/profile');
+  await tapButton(page, 'Blocked members');
+  await expect(page.getByText(LONG_DISPLAY_NAME)).toBeVisible();
+  await captureScreen(page, 'blocked-members-long');
 });

@@ -2,9 +2,10 @@ import { MODERATOR, PENDING_MEMBER } from '../../dev/seed/members';
 import { createMember, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { createPost } from '../support/community';
+import { LONG_DISPLAY_NAME, LONG_NOTE } from '../support/longText';
 import { decideTarget, fileReport, getQueueCard, selectQueue, toPostTarget } from '../support/moderation';
 import { uploadDraftPhoto } from '../support/reviews';
-import { tapButton } from '../support/signIn';
+import { expectHeading, tapButton } from '../support/signIn';
 import { expect, test } from '../support/test';
 
 async function captureCase(page, text, name) {
@@ -27,6 +28,10 @@ test('reports', async ({ page }) => {
 
 test('members and places', async ({ page }) => {
   await openAsMember(page, MODERATOR, '/moderation');
+  await selectQueue(page, 'Suspended');
+  await expectHeading(page, 'Nobody is suspended');
+  await captureScreen(page, 'moderation-queue-empty');
+
   await selectQueue(page, 'New members');
   await captureCase(page, PENDING_MEMBER.displayName, 'moderation-member');
   await tapButton(page, 'Back');
@@ -57,4 +62,17 @@ test('a hidden photo, and the sanctioned member’s notices', async ({ page }) =
   await decideTarget({ type: 'user', id: author.id, parentId: null }, 'suspend', 'child_privacy');
   await expect(page.getByRole('dialog', { name: 'Your account is suspended' })).toBeVisible();
   await captureScreen(page, 'moderation-suspended');
+});
+
+test('a long name in a case, offline', async ({ page, context }) => {
+  const post = await createPost(await createMember({ displayName: LONG_DISPLAY_NAME }), { text: LONG_NOTE });
+  await fileReport(toPostTarget(post));
+  await openAsMember(page, MODERATOR, '/moderation');
+  await getQueueCard(page, LONG_DISPLAY_NAME).click();
+  await tapButton(page, 'Warn');
+  await captureScreen(page, 'moderation-warn-long');
+
+  await tapButton(page, 'Close');
+  await context.setOffline(true);
+  await captureScreen(page, 'moderation-offline-long');
 });

@@ -40,3 +40,10 @@ test('day checks and the rainy day plan', async ({ page }) => {
   await page.getByRole('radiogroup').first().waitFor();
   await captureScreen(page, 'planner-rain');
 });
+
+test('planning in progress', async ({ page }) => {
+  await openPlannerTrip(page);
+  await page.route('**/generateItinerary', () => {});
+  await getButton(page, 'Plan my days').click();
+  await captureScreen(page, 'planner-loading');
+});

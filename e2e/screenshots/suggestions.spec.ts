@@ -1,6 +1,7 @@
 import { MAIN_MEMBER } from '../../dev/seed/members';
-import { openAsGuest, openAsMember } from '../support/accounts';
+import { createMember, openAsGuest, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { LONG_PLACE_NAMES } from '../support/longText';
 import { grantPosition } from '../support/map';
 import { denyLocation, openForYouTab } from '../support/suggestions';
 import { expect, SAN_FRANCISCO, test } from '../support/test';
@@ -49,4 +50,17 @@ test('a guest', async ({ page, context }) => {
   await context.setOffline(true);
   await page.getByRole('radio', { name: 'Quiet space' }).click();
   await captureScreen(page, 'need-it-now-offline');
+});
+
+test('For you, loading and empty, with a long destination name', async ({ page }) => {
+  await denyLocation(page);
+  const home = { name: LONG_PLACE_NAMES[1], lat: -48.9, lng: -123.4 };
+  await openAsMember(page, await createMember({ home }), '/for-you');
+  await page.getByRole('button', { name: home.name }).click();
+  await expect(page.getByText('Nothing within')).toBeVisible();
+  await captureScreen(page, 'for-you-empty');
+
+  await page.route('**/getSuggestions', () => {});
+  await page.getByRole('radio', { name: 'Holiday' }).click();
+  await captureScreen(page, 'for-you-loading');
 });

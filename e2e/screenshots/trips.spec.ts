@@ -1,7 +1,8 @@
 import { MAIN_MEMBER } from '../../dev/seed/members';
-import { toTestId } from '../../packages/domain/test/tripFixtures';
+import { buildTestTripChanges, createTestSnapshot, toTestId } from '../../packages/domain/test/tripFixtures';
 import { createMember, openAsGuest } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { LONG_NOTE, LONG_PLACE_NAMES, LONG_TITLE } from '../support/longText';
 import { test } from '../support/test';
 import {
   chooseSingleDate,
@@ -95,4 +96,32 @@ test('directions and sync states', async ({ page, context }) => {
   await context.setOffline(false);
   await pressButton(page, 'Review');
   await captureScreen(page, 'trip-refused-edits');
+});
+
+test('long names in a trip', async ({ page }) => {
+  const member = await createMember();
+  const details = { title: LONG_TITLE, destination: { name: LONG_PLACE_NAMES[1], lat: 37.77, lng: -122.42 } };
+  const createPlace = (stopNumber) => createTestSnapshot(stopNumber, { name: LONG_PLACE_NAMES[stopNumber - 1] });
+  await sendTripChanges(member, 'trip', [
+    ...buildTestTripChanges([LONG_PLACE_NAMES.length], details, createPlace),
+    { type: 'setStopNote', stopId: toTestId(1), note: LONG_NOTE },
+    { type: 'setStopTime', stopId: toTestId(1), plannedTime: '10:30' },
+  ]);
+  await openTripsTab(page, member);
+  await page.getByText('Coming up').waitFor();
+  await captureScreen(page, 'trips-list-long');
+  await openTripDay(page, 1, LONG_TITLE);
+  await captureScreen(page, 'trip-day-long');
+  await getStopButton(page, 1).click();
+  await captureScreen(page, 'trip-stop-long');
+  await pressButton(page, 'Move to another day');
+  await captureScreen(page, 'trip-move-stop');
+  await closeSheet(page);
+  await pressButton(page, 'Trip options');
+  await captureScreen(page, 'trip-menu-long');
+  await pressButton(page, 'Delete trip');
+  await captureScreen(page, 'trip-delete-long');
+  await pressButton(page, 'Cancel');
+  await chooseTripOption(page, 'Edit name');
+  await captureScreen(page, 'trip-edit-long');
 });

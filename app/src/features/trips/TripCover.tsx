@@ -13,6 +13,8 @@ const COVER_SCENES = ['park', 'beach', 'attraction', 'zoo', 'theme_park'] as con
 
 /** Dark in both themes, behind white text. */
 const SHADE_COLOR = LIGHT_COLORS.foreground;
+/** In points, so that the first line is shaded however tall the caption grows. */
+const GRADIENT_HEIGHT = 125;
 
 function CaptionShade(): ReactElement {
   const gradientId = useId();
@@ -20,7 +22,7 @@ function CaptionShade(): ReactElement {
     <View aria-hidden style={styles.fill}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={GRADIENT_HEIGHT}>
             <Stop offset={0} stopColor={SHADE_COLOR} stopOpacity={0} />
             <Stop offset={0.45} stopColor={SHADE_COLOR} stopOpacity={0.55} />
             <Stop offset={1} stopColor={SHADE_COLOR} stopOpacity={0.8} />
@@ -48,7 +50,7 @@ export function TripCover({ trip, titleVariant, children, style }: TripCoverProp
       <View>{children}</View>
       <View style={styles.caption}>
         <CaptionShade />
-        <Text role="heading" variant={titleVariant} tone="onColor" numberOfLines={3}>
+        <Text role="heading" variant={titleVariant} tone="onColor">
           {trip.title}
         </Text>
         <Text variant="label" tone="onColor">

@@ -7,6 +7,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { formatRelativeTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -36,6 +37,7 @@ export function ConversationRow({ summary }: { summary: ConversationSummary }): 
   const { id, kind, unreadCount, updatedAt } = summary;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+const isLargeText = useIsLargeText();
   const title = useConversationTitle(summary.title, summary.peerId);
   const hasFailure = useOutbox().entries.some(
     ({ conversationId, status }) => conversationId === id && status === 'failed',
@@ -47,16 +49,17 @@ export function ConversationRow({ summary }: { summary: ConversationSummary }): 
   const time = formatRelativeTime(updatedAt);
   const unreadText = isUnread && t('chat.list.unreadCount', { count: unreadCount });
 
-  return (
-    <Touchable
+  const avatar = kind === 'group' ? <GroupAvatar size={AVATAR_SIZE} /> : <Avatar name={title} size={AVATAR_SIZE} />;
+
+return (<Touchable
       aria-label={joinDetails([title, unreadText, preview, time])}
       onPress={() => navigation.navigate('ChatThread', { conversationId: id })}
       style={styles.row}
     >
-      {kind === 'group' ? <GroupAvatar size={AVATAR_SIZE} /> : <Avatar name={title} size={AVATAR_SIZE} />}
+      {!isLargeText && avatar}
       <View style={styles.text}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.flexible}>
+          <Text variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1} style={styles.flexible}>
             {title}
           </Text>
           <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>

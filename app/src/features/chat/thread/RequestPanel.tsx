@@ -2,7 +2,7 @@ import { acceptConversationContract, getPeerId, type Conversation } from '@kinro
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../components/Button';
 import { showErrorNotice } from '../../../components/Notice';
@@ -34,15 +34,12 @@ export function RequestPanel({ conversation, userId, onOpenMenu }: RequestPanelP
 
   return (
     <>
-      <View>
-        <Text variant="bodyStrong" isCentered>
+      <ScrollView bounces={false} style={styles.explanation}><Text variant="bodyStrong" isCentered>
           {t(`chat.request.${kind}.title`, { displayName })}
         </Text>
         <Text variant="label" tone="secondary" isCentered>
           {t(`chat.request.${kind}.message`)}
-        </Text>
-      </View>
-      <View style={styles.buttons}>
+        </Text></ScrollView><View style={styles.buttons}>
         <Button
           variant="secondary"
           label={t('chat.request.decline')}
@@ -62,7 +59,9 @@ export function RequestPanel({ conversation, userId, onOpenMenu }: RequestPanelP
   );
 }
 
-const styles = StyleSheet.create(({ spacing }) => ({
-  buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
-  button: { flex: 1 },
+const styles = StyleSheet.create(({ spacing }, runtime) => ({
+// With large text it scrolls, so that the messages stay in view.
+explanation: { maxHeight: runtime.screen.height / 4 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -9,13 +9,15 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CategoryLabel } from '../../places/CategoryLabel';
-import { PlaceCover } from '../../places/PlaceCover';
+import { PlaceThumbnail } from '../../places/PlaceThumbnail';
+
+const THUMBNAIL_SIZE = 52;
 
 export function LinkedPlace({ place }: { place: PlaceSnapshot }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Touchable onPress={() => navigation.push('PlaceDetail', { placeId: place.id })} style={styles.place}>
-      <PlaceCover place={place} style={styles.thumbnail} />
+      <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />
       <View style={styles.text}>
         <Text variant="labelStrong" numberOfLines={2}>
           {place.name}
@@ -41,6 +43,6 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
     borderColor: colors.divider,
     borderRadius: radii.control,
   },
-  thumbnail: { width: 52, height: 52, borderRadius: radii.thumbnail },
+  
   text: { flex: 1, alignItems: 'flex-start', gap: 2 },
 }));

@@ -52,7 +52,7 @@ export function PostActions({ post, onOpenComments }: { post: Post; onOpenCommen
 }
 
 const styles = StyleSheet.create(({ spacing, touchTarget }) => ({
-  actions: { flexDirection: 'row', gap: spacing.md, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: -spacing.xs, marginBottom: -spacing.md },
   button: {
     minWidth: touchTarget,
     minHeight: touchTarget,

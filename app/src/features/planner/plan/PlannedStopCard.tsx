@@ -16,7 +16,7 @@ import { formatLocalTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CategoryLabel } from '../../places/CategoryLabel';
-import { PlaceCover } from '../../places/PlaceCover';
+import { PlaceThumbnail } from '../../places/PlaceThumbnail';
 import { ReasonTags } from '../../suggestions/for-you/ReasonTags';
 
 const THUMBNAIL_SIZE = 48;
@@ -55,7 +55,7 @@ export function PlannedStopCard({
           onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
           style={styles.button}
         >
-          <PlaceCover place={place} style={styles.thumbnail} />
+          <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />
           <View style={styles.text}>
             <CategoryLabel category={place.category} />
             <Text variant="bodyStrong" numberOfLines={3}>
@@ -81,10 +81,10 @@ export function PlannedStopCard({
   );
 }
 
-const styles = StyleSheet.create(({ spacing, radii }) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   card: { gap: spacing.sm, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.sm },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
+  
   text: { flex: 1, gap: 2 },
 }));

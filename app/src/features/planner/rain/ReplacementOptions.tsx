@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { formatLocalTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { formatDistance } from '../../../format/numbers';
-import { PlaceCover } from '../../places/PlaceCover';
+import { PlaceThumbnail } from '../../places/PlaceThumbnail';
 
 const THUMBNAIL_SIZE = 36;
 
@@ -34,7 +34,7 @@ export function ReplacementOptions({
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <PlaceCover place={stop.place} style={styles.thumbnail} />
+        <PlaceThumbnail place={stop.place} size={THUMBNAIL_SIZE} />
         <Text role="heading" variant="labelStrong" style={styles.title}>
           {joinDetails([title, stop.plannedTime && formatLocalTime(stop.plannedTime)])}
         </Text>
@@ -74,9 +74,9 @@ export function ReplacementOptions({
   );
 }
 
-const styles = StyleSheet.create(({ spacing, radii }) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   section: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
+  
   title: { flex: 1 },
 }));

@@ -2,13 +2,14 @@ import { getDistanceMeters, type Coordinates } from '@kinroam/domain/geo';
 import type { Suggestion } from '@kinroam/domain/suggestions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '../../../components/Card';
 import { ScoreLabel } from '../../../components/ScoreLabel';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TagList } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { formatDistance } from '../../../format/numbers';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CategoryLabel } from '../../places/CategoryLabel';
@@ -20,6 +21,8 @@ import { AddToTripButton } from '../../trips/AddToTripButton';
 import { ReasonTags } from './ReasonTags';
 
 const HIGHLIGHT_WIDTH = 264;
+/** Leaves the edge of the next card in view. */
+const LARGE_TEXT_WIDTH_RATIO = 0.85;
 const HIGHLIGHT_COVER_HEIGHT = 104;
 
 interface CardContext {
@@ -56,13 +59,14 @@ export function SuggestionCard(props: CardContext & { suggestion: Suggestion }):
 
 function HighlightCard(props: CardContext & { suggestion: Suggestion }): ReactElement {
   const { place, reasons } = props.suggestion;
+const windowWidth = useWindowDimensions().width;
+const width = useIsLargeText() ? windowWidth * LARGE_TEXT_WIDTH_RATIO : HIGHLIGHT_WIDTH;
   const navigation = useAppNavigation();
   return (
     <Card
       isPadded={false}
       onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-      style={styles.highlight}
-    >
+      style={{ width }}>
       <PlaceCover place={place} style={styles.highlightCover} />
       <View style={styles.highlightText}>
         <View style={styles.highlightFacts}>
@@ -108,13 +112,12 @@ const styles = StyleSheet.create(({ spacing }) => ({
   highlights: { gap: spacing.sm, paddingTop: spacing.md },
   carousel: { marginHorizontal: -spacing.lg },
   carouselContent: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  highlight: { width: HIGHLIGHT_WIDTH },
+  
   highlightCover: { height: HIGHLIGHT_COVER_HEIGHT },
   highlightText: { gap: spacing.xs, padding: spacing.md },
   highlightFacts: {
-    flexDirection: 'row',
+flexDirection: 'row', flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    justifyContent: 'space-between', columnGap: spacing.sm,
   },
 }));

@@ -56,7 +56,7 @@ export function SuggestionControls(props: SuggestionControlsProps): ReactElement
         style={styles.origin}
       >
         <Icon icon={MapPin} size={16} tone="secondary" />
-        <Text tone="secondary" numberOfLines={1} style={styles.originLabel}>
+        <Text tone="secondary" numberOfLines={2} style={styles.originLabel}>
           {originLabel}
         </Text>
         <Icon icon={ChevronDown} size={16} tone="secondary" />

@@ -15,11 +15,12 @@ import { Touchable } from '../../../components/Touchable';
 import { useOpenUrl } from '../../../components/useOpenUrl';
 import { joinDetails } from '../../../format/lists';
 import { formatDistance, formatDuration } from '../../../format/numbers';
-import { Scene } from '../../../illustrations/Scene';
+
 import { useAppNavigation } from '../../../navigation/routes';
 import { CategoryLabel } from '../../places/CategoryLabel';
 import { formatAmenityEvidence } from '../../places/formatAmenityEvidence';
 import { OpenStateLabel } from '../../places/OpenStateLabel';
+import { PlaceThumbnail } from '../../places/PlaceThumbnail';
 
 const PICTURE_SIZE = 76;
 
@@ -51,7 +52,7 @@ export function FacilityCard({ nearby, kind, origin, isNearest }: FacilityCardPr
         onPress={() => navigation.navigate('PlaceDetail', { placeId: facility.id })}
         style={[styles.content, !isNearest && styles.text]}
       >
-        {isNearest && <Scene category={facility.category} seed={facility.id} style={styles.picture} />}
+        {isNearest && <PlaceThumbnail place={facility} size={PICTURE_SIZE} />}
         <View style={styles.text}>
           <CategoryLabel category={facility.category} detail={formatDistance(distanceMeters)} />
           <Text variant={isNearest ? 'heading' : 'bodyStrong'} numberOfLines={3}>
@@ -89,20 +90,15 @@ export function FacilityCard({ nearby, kind, origin, isNearest }: FacilityCardPr
   );
 }
 
-const styles = StyleSheet.create(({ spacing, radii }) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md },
   content: {
-    flexDirection: 'row',
+flexDirection: 'row', alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  picture: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
-    marginTop: spacing.xs,
-    borderRadius: radii.thumbnail,
-  },
+  
   text: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   button: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },

@@ -3,7 +3,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '../../../components/Card';
@@ -14,10 +14,11 @@ import { Touchable } from '../../../components/Touchable';
 import { formatLocalTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { MIN_TOUCH_TARGET } from '../../../theme/tokens';
-import { PlaceCover } from '../../places/PlaceCover';
+import { PlaceThumbnail } from '../../places/PlaceThumbnail';
 import type { TimelineItem } from './timeline';
 import { LegLine, NapLine, StopMarker, TimelineLine } from './TimelineParts';
 
+const NARROW_SCREEN_WIDTH = 360;
 const HANDLE_STYLE = { width: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' } as const;
 
 interface StopRowProps {
@@ -29,7 +30,8 @@ interface StopRowProps {
 
 function StopCard({ item: { stop, index, warnings }, canEdit, onPress, onMove }: StopRowProps): ReactElement {
   const { t } = useTranslation();
-  const { id, place, plannedTime, note } = stop;
+  const thumbnailSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 44 : 56;
+const { id, place, plannedTime, note } = stop;
   const details = joinDetails([place.name, plannedTime && formatLocalTime(plannedTime), note, ...warnings]);
   const moveActions = [
     { name: 'moveUp', label: t('trips.stop.moveUp') },
@@ -46,7 +48,7 @@ function StopCard({ item: { stop, index, warnings }, canEdit, onPress, onMove }:
         onPress={() => onPress(id)}
         style={[styles.button, canEdit && styles.buttonBesideHandle]}
       >
-        <PlaceCover place={place} style={styles.thumbnail} />
+        <PlaceThumbnail place={place} size={thumbnailSize} />
         <View style={styles.text}>
           <Text variant="bodyStrong" numberOfLines={3}>
             {place.name}
@@ -94,17 +96,13 @@ export const StopRow = memo(
   (previous, next) => replaceEqualDeep(previous, next) === previous,
 );
 
-const NARROW_SCREEN_WIDTH = 360;
 
-const styles = StyleSheet.create(({ spacing, radii }, runtime) => ({
+
+const styles = StyleSheet.create(({ spacing }) => ({
   row: { gap: spacing.sm },
   card: { flexDirection: 'row' },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
   buttonBesideHandle: { paddingEnd: 0 },
-  thumbnail: {
-    width: runtime.screen.width < NARROW_SCREEN_WIDTH ? 44 : 56,
-    aspectRatio: 1,
-    borderRadius: radii.thumbnail,
-  },
+  
   text: { flex: 1, gap: 2 },
 }));

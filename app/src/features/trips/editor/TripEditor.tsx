@@ -16,6 +16,8 @@ import { TripMenu } from './TripMenu';
 import { TripOverview } from './TripOverview';
 
 const COVER_HEIGHT = 190;
+/** A longer title takes more than two lines in the large type. */
+const MAX_LARGE_TITLE_LENGTH = 30;
 
 function listPages(trip: Trip): EditorPage[] {
   const unscheduledPages = listDayStops(trip, null).length > 0 ? [null] : [];
@@ -28,6 +30,7 @@ export function TripEditor({ trip, slots }: { trip: Trip; slots: TripEditorSlots
   const [selectedPage, setSelectedPage] = useState<EditorPage>(getTodayIndex(trip, today) ?? 'overview');
   const pages = listPages(trip);
   const page = pages.includes(selectedPage) ? selectedPage : 'overview';
+const titleVariant = trip.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
 
   function openDay(dayIndex: number | null): void {
     setSelectedPage(dayIndex);
@@ -40,7 +43,7 @@ export function TripEditor({ trip, slots }: { trip: Trip; slots: TripEditorSlots
       title={trip.title}
       scrollRef={scrollRef}
       cover={
-        <TripCover trip={trip} titleVariant="largeTitle" style={styles.cover}>
+        <TripCover trip={trip} titleVariant={titleVariant} style={styles.cover}>
           <View style={styles.topBarSpace} />
         </TripCover>
       }

@@ -1,4 +1,4 @@
-import { getDayDate, getTodayIndex, listDayIndexes, listDayStops, type Trip } from '@kinroam/domain/trips';
+import { getDayDate, getTodayIndex, listDayIndexes, listDayStops, type Trip, type TripStop } from '@kinroam/domain/trips';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { formatLocalDate } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { PlaceCover } from '../../places/PlaceCover';
@@ -15,6 +16,12 @@ import { formatDayName } from '../formatTrip';
 import { useToday } from '../useTrips';
 
 const THUMBNAIL_SIZE = 68;
+
+function DayThumbnail({ firstStop }: { firstStop: TripStop | undefined }): ReactNode {
+if (useIsLargeText()) return null;
+if (firstStop) return <PlaceCover place={firstStop.place} style={styles.thumbnail} />;
+return (<View style={[styles.thumbnail, styles.emptyThumbnail]}><Icon icon={Plus} tone="secondary" /></View>);
+}
 
 interface DayCardProps {
   trip: Trip;
@@ -34,13 +41,7 @@ function DayCard({ trip, dayIndex, isToday, onPress }: DayCardProps): ReactEleme
   ]);
   return (
     <Card isPadded={false} onPress={onPress} style={styles.card}>
-      {stops[0] ? (
-        <PlaceCover place={stops[0].place} style={styles.thumbnail} />
-      ) : (
-        <View style={[styles.thumbnail, styles.emptyThumbnail]}>
-          <Icon icon={Plus} tone="secondary" />
-        </View>
-      )}
+      <DayThumbnail firstStop={stops[0]} />
       <View style={styles.text}>
         <Text variant="captionStrong" tone={isToday ? 'positive' : 'secondary'}>
           {caption}

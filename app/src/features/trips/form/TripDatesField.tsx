@@ -6,6 +6,7 @@ import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { formatLocalDateRange } from '../../../format/dates';
 import { Calendar } from './Calendar';
 import { getMonthStart } from './calendarGrid';
@@ -30,7 +31,8 @@ interface TripDatesFieldProps {
 /** A range calendar, below two fields that each change one date. */
 export function TripDatesField({ value, isInvalid, onChange }: TripDatesFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { startDate, endDate } = value;
+  const isLargeText = useIsLargeText();
+const { startDate, endDate } = value;
   const [isAwaitingEnd, setIsAwaitingEnd] = useState(false);
   const [editedName, setEditedName] = useState<keyof DraftDates | null>(null);
   const dates = startDate !== null && endDate !== null ? { startDate, endDate } : null;
@@ -57,7 +59,7 @@ export function TripDatesField({ value, isInvalid, onChange }: TripDatesFieldPro
 
   return (
     <View style={styles.container}>
-      <View style={styles.fields}>
+      <View style={[styles.fields, !isLargeText && styles.row]}>
         {DATE_NAMES.map((name) => (
           <PickerField
             key={name}
@@ -67,7 +69,7 @@ export function TripDatesField({ value, isInvalid, onChange }: TripDatesFieldPro
             placeholder={t('trips.form.datePlaceholder')}
             isInvalid={isInvalid}
             onPress={() => setEditedName(name)}
-            style={styles.field}
+            style={!isLargeText && styles.field}
           />
         ))}
       </View>
@@ -95,6 +97,7 @@ export function TripDatesField({ value, isInvalid, onChange }: TripDatesFieldPro
 
 const styles = StyleSheet.create(({ spacing }) => ({
   container: { gap: spacing.sm },
-  fields: { flexDirection: 'row', gap: spacing.sm },
+  fields: { gap: spacing.sm },
+row: { flexDirection: 'row' },
   field: { flex: 1 },
 }));
