@@ -101,7 +101,8 @@ test('directions and sync states', async ({ page, context }) => {
 test('long names in a trip', async ({ page }) => {
   const member = await createMember();
   const details = { title: LONG_TITLE, destination: { name: LONG_PLACE_NAMES[1], lat: 37.77, lng: -122.42 } };
-  const createPlace = (stopNumber) => createTestSnapshot(stopNumber, { name: LONG_PLACE_NAMES[stopNumber - 1] });
+  const createPlace = (stopNumber) =>
+    createTestSnapshot(stopNumber, { name: LONG_PLACE_NAMES[stopNumber - 1] });
   await sendTripChanges(member, 'trip', [
     ...buildTestTripChanges([LONG_PLACE_NAMES.length], details, createPlace),
     { type: 'setStopNote', stopId: toTestId(1), note: LONG_NOTE },

@@ -1,24 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
-import { Icon } from '../../components/Icon';
+import { IconAvatar } from '../../components/IconAvatar';
 
-export function GroupAvatar({ size = 40 }: { size?: number }): ReactElement {
-  return (
-    <View style={styles.avatar(size)}>
-      <Icon icon={Users} size={size / 2} />
-    </View>
-  );
+export function GroupAvatar({ size }: { size?: number }): ReactElement {
+  return <IconAvatar icon={Users} size={size} />;
 }
-
-const styles = StyleSheet.create(({ colors }) => ({
-  avatar: (size: number) => ({
-    width: size,
-    height: size,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: size / 2,
-    backgroundColor: colors.fill,
-  }),
-}));

@@ -3,10 +3,8 @@ import { t } from 'i18next';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
+import { IconAvatar } from '../../components/IconAvatar';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import { formatRelativeTime } from '../../format/dates';
@@ -45,30 +43,15 @@ export function NotificationRow({
 }: NotificationRowProps): ReactElement {
   const navigation = useAppNavigation();
   const displayName = useDisplayName('actorId' in event ? event.actorId : null) ?? t('safety.unknownMember');
-  const systemIcon = (
-    <View style={styles.systemIcon}>
-      <Icon icon={event.type === 'approval' ? PartyPopper : Shield} />
-    </View>
-  );
+  const systemIcon = <IconAvatar icon={event.type === 'approval' ? PartyPopper : Shield} />;
 
   return (
     <ListRow
       title={getTitle(event, displayName)}
       subtitle={joinDetails([getExplanation(event), formatRelativeTime(createdAt)])}
       leading={'actorId' in event ? <Avatar name={displayName} /> : systemIcon}
-      trailing={isUnread ? <Tag label={t('notifications.unread')} tone="positive" /> : undefined}
+      action={isUnread && <Tag label={t('notifications.unread')} tone="positive" />}
       onPress={() => openSubject(navigation, event)}
     />
   );
 }
-
-const styles = StyleSheet.create(({ colors, radii }) => ({
-  systemIcon: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.fill,
-  },
-}));

@@ -23,7 +23,7 @@ function BlockedMemberRow({ block }: { block: Block }): ReactElement {
       title={displayName}
       subtitle={t('safety.blockedMembers.blockedOn', { date: formatDate(block.createdAt) })}
       leading={<Avatar name={displayName} />}
-      trailing={
+      action={
         <Button
           label={t('safety.unblock.confirm')}
           aria-label={t('safety.unblock.action', { displayName })}

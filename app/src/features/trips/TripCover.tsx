@@ -22,7 +22,14 @@ function CaptionShade(): ReactElement {
     <View aria-hidden style={styles.fill}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={GRADIENT_HEIGHT}>
+          <LinearGradient
+            id={gradientId}
+            gradientUnits="userSpaceOnUse"
+            x1={0}
+            y1={0}
+            x2={0}
+            y2={GRADIENT_HEIGHT}
+          >
             <Stop offset={0} stopColor={SHADE_COLOR} stopOpacity={0} />
             <Stop offset={0.45} stopColor={SHADE_COLOR} stopOpacity={0.55} />
             <Stop offset={1} stopColor={SHADE_COLOR} stopOpacity={0.8} />

@@ -37,7 +37,7 @@ export function ConversationRow({ summary }: { summary: ConversationSummary }): 
   const { id, kind, unreadCount, updatedAt } = summary;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-const isLargeText = useIsLargeText();
+  const isLargeText = useIsLargeText();
   const title = useConversationTitle(summary.title, summary.peerId);
   const hasFailure = useOutbox().entries.some(
     ({ conversationId, status }) => conversationId === id && status === 'failed',
@@ -49,9 +49,11 @@ const isLargeText = useIsLargeText();
   const time = formatRelativeTime(updatedAt);
   const unreadText = isUnread && t('chat.list.unreadCount', { count: unreadCount });
 
-  const avatar = kind === 'group' ? <GroupAvatar size={AVATAR_SIZE} /> : <Avatar name={title} size={AVATAR_SIZE} />;
+  const avatar =
+    kind === 'group' ? <GroupAvatar size={AVATAR_SIZE} /> : <Avatar name={title} size={AVATAR_SIZE} />;
 
-return (<Touchable
+  return (
+    <Touchable
       aria-label={joinDetails([title, unreadText, preview, time])}
       onPress={() => navigation.navigate('ChatThread', { conversationId: id })}
       style={styles.row}

@@ -34,12 +34,15 @@ export function RequestPanel({ conversation, userId, onOpenMenu }: RequestPanelP
 
   return (
     <>
-      <ScrollView bounces={false} style={styles.explanation}><Text variant="bodyStrong" isCentered>
+      <ScrollView bounces={false} style={styles.explanation}>
+        <Text variant="bodyStrong" isCentered>
           {t(`chat.request.${kind}.title`, { displayName })}
         </Text>
         <Text variant="label" tone="secondary" isCentered>
           {t(`chat.request.${kind}.message`)}
-        </Text></ScrollView><View style={styles.buttons}>
+        </Text>
+      </ScrollView>
+      <View style={styles.buttons}>
         <Button
           variant="secondary"
           label={t('chat.request.decline')}
@@ -60,8 +63,8 @@ export function RequestPanel({ conversation, userId, onOpenMenu }: RequestPanelP
 }
 
 const styles = StyleSheet.create(({ spacing }, runtime) => ({
-// With large text it scrolls, so that the messages stay in view.
-explanation: { maxHeight: runtime.screen.height / 4 },
+  // With large text it scrolls, so that the messages stay in view.
+  explanation: { maxHeight: runtime.screen.height / 4 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { TopicGroupIcon } from './TopicGroupIcon';
 import { useGroupMembership } from './useGroupMemberships';
 
@@ -16,11 +17,12 @@ export function TopicGroupRow({
   onPress?(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { isMember, isSaving, toggleMembership } = useGroupMembership(groupId);
   const name = t(`community.topics.${groupId}.name`);
   return (
-    <View style={styles.row}>
-      <View style={styles.summary}>
+    <View style={isLargeText ? styles.column : styles.row}>
+      <View style={!isLargeText && styles.summary}>
         <ListRow
           title={name}
           subtitle={t(`community.topics.${groupId}.description`)}
@@ -43,5 +45,6 @@ export function TopicGroupRow({
 
 const styles = StyleSheet.create(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  column: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
   summary: { flex: 1 },
 }));

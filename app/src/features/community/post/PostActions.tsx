@@ -52,7 +52,13 @@ export function PostActions({ post, onOpenComments }: { post: Post; onOpenCommen
 }
 
 const styles = StyleSheet.create(({ spacing, touchTarget }) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
   button: {
     minWidth: touchTarget,
     minHeight: touchTarget,

@@ -14,8 +14,8 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { formatLocalTime } from '../../../format/dates';
 import { useServices } from '../../../services/services';
+import { PlaceListSkeleton } from '../../places/PlaceListSkeleton';
 import { PlaceRow } from '../../places/PlaceRow';
-import { PlaceListSkeleton } from '../PlaceListSkeleton';
 import { PLANNER_QUERY_OPTIONS } from '../usePlannerInput';
 
 interface SwapSheetProps {

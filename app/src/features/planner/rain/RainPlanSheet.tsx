@@ -11,8 +11,8 @@ import { showErrorNotice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../services/services';
+import { PlaceListSkeleton } from '../../places/PlaceListSkeleton';
 import { editTrip, showUndoNotice } from '../../trips/tripActions';
-import { PlaceListSkeleton } from '../PlaceListSkeleton';
 import { PLANNER_QUERY_OPTIONS, usePlannerInput } from '../usePlannerInput';
 import { ReplacementOptions } from './ReplacementOptions';
 
@@ -68,7 +68,7 @@ export function RainPlanSheet({ trip, date, stops, onClose }: RainPlanSheetProps
       }
     >
       <Text tone="secondary">{t('planner.rain.message')}</Text>
-      {isFetching && <PlaceListSkeleton />}
+      {isFetching && <PlaceListSkeleton hasHeading />}
       {error && !isFetching && (
         <ErrorState isCompact title={t('planner.rain.failed')} error={error} onRetry={refetch} />
       )}

@@ -59,14 +59,15 @@ export function SuggestionCard(props: CardContext & { suggestion: Suggestion }):
 
 function HighlightCard(props: CardContext & { suggestion: Suggestion }): ReactElement {
   const { place, reasons } = props.suggestion;
-const windowWidth = useWindowDimensions().width;
-const width = useIsLargeText() ? windowWidth * LARGE_TEXT_WIDTH_RATIO : HIGHLIGHT_WIDTH;
+  const windowWidth = useWindowDimensions().width;
+  const width = useIsLargeText() ? windowWidth * LARGE_TEXT_WIDTH_RATIO : HIGHLIGHT_WIDTH;
   const navigation = useAppNavigation();
   return (
     <Card
       isPadded={false}
       onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-      style={{ width }}>
+      style={{ width }}
+    >
       <PlaceCover place={place} style={styles.highlightCover} />
       <View style={styles.highlightText}>
         <View style={styles.highlightFacts}>
@@ -112,12 +113,14 @@ const styles = StyleSheet.create(({ spacing }) => ({
   highlights: { gap: spacing.sm, paddingTop: spacing.md },
   carousel: { marginHorizontal: -spacing.lg },
   carouselContent: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  
+
   highlightCover: { height: HIGHLIGHT_COVER_HEIGHT },
   highlightText: { gap: spacing.xs, padding: spacing.md },
   highlightFacts: {
-flexDirection: 'row', flexWrap: 'wrap',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between', columnGap: spacing.sm,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
 }));

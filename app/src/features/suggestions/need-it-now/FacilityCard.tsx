@@ -93,12 +93,13 @@ export function FacilityCard({ nearby, kind, origin, isNearest }: FacilityCardPr
 const styles = StyleSheet.create(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md },
   content: {
-flexDirection: 'row', alignItems: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  
+
   text: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   button: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },

@@ -12,9 +12,8 @@ import { Banner, OfflineBanner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Section } from '../../../components/SectionHeader';
-import { SkeletonGroup } from '../../../components/Skeleton';
 import { formatDistance } from '../../../format/numbers';
-import { PlaceRowSkeleton } from '../../places/PlaceRow';
+import { PlaceListSkeleton } from '../../places/PlaceListSkeleton';
 import { FacilityCard } from './FacilityCard';
 import { useFacilityAreas } from './useFacilityAreas';
 
@@ -25,16 +24,6 @@ function useCurrentTime(): number {
     return () => clearInterval(timer);
   }, []);
   return timestamp;
-}
-
-export function FacilityListSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup>
-      <PlaceRowSkeleton />
-      <PlaceRowSkeleton />
-      <PlaceRowSkeleton />
-    </SkeletonGroup>
-  );
 }
 
 interface FacilityListProps {
@@ -48,7 +37,7 @@ export function FacilityList({ kind, origin, onKindChange }: FacilityListProps):
   const { areas, offsetMeters, isShowingSavedData, error, retry } = useFacilityAreas(origin);
   const timestamp = useCurrentTime();
 
-  if (areas === undefined) return <FacilityListSkeleton />;
+  if (areas === undefined) return <PlaceListSkeleton hasHeading />;
   if (areas.length === 0) {
     if (error) return <ErrorState error={error} onRetry={retry} />;
     return (

@@ -15,8 +15,9 @@ import { AMENITY_ICONS, CATEGORY_ICONS } from '../../../components/vocabularyIco
 import { useRouteParams } from '../../../navigation/routes';
 import { useDebouncedValue } from '../../../services/useDebouncedValue';
 import { useDevicePosition } from '../../../services/useDevicePosition';
+import { PlaceListSkeleton } from '../../places/PlaceListSkeleton';
 import { ScrollingRadioGroup } from '../ScrollingRadioGroup';
-import { FacilityList, FacilityListSkeleton } from './FacilityList';
+import { FacilityList } from './FacilityList';
 
 /** After this long without a fix, the search starts from the first of the route's locations. */
 const POSITION_TIMEOUT_MS = 2 * SECOND_MS;
@@ -84,7 +85,7 @@ export function NeedItNowScreen(): ReactElement {
         </ScrollingRadioGroup>
       </View>
       {isWaiting ? (
-        <FacilityListSkeleton />
+        <PlaceListSkeleton hasHeading />
       ) : (
         <FacilityList key={locationIndex} kind={kind} origin={origin} onKindChange={setKind} />
       )}

@@ -31,7 +31,7 @@ interface StopRowProps {
 function StopCard({ item: { stop, index, warnings }, canEdit, onPress, onMove }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const thumbnailSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 44 : 56;
-const { id, place, plannedTime, note } = stop;
+  const { id, place, plannedTime, note } = stop;
   const details = joinDetails([place.name, plannedTime && formatLocalTime(plannedTime), note, ...warnings]);
   const moveActions = [
     { name: 'moveUp', label: t('trips.stop.moveUp') },
@@ -96,13 +96,11 @@ export const StopRow = memo(
   (previous, next) => replaceEqualDeep(previous, next) === previous,
 );
 
-
-
 const styles = StyleSheet.create(({ spacing }) => ({
   row: { gap: spacing.sm },
   card: { flexDirection: 'row' },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
   buttonBesideHandle: { paddingEnd: 0 },
-  
+
   text: { flex: 1, gap: 2 },
 }));

@@ -30,7 +30,7 @@ export function TripEditor({ trip, slots }: { trip: Trip; slots: TripEditorSlots
   const [selectedPage, setSelectedPage] = useState<EditorPage>(getTodayIndex(trip, today) ?? 'overview');
   const pages = listPages(trip);
   const page = pages.includes(selectedPage) ? selectedPage : 'overview';
-const titleVariant = trip.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
+  const titleVariant = trip.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
 
   function openDay(dayIndex: number | null): void {
     setSelectedPage(dayIndex);

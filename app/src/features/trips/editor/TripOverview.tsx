@@ -1,4 +1,11 @@
-import { getDayDate, getTodayIndex, listDayIndexes, listDayStops, type Trip, type TripStop } from '@kinroam/domain/trips';
+import {
+  getDayDate,
+  getTodayIndex,
+  listDayIndexes,
+  listDayStops,
+  type Trip,
+  type TripStop,
+} from '@kinroam/domain/trips';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
@@ -18,9 +25,13 @@ import { useToday } from '../useTrips';
 const THUMBNAIL_SIZE = 68;
 
 function DayThumbnail({ firstStop }: { firstStop: TripStop | undefined }): ReactNode {
-if (useIsLargeText()) return null;
-if (firstStop) return <PlaceCover place={firstStop.place} style={styles.thumbnail} />;
-return (<View style={[styles.thumbnail, styles.emptyThumbnail]}><Icon icon={Plus} tone="secondary" /></View>);
+  if (useIsLargeText()) return null;
+  if (firstStop) return <PlaceCover place={firstStop.place} style={styles.thumbnail} />;
+  return (
+    <View style={[styles.thumbnail, styles.emptyThumbnail]}>
+      <Icon icon={Plus} tone="secondary" />
+    </View>
+  );
 }
 
 interface DayCardProps {

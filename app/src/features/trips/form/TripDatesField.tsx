@@ -32,7 +32,7 @@ interface TripDatesFieldProps {
 export function TripDatesField({ value, isInvalid, onChange }: TripDatesFieldProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-const { startDate, endDate } = value;
+  const { startDate, endDate } = value;
   const [isAwaitingEnd, setIsAwaitingEnd] = useState(false);
   const [editedName, setEditedName] = useState<keyof DraftDates | null>(null);
   const dates = startDate !== null && endDate !== null ? { startDate, endDate } : null;
@@ -98,6 +98,6 @@ const { startDate, endDate } = value;
 const styles = StyleSheet.create(({ spacing }) => ({
   container: { gap: spacing.sm },
   fields: { gap: spacing.sm },
-row: { flexDirection: 'row' },
+  row: { flexDirection: 'row' },
   field: { flex: 1 },
 }));
