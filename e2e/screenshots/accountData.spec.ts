@@ -12,7 +12,12 @@ test('account deletion', async ({ page, context }) => {
   await captureScreen(page, 'delete-account');
   await tapButton(page, 'Delete my account');
   await captureScreen(page, 'delete-account-confirmation');
-  await tapButton(page, 'Keep my account');
+  const error = { status: 'FAILED_PRECONDITION', details: { reason: 'recent_sign_in_required' } };
+  await page.route('**/deleteAccount', (route) => route.fulfill({ status: 400, json: { error } }));
+  await tapButton(page, 'Delete for good');
+  await expect(page.getByRole('dialog', { name: 'Confirm that it’s you' })).toBeVisible();
+  await captureScreen(page, 'reauthentication');
+  await tapButton(page, 'Close');
   await context.setOffline(true);
   await expect(page.getByText('You need a connection to delete your account.')).toBeVisible();
   await page.getByText('Moderation records').scrollIntoViewIfNeeded();
@@ -20,9 +25,6 @@ test('account deletion', async ({ page, context }) => {
 });
 
 test('public pages', async ({ page }) => {
-  await page.goto('/');
-  await tapButton(page, 'Create an account');
-  await captureScreen(page, 'sign-up-links');
   for (const pageName of ['privacy', 'contact']) {
     await page.goto(getPublicPageUrl(backend.getSettings().functionsBaseUrl, pageName));
     await captureScreen(page, `page-${pageName}`);

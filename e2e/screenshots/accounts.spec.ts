@@ -1,8 +1,13 @@
+import { SIGN_IN_LINK_PATH } from '@kinroam/domain/accounts';
+import { AGE_BANDS, INTERESTS, NEEDS } from '@kinroam/domain/places';
 import { getPlaceId } from '@kinroam/scripts/place-import/readListings';
+import { createReviewTotals } from '../../packages/domain/test/placeFixtures';
 import { MAIN_MEMBER } from '../../dev/seed/members';
 import { createEmail, createMember, openAsGuest, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { CJK_DISPLAY_NAME, LONG_DISPLAY_NAME, LONG_PLACE_NAMES } from '../support/longText';
 import { waitForMail } from '../support/mail';
+import { storePlace } from '../support/placeDetail';
 import {
   addChild,
   expectHeading,
@@ -43,10 +48,18 @@ test('sign-in by link', async ({ page }) => {
   await captureScreen(page, 'sign-in-link-used');
 });
 
+test('sign-in link from another device', async ({ page }) => {
+  await openAsGuest(page, `/${SIGN_IN_LINK_PATH}?token=${'a'.repeat(43)}`);
+  await expectHeading(page, 'One more step');
+  await captureScreen(page, 'sign-in-link-address');
+});
+
 test('sign-up and Family setup', async ({ page }) => {
   await page.goto('/');
   await tapButton(page, 'Create an account');
   await captureScreen(page, 'sign-up');
+  await tapButton(page, 'Create account');
+  await captureScreen(page, 'sign-up-errors');
   await fillCredentials(page, { email: createEmail(), password: 'first password' });
   await tapButton(page, 'Create account');
   await expectHeading(page, 'What should we call you?');
@@ -73,6 +86,11 @@ test('guest', async ({ page }) => {
   await captureScreen(page, 'about');
   await tapButton(page, 'Back');
   await captureScreen(page, 'profile-guest');
+  await tapButton(page, 'Community rules');
+  await captureScreen(page, 'community-rules');
+  await page.goto('/saved');
+  await expectHeading(page, 'Sign in to save places');
+  await captureScreen(page, 'saved-places-guest');
   await page.goto(PLACE_PATH);
   await tapButton(page, 'Save Exploratorium');
   await captureScreen(page, 'access-guest');
@@ -99,6 +117,45 @@ test('profile and saved places', async ({ page }) => {
 
   await backend.firestore.doc(`users/${member.id}`).update({ memberStatus: 'suspended' });
   await expect(page.getByText('Account suspended')).toBeVisible();
+  await captureScreen(page, 'profile-suspended');
   await tapButton(page, 'Edit your family');
   await captureScreen(page, 'access-suspended');
+});
+
+test('profile with long text', async ({ page, context }) => {
+  const member = await createMember({
+    displayName: LONG_DISPLAY_NAME,
+    home: { name: LONG_PLACE_NAMES[1], lat: 53.22, lng: -4.2 },
+    children: AGE_BANDS.map((ageBand) => ({ ageBand, interests: [...INTERESTS], needs: [...NEEDS] })),
+    status: 'warned',
+  });
+  await openAsMember(page, member, '/profile');
+  await expect(page.getByText('You have a warning')).toBeVisible();
+  await captureScreen(page, 'profile-long-warned');
+
+  const userReference = backend.firestore.doc(`users/${member.id}`);
+  await userReference.update({ memberStatus: 'declined', displayName: CJK_DISPLAY_NAME });
+  await expect(page.getByText('Membership not approved')).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'profile-declined-offline');
+  await tapButton(page, 'Change display name');
+  await captureScreen(page, 'profile-edit-name');
+});
+
+test('saved places with long text', async ({ page, context }) => {
+  await openAsMember(page, await createMember({ status: 'pending' }), '/saved');
+  for (const name of LONG_PLACE_NAMES) {
+    await page.goto(await storePlace({ name, locality: LONG_PLACE_NAMES[1], reviewTotals: createReviewTotals(56_789, 12_345) }));
+    await tapButton(page, `Save ${name}`);
+    await expect(page.getByRole('button', { name: `Remove ${name}` })).toBeVisible();
+  }
+  await tapButton(page, 'Write review');
+  await captureScreen(page, 'access-pending');
+
+  await page.goto('/saved');
+  await expect(page.getByText(LONG_PLACE_NAMES[0])).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'saved-places-long-offline');
+  await page.getByRole('button', { name: /^Remove/ }).first().click();
+  await captureScreen(page, 'saved-places-undo');
 });

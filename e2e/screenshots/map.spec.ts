@@ -1,9 +1,15 @@
+import { createReviewTotals, createTestPlace } from '../../packages/domain/test/placeFixtures';
 import { createMember, openAsGuest, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { getMapFrame, getMarker, grantPosition } from '../support/map';
+import { LONG_PLACE_NAMES } from '../support/longText';
+import { getMapFrame, getMarker, grantPosition, indexPlaces } from '../support/map';
+import { openSearch } from '../support/search';
+import { denyLocation } from '../support/suggestions';
 import { expect, test } from '../support/test';
 
 const DOLORES_PARK = { latitude: 37.7605, longitude: -122.4255 };
+/** Far from every seeded place. */
+const OUTBACK = { latitude: -24.5, longitude: 128.5 };
 
 test('map, preview, list and filters', async ({ page }) => {
   await grantPosition(page, DOLORES_PARK);
@@ -64,4 +70,50 @@ test('map failures', async ({ page }) => {
   await page.reload();
   await expect(page.getByRole('button', { name: /min walk/ }).first()).toBeVisible();
   await captureScreen(page, 'map-page-failed');
+});
+
+test('map with location denied', async ({ page }) => {
+  await denyLocation(page);
+  await openAsGuest(page);
+  await page.getByRole('button', { name: 'Go to my location' }).click();
+  await captureScreen(page, 'map-location-denied');
+});
+
+test('map of an empty area', async ({ page }) => {
+  await grantPosition(page, { ...OUTBACK, latitude: OUTBACK.latitude + 1 });
+  await openAsGuest(page);
+  await expect(page.getByText('No places here yet')).toBeVisible();
+  await captureScreen(page, 'map-empty');
+
+  await page.route(/\/(queryMap|listPlaces)$/, () => {});
+  await page.reload();
+  await page.getByRole('button', { name: 'List', exact: true }).click();
+  await captureScreen(page, 'map-list-loading');
+});
+
+test('map and search with long text', async ({ page }) => {
+  await indexPlaces(
+    LONG_PLACE_NAMES.map((name, index) =>
+      createTestPlace({
+        id: `long-name-${index}`,
+        name,
+        locality: LONG_PLACE_NAMES[1],
+        lat: OUTBACK.latitude + 0.003 * (1 - index),
+        lng: OUTBACK.longitude + (index % 2 ? 0.003 : -0.003),
+        reviewTotals: createReviewTotals(56_789, 12_345),
+        sourceAmenities: { stroller_friendly: true },
+      }),
+    ),
+  );
+  await grantPosition(page, OUTBACK);
+  await openAsGuest(page);
+  await getMarker(page, LONG_PLACE_NAMES[0]).dispatchEvent('click');
+  await captureScreen(page, 'map-preview-long');
+  await page.getByRole('button', { name: /show as a list/ }).click();
+  await captureScreen(page, 'map-list-long');
+
+  const { dialog, field } = await openSearch(page);
+  await field.fill('playground');
+  await expect(dialog.getByText(LONG_PLACE_NAMES[0])).toBeVisible();
+  await captureScreen(page, 'search-results-long');
 });

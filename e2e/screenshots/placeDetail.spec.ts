@@ -1,5 +1,7 @@
+import { createReviewTotals } from '../../packages/domain/test/placeFixtures';
 import { createMember, openAsGuest, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { LONG_NOTE, LONG_PLACE_NAMES, MULTILINGUAL_TEXTS } from '../support/longText';
 import { failGetPlace, storePlace } from '../support/placeDetail';
 import { expect, test } from '../support/test';
 
@@ -40,6 +42,21 @@ test('place detail without reviews, for a guest', async ({ page }) => {
   await openAsGuest(page, await storePlace({ name, category: 'museum', locality: 'Madrid' }));
   await expect(page.getByRole('heading', { name })).toBeVisible();
   await captureScreen(page, 'place-detail-new');
+});
+
+test('place detail with long text', async ({ page }) => {
+  const path = await storePlace({
+    ...REVIEWED_PLACE,
+    name: LONG_PLACE_NAMES[0],
+    address: 'Unit 14b, The Old Coach House, Upper Stable Yard, 1187 Inverleith Terrace Lane',
+    locality: LONG_PLACE_NAMES[1],
+    description: [LONG_NOTE, ...MULTILINGUAL_TEXTS].join('\n'),
+    reviewTotals: createReviewTotals(56_789, 12_345),
+    amenityVotes: { stroller_friendly: { yesCount: 11_234, noCount: 1_111, lastVotedAt: Date.now() } },
+  });
+  await openAsGuest(page, path);
+  await expect(page.getByText('12,345 reviews').first()).toBeVisible();
+  await captureScreen(page, 'place-detail-long');
 });
 
 test('place detail awaiting approval', async ({ page }) => {

@@ -8,6 +8,7 @@ import { createReviewRequest } from '../../functions/test/reviewFixtures';
 import { drawImage } from '../../functions/test/testImages';
 import { createMember, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { ARABIC_DISPLAY_NAME, LONG_DISPLAY_NAME, LONG_PLACE_NAMES, MULTILINGUAL_TEXTS, THAI_DISPLAY_NAME } from '../support/longText';
 import {
   confirmPhoto,
   createReviewablePlace,
@@ -116,6 +117,47 @@ test('reading reviews', async ({ page }) => {
   await captureScreen(page, 'own-reviews');
   await page.getByRole('radio', { name: 'Places I added' }).click();
   await captureScreen(page, 'own-places-empty');
+});
+
+test('reviews with long text', async ({ page }) => {
+  const place = await createReviewablePlace({ name: LONG_PLACE_NAMES[0] });
+  await postReviewAsNewMember(place.id, { content: { text: REVIEW_TEXT } });
+  let member;
+  for (const [index, displayName] of [LONG_DISPLAY_NAME, THAI_DISPLAY_NAME, ARABIC_DISPLAY_NAME].entries()) {
+    member = await createMember({ displayName });
+    const content = { text: MULTILINGUAL_TEXTS[index], childAgeBands: ['0-2', '6-9'] };
+    await executeAs(backend, member.id, saveReview, createReviewRequest(place.id, { content }));
+  }
+  await openAsMember(page, await createMember(), `/places/${place.id}`);
+  await page.getByRole('button', { name: 'See all 4 reviews' }).click();
+  await captureScreen(page, 'review-list-long');
+  await page.getByRole('button', { name: 'Review options' }).filter({ visible: true }).nth(2).click();
+  await captureScreen(page, 'review-menu-long');
+
+  for (const [index, status] of ['visible', 'pending_review', 'hidden'].entries()) {
+    await createReviewablePlace({ name: LONG_PLACE_NAMES[index], source: 'member', createdBy: member.id, status });
+  }
+  await openAsMember(page, member, '/profile');
+  await page.getByRole('button', { name: 'My reviews' }).click();
+  await captureScreen(page, 'own-reviews-long');
+  await page.getByRole('radio', { name: 'Places I added' }).click();
+  await captureScreen(page, 'own-places');
+});
+
+test('reviews without data', async ({ page }) => {
+  await page.route('**/getReviewOverview', (route) => route.abort());
+  await openAsMember(page, await createMember(), `/places/${(await createReviewablePlace()).id}`);
+  await page.getByText('The reviews didn’t load').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'place-reviews-error');
+
+  await page.route('**/listOwnReviews', (route) => route.abort());
+  await page.goto('/profile');
+  await page.getByRole('button', { name: 'My reviews' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'own-reviews-error');
+  await page.route('**/listOwnReviews', () => {});
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureScreen(page, 'own-reviews-loading');
 });
 
 test('adding a place', async ({ page, context }) => {

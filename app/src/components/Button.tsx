@@ -73,7 +73,7 @@ const styles = StyleSheet.create(({ colors, spacing, radii, touchTarget, floatin
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
   primary: { backgroundColor: colors.foreground },
