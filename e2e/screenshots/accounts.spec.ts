@@ -145,7 +145,13 @@ test('profile with long text', async ({ page, context }) => {
 test('saved places with long text', async ({ page, context }) => {
   await openAsMember(page, await createMember({ status: 'pending' }), '/saved');
   for (const name of LONG_PLACE_NAMES) {
-    await page.goto(await storePlace({ name, locality: LONG_PLACE_NAMES[1], reviewTotals: createReviewTotals(56_789, 12_345) }));
+    await page.goto(
+      await storePlace({
+        name,
+        locality: LONG_PLACE_NAMES[1],
+        reviewTotals: createReviewTotals(56_789, 12_345),
+      }),
+    );
     await tapButton(page, `Save ${name}`);
     await expect(page.getByRole('button', { name: `Remove ${name}` })).toBeVisible();
   }
@@ -156,6 +162,9 @@ test('saved places with long text', async ({ page, context }) => {
   await expect(page.getByText(LONG_PLACE_NAMES[0])).toBeVisible();
   await context.setOffline(true);
   await captureScreen(page, 'saved-places-long-offline');
-  await page.getByRole('button', { name: /^Remove/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Remove/ })
+    .first()
+    .click();
   await captureScreen(page, 'saved-places-undo');
 });

@@ -1,3 +1,4 @@
+import { getPlaceSearchFields } from '@kinroam/domain/search';
 import { createReviewTotals, createTestPlace } from '../../packages/domain/test/placeFixtures';
 import { createMember, openAsGuest, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
@@ -92,19 +93,18 @@ test('map of an empty area', async ({ page }) => {
 });
 
 test('map and search with long text', async ({ page }) => {
-  await indexPlaces(
-    LONG_PLACE_NAMES.map((name, index) =>
-      createTestPlace({
-        id: `long-name-${index}`,
-        name,
-        locality: LONG_PLACE_NAMES[1],
-        lat: OUTBACK.latitude + 0.003 * (1 - index),
-        lng: OUTBACK.longitude + (index % 2 ? 0.003 : -0.003),
-        reviewTotals: createReviewTotals(56_789, 12_345),
-        sourceAmenities: { stroller_friendly: true },
-      }),
-    ),
+  const places = LONG_PLACE_NAMES.map((name, index) =>
+    createTestPlace({
+      id: `long-name-${index}`,
+      name,
+      locality: LONG_PLACE_NAMES[1],
+      lat: OUTBACK.latitude + 0.003 * (1 - index),
+      lng: OUTBACK.longitude + (index % 2 ? 0.003 : -0.003),
+      reviewTotals: createReviewTotals(56_789, 12_345),
+      sourceAmenities: { stroller_friendly: true },
+    }),
   );
+  await indexPlaces(places.map((place) => ({ ...place, ...getPlaceSearchFields(place) })));
   await grantPosition(page, OUTBACK);
   await openAsGuest(page);
   await getMarker(page, LONG_PLACE_NAMES[0]).dispatchEvent('click');

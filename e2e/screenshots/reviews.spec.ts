@@ -8,7 +8,13 @@ import { createReviewRequest } from '../../functions/test/reviewFixtures';
 import { drawImage } from '../../functions/test/testImages';
 import { createMember, openAsMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { ARABIC_DISPLAY_NAME, LONG_DISPLAY_NAME, LONG_PLACE_NAMES, MULTILINGUAL_TEXTS, THAI_DISPLAY_NAME } from '../support/longText';
+import {
+  ARABIC_DISPLAY_NAME,
+  LONG_DISPLAY_NAME,
+  LONG_PLACE_NAMES,
+  MULTILINGUAL_TEXTS,
+  THAI_DISPLAY_NAME,
+} from '../support/longText';
 import {
   confirmPhoto,
   createReviewablePlace,
@@ -135,7 +141,12 @@ test('reviews with long text', async ({ page }) => {
   await captureScreen(page, 'review-menu-long');
 
   for (const [index, status] of ['visible', 'pending_review', 'hidden'].entries()) {
-    await createReviewablePlace({ name: LONG_PLACE_NAMES[index], source: 'member', createdBy: member.id, status });
+    await createReviewablePlace({
+      name: LONG_PLACE_NAMES[index],
+      source: 'member',
+      createdBy: member.id,
+      status,
+    });
   }
   await openAsMember(page, member, '/profile');
   await page.getByRole('button', { name: 'My reviews' }).click();

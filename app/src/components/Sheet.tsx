@@ -7,7 +7,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,6 +43,17 @@ function SheetContent({ title, headerAction, footer, children, onClose }: SheetP
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const maxHeight = useWindowDimensions().height - insets.top - SPACING.xl;
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  // iOS does not scroll to the focused field when the keyboard shrinks the scroll view.
+  function scrollToFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (keyboardHeight === 0 || contentRef.current === null) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, y + height + SPACING.xxl - layout.height) }),
+    );
+  }
+
   return (
     <View
       role="dialog"
@@ -59,8 +70,15 @@ function SheetContent({ title, headerAction, footer, children, onClose }: SheetP
         {headerAction}
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </View>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
-        <View style={styles.content}>{children}</View>
+      <ScrollView
+        ref={scrollRef}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedField}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
