@@ -18,7 +18,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'outage', testDir: 'e2e', testMatch: '*.outage.ts' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000, use: { deviceScaleFactor: 2 } },
   ],
   use: {
     baseURL: `http://${LOOPBACK_HOST}:${PORTS.testApp}`,
