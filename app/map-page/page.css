@@ -153,6 +153,7 @@ body.dark {
   width: max-content;
   max-width: 104px;
   overflow: hidden;
+  overflow-wrap: break-word;
   transform: translateX(-50%);
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { playHaptic } from './haptics';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,7 +36,7 @@ export function Chip(props: ChipProps): ReactElement {
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon icon={icon} size={16} tone={tone} />}
+        {icon && <InlineIcon icon={icon} size={16} tone={tone} />}
         <Text variant="label" tone={tone} style={styles.label}>
           {label}
         </Text>

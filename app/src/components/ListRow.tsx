@@ -11,12 +11,13 @@ import { useIsLargeText } from './useIsLargeText';
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
   subtitle?: string;
+  /** Decorative, so omitted with large text. */
   icon?: IconComponent;
   /** Shown before the text, for an avatar or a picture. */
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; null removes it. Put a control here only without `onPress`. */
   trailing?: ReactNode;
-  /** A button or a tag after the text, or below it with large text. */
+  /** A button, a tag or a score after the text, or below it with large text. */
   action?: ReactNode;
   onPress?(): void;
   isDestructive?: boolean;
@@ -41,7 +42,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const content = (
     <>
       {leading}
-      {icon && <Icon icon={icon} size={22} tone={tone} />}
+      {icon && !isLargeText && <Icon icon={icon} size={22} tone={tone} />}
       <View style={styles.text}>
         <Text tone={tone} style={styles.title}>
           {title}
@@ -101,7 +102,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   text: { flex: 1 },
   stackedAction: { alignItems: 'flex-start', marginTop: theme.spacing.xs },
-  title: { fontWeight: '500' },
+  title: { fontWeight: '500', textAlign: 'left' },
   disabled: { opacity: 0.4 },
   divider: { height: 1, backgroundColor: theme.colors.divider },
   group: { paddingHorizontal: theme.spacing.lg },

@@ -1,15 +1,16 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, type ReactElement, type Ref } from 'react';
+import { Fragment, useEffect, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LiveListResult } from '../services/useLiveList';
-import { RADII, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
+import { CardSkeleton } from './ListSkeletons';
 import { RecyclingList } from './RecyclingList';
-import { Skeleton, SkeletonGroup } from './Skeleton';
+import { SkeletonGroup } from './Skeleton';
 import { Spinner } from './Spinner';
 
 // Unistyles does not process the styles of third-party components.
@@ -21,14 +22,15 @@ interface LiveListViewProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   /** Scrolls with the rows, and is also shown above `emptyState`. */
   header?: ReactElement;
   emptyState: ReactElement;
-  /** The height of a placeholder row while the list loads. */
-  skeletonHeight: number;
+  /** One row's placeholder, repeated while the list loads. By default a `CardSkeleton`. */
+  skeleton?: ReactElement;
+  skeletonHeight?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A paged list with its loading, empty, error and offline states. */
 export function LiveListView<Item>(props: LiveListViewProps<Item>): ReactElement {
-  const { list, header, emptyState, skeletonHeight, ...listProps } = props;
+  const { list, header, emptyState, skeleton = <CardSkeleton />, ...listProps } = props;
 
   // A filter, such as blocks, can empty a whole page, and an empty list never scrolls to its end.
   useEffect(() => {
@@ -47,7 +49,7 @@ export function LiveListView<Item>(props: LiveListViewProps<Item>): ReactElement
       return (
         <SkeletonGroup style={styles.inset}>
           {SKELETON_ROW_KEYS.map((key) => (
-            <Skeleton key={key} height={skeletonHeight} radius={RADII.card} />
+            <Fragment key={key}>{skeleton}</Fragment>
           ))}
         </SkeletonGroup>
       );

@@ -1,12 +1,11 @@
 import type { Coordinates } from '@kinroam/domain/geo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
-import { Scene } from '../illustrations/Scene';
 import { useServices } from '../services/services';
 import { useDevicePosition } from '../services/useDevicePosition';
 import { Button } from './Button';
 import { showErrorNotice, showNotice } from './Notice';
+import { ScenePicture } from './ScenePicture';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -46,7 +45,7 @@ export function LocationPermissionSheet({
       onClose={onClose}
       title={t(isDenied ? 'common.location.deniedTitle' : 'common.location.title')}
     >
-      <Scene category="park" style={styles.picture} />
+      <ScenePicture scene="park" />
       <Text tone="secondary">
         {t(isDenied ? 'common.location.deniedMessage' : 'common.location.message')}
       </Text>
@@ -57,7 +56,3 @@ export function LocationPermissionSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  picture: { aspectRatio: 2, borderRadius: theme.radii.card },
-}));

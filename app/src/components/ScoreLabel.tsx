@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatNumber, formatScore } from '../format/numbers';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Tag } from './Tag';
 import { Text } from './Text';
 
@@ -27,7 +27,7 @@ export function ScoreLabel({ score, reviewCount }: ScoreLabelProps): ReactElemen
     : scoreText;
   return (
     <View accessible role="img" aria-label={label} style={styles.label}>
-      <Icon icon={Star} size={14} tone="star" isFilled />
+      <InlineIcon icon={Star} size={14} tone="star" isFilled />
       <Text variant="labelStrong">{formatScore(score)}</Text>
       {reviewCount ? <Text variant="label" tone="secondary">{`(${formatNumber(reviewCount)})`}</Text> : null}
     </View>

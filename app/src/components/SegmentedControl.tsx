@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { playHaptic } from './haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value> {
   /** Read by screen readers only. */
@@ -16,6 +17,7 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): ReactElement {
   const { label, options, value, onChange, getLabel } = props;
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -29,7 +31,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
               playHaptic('selection');
               onChange(option);
             }}
-            style={styles.target}
+            style={styles.target(isLargeText)}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -50,7 +52,14 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
 
 const styles = StyleSheet.create(({ colors, spacing, radii, touchTarget }) => ({
   track: { flexDirection: 'row', borderRadius: radii.sheet, backgroundColor: colors.fill },
-  target: { flex: 1, minHeight: touchTarget, padding: 3 },
+  // With large text a longer label takes a wider segment.
+  target: (isLargeText: boolean) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isLargeText ? 'auto' : 0,
+    minHeight: touchTarget,
+    padding: 3,
+  }),
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { STATUS_COLOR_NAMES, type StatusTone } from '../theme/tokens';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 interface TagProps {
@@ -15,7 +16,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
   const textTone = STATUS_COLOR_NAMES[tone].tone;
   return (
     <View style={styles.tag(tone)}>
-      {icon && <Icon icon={icon} size={14} tone={textTone} />}
+      {icon && <InlineIcon icon={icon} size={14} tone={textTone} />}
       <Text variant="captionStrong" tone={textTone} style={styles.label}>
         {label}
       </Text>

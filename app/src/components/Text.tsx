@@ -29,6 +29,11 @@ export function Text(props: TextProps): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  text: (variant: TextVariant, tone: Tone) => ({ ...TYPOGRAPHY[variant], color: theme.colors[tone] }),
+  text: (variant: TextVariant, tone: Tone) => ({
+    ...TYPOGRAPHY[variant],
+    color: theme.colors[tone],
+    // A right-to-left paragraph aligns right, but a name stays beside its avatar or picture.
+    textAlign: variant === 'body' ? undefined : 'left',
+  }),
   centered: { textAlign: 'center' },
 }));

@@ -9,6 +9,7 @@ import { TYPOGRAPHY } from '../theme/tokens';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   ref?: Ref<TextInput>;
@@ -24,19 +25,24 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTe
 }
 
 function FieldFooter({ hint, error, characterLimit, value = '' }: TextFieldProps): ReactNode {
+  const isLargeText = useIsLargeText();
   if (!hint && !error && characterLimit === undefined) return null;
   return (
-    <View style={styles.footer}>
+    <View style={isLargeText ? styles.stackedFooter : styles.footer}>
       <Text
         role={error ? 'alert' : undefined}
         variant="label"
         tone={error ? 'danger' : 'secondary'}
-        style={styles.message}
+        style={!isLargeText && styles.message}
       >
         {error || hint}
       </Text>
       {characterLimit !== undefined && (
-        <Text variant="label" tone={value.length > characterLimit ? 'danger' : 'secondary'}>
+        <Text
+          variant="label"
+          tone={value.length > characterLimit ? 'danger' : 'secondary'}
+          style={styles.counter}
+        >
           {`${formatNumber(value.length)}/${formatNumber(characterLimit)}`}
         </Text>
       )}
@@ -123,5 +129,7 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
   },
   multiline: { minHeight: 120, maxHeight: 240, textAlignVertical: 'top' },
   footer: { flexDirection: 'row', gap: spacing.md },
+  stackedFooter: { flexDirection: 'column-reverse' },
+  counter: { textAlign: 'right' },
   message: { flex: 1 },
 }));

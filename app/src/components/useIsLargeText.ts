@@ -7,3 +7,8 @@ const MIN_LARGE_FONT_SCALE = 1.5;
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
 }
+
+/** The `numberOfLines` that holds about as much text as `lineCount` lines do at the default size. */
+export function useScaledLineCount(lineCount: number): number {
+  return Math.round(lineCount * Math.max(useWindowDimensions().fontScale, 1));
+}

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../components/Button';
+import { ScenePicture } from '../../components/ScenePicture';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { Scene } from '../../illustrations/Scene';
 import { useAccessPromptStore } from './accessPromptStore';
 import { EmailVerificationBanner } from './EmailVerificationBanner';
 import { OnboardingButtons } from './OnboardingButtons';
@@ -26,7 +25,7 @@ export function AccessSheet(): ReactNode {
     <Sheet isOpen onClose={closePrompt} title={isGuest ? purposeText : t(`auth.access.titles.${reason}`)}>
       {isOnboardingReason(reason) ? (
         <>
-          <Scene category="playground" style={styles.picture} />
+          <ScenePicture scene="playground" />
           <Text tone="secondary">{t(isGuest ? 'auth.access.guestMessage' : 'auth.access.setupMessage')}</Text>
           <OnboardingButtons
             onStart={() => useAccessPromptStore.setState({ prompt: null, interruptedActionKey: actionKey })}
@@ -42,5 +41,3 @@ export function AccessSheet(): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create(({ radii }) => ({ picture: { height: 150, borderRadius: radii.card } }));

@@ -8,6 +8,8 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup, ListRow } from '../../components/ListRow';
@@ -47,13 +49,15 @@ export function HomeAreaEditor(): ReactElement {
             title={homeName}
             subtitle={t('family.home.precision')}
             trailing={
-              <IconButton
-                variant="plain"
-                icon={X}
-                label={t('family.home.remove')}
-                isLoading={homeChange.isPending}
-                onPress={() => homeChange.mutate(null)}
-              />
+              <View style={styles.removeButton}>
+                <IconButton
+                  variant="plain"
+                  icon={X}
+                  label={t('family.home.remove')}
+                  isLoading={homeChange.isPending}
+                  onPress={() => homeChange.mutate(null)}
+                />
+              </View>
             }
           />
         )}
@@ -81,3 +85,6 @@ export function HomeAreaEditor(): ReactElement {
     </>
   );
 }
+
+// The icon lines up with the chevrons of the rows below.
+const styles = StyleSheet.create(({ spacing }) => ({ removeButton: { marginEnd: -spacing.md } }));

@@ -11,6 +11,7 @@ import { Icon } from '../../components/Icon';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useDebouncedValue } from '../../services/useDebouncedValue';
 import { SearchPicker } from '../search/SearchPicker';
 import { FilterBar } from './filters/FilterBar';
@@ -37,16 +38,22 @@ export function MapHeader(props: MapHeaderProps): ReactElement {
   const [openPanel, setOpenPanel] = useState<'search' | 'filters' | null>(null);
   const isSlow = useDebouncedValue(isFetching, SPINNER_DELAY_MS, false) && isFetching;
   const filterCount = listSelectedOptions(filtersState.filters).length;
+  const isLargeText = useIsLargeText();
+  const searchLabel = t('search.placeholder.all');
   const filtersLabel = t('map.filters.title');
   const closePanel = (): void => setOpenPanel(null);
 
   return (
     <View pointerEvents="box-none" style={styles.header} onLayout={onLayout}>
       <View style={styles.bar}>
-        <Touchable onPress={() => setOpenPanel('search')} style={styles.searchButton}>
+        <Touchable
+          aria-label={searchLabel}
+          onPress={() => setOpenPanel('search')}
+          style={styles.searchButton}
+        >
           <View aria-hidden>{isSlow ? <Spinner /> : <Icon icon={Search} />}</View>
           <Text tone="secondary" numberOfLines={1} style={styles.placeholder}>
-            {t('search.placeholder.all')}
+            {isLargeText ? t('map.searchTitle') : searchLabel}
           </Text>
         </Touchable>
         <Touchable

@@ -3,6 +3,7 @@ import type { PlaceCluster, PlaceFilters, PlacePin } from '@kinroam/domain/place
 import type { SearchResult } from '@kinroam/domain/search';
 import { useState } from 'react';
 import { playHaptic } from '../../components/haptics';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { usePlaceFilters, type PlaceFiltersState } from './filters/usePlaceFilters';
 import { getClusterId } from './mapMarkers';
 import type { MapCamera } from './MapView';
@@ -57,6 +58,7 @@ function createAreaQuery(camera: MapCamera, size: Size, filters: PlaceFilters): 
 export function useMapExplorer(size: Size | null, isMapAvailable: boolean): MapExplorer {
   const { camera, needsDestination, moveCamera } = useMapCamera();
   const filtersState = usePlaceFilters();
+  const isLargeText = useIsLargeText();
   const [selection, setSelection] = useState<MapSelection>({ kind: 'none' });
 
   const area =
@@ -72,7 +74,9 @@ export function useMapExplorer(size: Size | null, isMapAvailable: boolean): MapE
     const cluster = results.map.response?.clusters.find((other) => getClusterId(other) === markerId);
     if (pin) {
       setSelection({ kind: 'place', pin });
-      if (!isInsidePadding(pin, camera, size, MARKER_PADDING)) moveCamera(getCameraAt(pin, camera.zoom));
+      // With large text the buttons and the card cover most of the lower half.
+      const padding = isLargeText ? { ...MARKER_PADDING, bottom: size.height / 2 } : MARKER_PADDING;
+      if (!isInsidePadding(pin, camera, size, padding)) moveCamera(getCameraAt(pin, camera.zoom));
     } else if (cluster) {
       const clusterCamera = getClusterCamera(cluster, camera.zoom, size, CLUSTER_PADDING);
       setSelection(clusterCamera ? { kind: 'none' } : { kind: 'cluster', cluster });

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { ListRow } from '../../components/ListRow';
 import { AMENITY_ICONS } from '../../components/vocabularyIcons';
 import { formatAmenityEvidence } from './formatAmenityEvidence';
@@ -21,7 +21,7 @@ export function AmenityStateIcon({ state }: Pick<AmenityEvidence, 'state'>): Rea
   if (state === 'unknown') return null;
   return (
     <View accessible role="img" aria-label={t(`places.evidence.states.${state}`)}>
-      <Icon {...STATE_ICONS[state]} size={22} />
+      <InlineIcon {...STATE_ICONS[state]} size={22} />
     </View>
   );
 }

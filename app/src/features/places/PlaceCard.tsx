@@ -8,7 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { TagList } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { useScaledLineCount } from '../../components/useIsLargeText';
 import { CategoryLabel } from './CategoryLabel';
 import { PlaceCover } from './PlaceCover';
 
@@ -32,7 +32,7 @@ export function PlaceCard({
   action,
   children,
 }: PlaceCardProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const nameLineCount = useScaledLineCount(2);
   return (
     <Card isPadded={false}>
       <Touchable onPress={() => onPress()}>
@@ -42,7 +42,7 @@ export function PlaceCard({
             <CategoryLabel category={place.category} detail={detail} />
             <ScoreLabel score={place.score} reviewCount={place.reviewCount} />
           </View>
-          <Text variant="heading" numberOfLines={isLargeText ? 4 : 2}>
+          <Text variant="heading" numberOfLines={nameLineCount}>
             {place.name}
           </Text>
           {children ? <TagList>{children}</TagList> : null}

@@ -8,11 +8,11 @@ import { Skeleton } from '../../components/Skeleton';
 import { TagList } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { useScaledLineCount } from '../../components/useIsLargeText';
 import { RADII } from '../../theme/tokens';
 import { CategoryLabel } from './CategoryLabel';
 import { OpenStateLabel } from './OpenStateLabel';
-import { PlaceCover } from './PlaceCover';
+import { PlaceThumbnail } from './PlaceThumbnail';
 
 const THUMBNAIL_SIZE = 76;
 
@@ -26,19 +26,20 @@ interface PlaceRowProps {
   trailing?: ReactNode;
   /** Tags. */
   children?: ReactNode;
-  isFloating?: boolean;
+  /** For a row inside another card. */
+  isBorderless?: boolean;
 }
 
 export function PlaceRow(props: PlaceRowProps): ReactElement {
-  const { place, onPress, detail = place.locality, trailing, children, isFloating } = props;
-  const isLargeText = useIsLargeText();
+  const { place, onPress, detail = place.locality, trailing, children, isBorderless } = props;
+  const nameLineCount = useScaledLineCount(2);
   return (
-    <Card isPadded={false} isFloating={isFloating} style={styles.card}>
+    <Card isPadded={false} style={[styles.card, isBorderless && styles.borderless]}>
       <Touchable onPress={() => onPress()} style={styles.content}>
-        {!isLargeText && <PlaceCover place={place} style={styles.thumbnail} />}
+        <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />
         <View style={styles.text}>
           <CategoryLabel category={place.category} detail={detail} />
-          <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
+          <Text variant="bodyStrong" numberOfLines={nameLineCount}>
             {place.name}
           </Text>
           <View style={styles.facts}>
@@ -69,10 +70,10 @@ export function PlaceRowSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create(({ spacing, radii }) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
+  borderless: { borderWidth: 0 },
   text: { flex: 1, gap: 3 },
   skeletonText: { flex: 1, gap: spacing.sm },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },

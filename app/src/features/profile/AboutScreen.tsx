@@ -4,15 +4,14 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../components/Icon';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { PublicPageLinks } from '../../components/PublicPageLinks';
+import { ScenePicture } from '../../components/ScenePicture';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useOpenUrl } from '../../components/useOpenUrl';
-import { Scene } from '../../illustrations/Scene';
 
 const CREDITS = [
   { name: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
@@ -26,7 +25,7 @@ export function AboutScreen(): ReactElement {
   const openUrl = useOpenUrl();
   return (
     <Screen title={t('profile.about.title')}>
-      <Scene category="welcome" style={styles.picture} />
+      <ScenePicture scene="welcome" />
       <View>
         <Text variant="largeTitle">{t('auth.welcome.name')}</Text>
         <Text variant="label" tone="secondary">
@@ -54,5 +53,3 @@ export function AboutScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create(({ radii }) => ({ picture: { height: 180, borderRadius: radii.card } }));

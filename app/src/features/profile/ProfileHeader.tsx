@@ -16,6 +16,8 @@ import { Scene } from '../../illustrations/Scene';
 import { useGatedAction } from '../auth/useGatedAction';
 import { DisplayNameForm } from '../family/DisplayNameForm';
 
+const PROFILE_AVATAR_SIZE = 56;
+
 export function ProfileHeader({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
@@ -25,17 +27,19 @@ export function ProfileHeader({ user }: { user: User }): ReactElement {
     <Card isPadded={false}>
       <Scene category="park" seed={user.id} style={styles.picture} />
       <View style={styles.identity}>
-        <Avatar name={displayName} size={52} />
-        <View style={styles.text}>
-          <Text variant="heading">{displayName}</Text>
-          <Text variant="label" tone="secondary">
-            {t('profile.memberSince', { date: formatDate(user.createdAt, 'monthAndYear') })}
-          </Text>
-          {user.role === 'moderator' && (
-            <Tag tone="positive" icon={ShieldCheck} label={t('profile.moderator')} />
-          )}
+        <View style={styles.overlap}>
+          <View style={styles.avatarRing}>
+            <Avatar name={displayName} size={PROFILE_AVATAR_SIZE} />
+          </View>
+          <IconButton icon={Pencil} label={t('profile.editName')} onPress={editName} />
         </View>
-        <IconButton icon={Pencil} label={t('profile.editName')} onPress={editName} />
+        <Text variant="heading">{displayName}</Text>
+        <Text variant="label" tone="secondary">
+          {t('profile.memberSince', { date: formatDate(user.createdAt, 'monthAndYear') })}
+        </Text>
+        {user.role === 'moderator' && (
+          <Tag tone="positive" icon={ShieldCheck} label={t('profile.moderator')} />
+        )}
       </View>
       <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} title={t('profile.editName')}>
         <DisplayNameForm submitLabel={t('common.save')} onSaved={() => setIsEditing(false)} />
@@ -44,8 +48,16 @@ export function ProfileHeader({ user }: { user: User }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create(({ spacing }) => ({
-  picture: { height: 160 },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  text: { flex: 1, gap: 2 },
+const styles = StyleSheet.create(({ colors, radii, spacing }) => ({
+  picture: { height: 150 },
+  identity: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  // Centred on the picture's lower edge, so that the name has the card's whole width.
+  overlap: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -(PROFILE_AVATAR_SIZE / 2 + spacing.xs),
+    marginStart: -spacing.xs,
+  },
+  avatarRing: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.card },
 }));

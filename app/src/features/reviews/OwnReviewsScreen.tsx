@@ -11,9 +11,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useScaledLineCount } from '../../components/useIsLargeText';
 import { useAppNavigation } from '../../navigation/routes';
-import { PlaceCover } from '../places/PlaceCover';
-import { PlaceRow } from '../places/PlaceRow';
+import { AVATAR_SIZE } from '../../theme/tokens';
+import { PlaceRow, PlaceRowSkeleton } from '../places/PlaceRow';
+import { PlaceThumbnail } from '../places/PlaceThumbnail';
 import { CardSeparator, ListToolbar } from './ListLayout';
 import { ReviewCard } from './ReviewCard';
 import { useOwnReviews, useProposedPlaces } from './reviewQueries';
@@ -25,6 +27,7 @@ const STATUS_TONES = { visible: 'positive', pending_review: 'caution', hidden: '
 
 function OwnReviewCard({ review, place }: OwnReview): ReactElement {
   const navigation = useAppNavigation();
+  const nameLineCount = useScaledLineCount(2);
   return (
     <ReviewCard
       review={review}
@@ -33,9 +36,11 @@ function OwnReviewCard({ review, place }: OwnReview): ReactElement {
           onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
           style={styles.heading}
         >
-          <PlaceCover place={place} style={styles.cover} />
+          <PlaceThumbnail place={place} size={AVATAR_SIZE} />
           <View style={styles.name}>
-            <Text variant="bodyStrong">{place.name}</Text>
+            <Text variant="bodyStrong" numberOfLines={nameLineCount}>
+              {place.name}
+            </Text>
             <Text variant="caption" tone="secondary">
               {detail}
             </Text>
@@ -80,7 +85,6 @@ function ReviewList(): ReactElement {
       keyExtractor={({ review }) => review.id}
       renderItem={({ item }) => <OwnReviewCard {...item} />}
       ItemSeparatorComponent={CardSeparator}
-      skeletonHeight={180}
       emptyState={<EmptyTab title={t('reviews.emptyTitle')} message={t('reviews.own.emptyMessage')} />}
     />
   );
@@ -94,7 +98,7 @@ function ProposedPlaceList(): ReactElement {
       keyExtractor={({ place }) => place.id}
       renderItem={({ item }) => <ProposedPlaceRow {...item} />}
       ItemSeparatorComponent={CardSeparator}
-      skeletonHeight={100}
+      skeleton={<PlaceRowSkeleton />}
       emptyState={
         <EmptyTab title={t('reviews.own.noPlacesTitle')} message={t('reviews.own.noPlacesMessage')} />
       }
@@ -121,8 +125,7 @@ export function OwnReviewsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create(({ spacing, radii, touchTarget }) => ({
-  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  cover: { width: touchTarget, height: touchTarget, borderRadius: radii.thumbnail },
+const styles = StyleSheet.create(({ spacing, touchTarget }) => ({
+  heading: { flex: 1, minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
 }));

@@ -1,12 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '../../components/EmptyState';
 import { LiveListView } from '../../components/LiveListView';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { useRouteParams } from '../../navigation/routes';
+import { RADII } from '../../theme/tokens';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { usePlacePhotos } from './reviewQueries';
+
+function PhotoRowSkeleton(): ReactElement {
+  const tile = <Skeleton width="48.5%" height={170} radius={RADII.thumbnail} />;
+  return (
+    <View style={styles.skeletonRow}>
+      {tile}
+      {tile}
+    </View>
+  );
+}
 
 export function PlacePhotosScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +39,7 @@ export function PlacePhotosScreen(): ReactElement {
             style={styles.thumbnail}
           />
         )}
-        skeletonHeight={170}
+        skeleton={<PhotoRowSkeleton />}
         emptyState={
           <EmptyState title={t('reviews.gallery.emptyTitle')} message={t('reviews.gallery.emptyMessage')} />
         }
@@ -35,4 +48,7 @@ export function PlacePhotosScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { aspectRatio: 1, margin: 2 } });
+const styles = StyleSheet.create({
+  thumbnail: { aspectRatio: 1, margin: 2 },
+  skeletonRow: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -52,7 +52,6 @@ export function PlaceReviewsScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ReviewCard review={item} />}
         ItemSeparatorComponent={CardSeparator}
-        skeletonHeight={180}
         emptyState={emptyState}
       />
     </Screen>

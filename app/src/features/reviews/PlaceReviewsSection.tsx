@@ -9,10 +9,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { CardSkeleton } from '../../components/ListSkeletons';
 import { Section } from '../../components/SectionHeader';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/Skeleton';
 import { useAppNavigation } from '../../navigation/routes';
-import { RADII } from '../../theme/tokens';
 import { ReviewCard } from './ReviewCard';
 import { useReviewOverview } from './reviewQueries';
 import { useFamilyAgeBands } from './useFamilyAgeBands';
@@ -84,11 +84,13 @@ function ReviewsSection({ place }: { place: PlaceDetail }): ReactElement {
     <Section title={t('reviews.sectionTitle')} action={action}>
       {data && <ReviewPreview place={place} overview={data} />}
       {!data && error && (
-        <ErrorState isCompact title={t('reviews.loadFailed')} error={error} onRetry={refetch} />
+        <Card isPadded={false}>
+          <ErrorState isCompact title={t('reviews.loadFailed')} error={error} onRetry={refetch} />
+        </Card>
       )}
       {!data && !error && (
         <SkeletonGroup>
-          <Skeleton height={180} radius={RADII.card} />
+          <CardSkeleton />
         </SkeletonGroup>
       )}
     </Section>

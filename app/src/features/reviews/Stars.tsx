@@ -1,15 +1,16 @@
 import { REVIEW_SCORES } from '@kinroam/domain/reviews';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { playHaptic } from '../../components/haptics';
 import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Touchable } from '../../components/Touchable';
 
-function StarIcon({ isLit, size }: { isLit: boolean; size: number }): ReactElement {
-  return <Icon icon={Star} size={size} tone={isLit ? 'star' : 'outline'} isFilled={isLit} />;
+function getStarProps(isLit: boolean): ComponentProps<typeof Icon> {
+  return { icon: Star, tone: isLit ? 'star' : 'outline', isFilled: isLit };
 }
 
 export function StarRating({ score }: { score: number }): ReactElement {
@@ -17,7 +18,7 @@ export function StarRating({ score }: { score: number }): ReactElement {
   return (
     <View accessible role="img" aria-label={t('reviews.starCount', { count: score })} style={styles.rating}>
       {REVIEW_SCORES.map((value) => (
-        <StarIcon key={value} isLit={value <= score} size={16} />
+        <InlineIcon key={value} {...getStarProps(value <= score)} size={16} />
       ))}
     </View>
   );
@@ -47,7 +48,7 @@ export function StarInput({ label, score, starSize, onChange }: StarInputProps):
           }}
           style={styles.target}
         >
-          <StarIcon isLit={value <= score} size={starSize} />
+          <Icon {...getStarProps(value <= score)} size={starSize} />
         </Touchable>
       ))}
     </View>

@@ -55,7 +55,7 @@ function PlaceResultRow({
       category={place.category}
       title={place.name}
       subtitle={joinDetails([t(`vocabulary.categories.${place.category}`), ...locationDetails])}
-      trailing={place.score === null ? null : <ScoreLabel score={place.score} />}
+      action={place.score === null ? null : <ScoreLabel score={place.score} />}
       onPress={onPress}
     />
   );

@@ -13,10 +13,10 @@ export const places = {
   photos: { title: 'More pictures', label: '{{name}}, picture {{number}} of {{total}}' },
   evidence: {
     confirmed_one: '{{count}} parent confirmed',
-    confirmed_other: '{{count}} parents confirmed',
+    confirmed_other: '{{count, number}} parents confirmed',
     denied_one: '{{count}} parent said no',
-    denied_other: '{{count}} parents said no',
-    disputed: 'Parents disagree: {{yesCount}} yes, {{noCount}} no',
+    denied_other: '{{count, number}} parents said no',
+    disputed: 'Parents disagree: {{yesCount, number}} yes, {{noCount, number}} no',
     lastVote: 'last in {{month}}',
     mapData: 'From map data',
     mapDataDenied: 'No, according to map data',

@@ -6,7 +6,7 @@ export const reviews = {
   edit: 'Edit review',
   signInToReview: 'Sign in to write a review',
   seeAll_one: 'See all reviews',
-  seeAll_other: 'See all {{count}} reviews',
+  seeAll_other: 'See all {{count, number}} reviews',
   emptyTitle: 'No reviews yet',
   emptyMessage: 'Been here with children? Tell other parents what it was like.',
   emptyForCreator: 'You added this place, so other parents will review it.',

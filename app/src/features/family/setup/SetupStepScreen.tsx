@@ -4,9 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { ScenePicture } from '../../../components/ScenePicture';
 import { Screen } from '../../../components/Screen';
 import { useAndroidBack } from '../../../components/useAndroidBack';
-import { Scene, type SceneName } from '../../../illustrations/Scene';
+import type { SceneName } from '../../../illustrations/Scene';
 import { FormIntroduction } from '../../auth/FormIntroduction';
 
 export interface SetupStepProps {
@@ -52,16 +53,15 @@ export function SetupStepScreen({
   return (
     <Screen onBack={onBack} actions={<SetupProgress step={step} />} footer={footer}>
       {isFocused && <AndroidBackHandler onBack={onBack} />}
-      {scene && <Scene category={scene} style={styles.picture} />}
+      {scene && <ScenePicture scene={scene} />}
       <FormIntroduction title={t(`family.setup.${step}.title`)} message={t(`family.setup.${step}.message`)} />
       {children}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create(({ colors, spacing, radii }, runtime) => ({
+const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
   progress: { flexDirection: 'row', gap: spacing.xs },
   segment: { width: 32, height: 6, borderRadius: radii.full, backgroundColor: colors.border },
   reachedSegment: { backgroundColor: colors.foreground },
-  picture: { height: runtime.screen.height * 0.19, borderRadius: radii.card },
 }));

@@ -2,6 +2,7 @@ import type { Coordinates } from '@kinroam/domain/geo';
 import type { PlaceFilters, PlacePin } from '@kinroam/domain/places';
 import { useState, type ReactElement } from 'react';
 import { usePlaceDetail } from '../../places/usePlaceDetail';
+import { MapCard } from '../MapCard';
 import { PlaceResultRow } from './PlaceResultRow';
 import { usePlaceCache } from './usePlaceCache';
 
@@ -20,5 +21,9 @@ export function PlacePreview({ pin, ...rowProps }: PlacePreviewProps): ReactElem
     .find(({ id }) => id === pin.id);
   // A saved detail has the open state of an unknown time.
   const currentDetail = isShowingSavedData ? undefined : data;
-  return <PlaceResultRow {...rowProps} place={currentDetail ?? cachedPlace ?? pin} isFloating />;
+  return (
+    <MapCard>
+      <PlaceResultRow {...rowProps} place={currentDetail ?? cachedPlace ?? pin} isBorderless />
+    </MapCard>
+  );
 }

@@ -20,7 +20,7 @@ interface PlaceResultRowProps {
   place: ResultPlace;
   filters: PlaceFilters;
   position: Coordinates | null;
-  isFloating?: boolean;
+  isBorderless?: boolean;
 }
 
 function formatJourney(position: Coordinates, place: Coordinates): string | undefined {
