@@ -1,6 +1,7 @@
 import { OperationError } from '@kinroam/domain/callable';
 import { addDays, HOUR_MS } from '@kinroam/domain/time';
 import {
+  attachBaseStops,
   buildAppendChanges,
   buildMoveChanges,
   countTripDays,
@@ -94,7 +95,7 @@ function runStep({ user, devices, expectedStopIds }, { deviceIndex, action, firs
   return submitChanges(
     device,
     trip.id,
-    CHANGE_BUILDERS[action](trip, first, second, stepNumber),
+    attachBaseStops(trip, CHANGE_BUILDERS[action](trip, first, second, stepNumber)),
     expectedStopIds,
   );
 }

@@ -1,7 +1,13 @@
 import { OperationError } from '@kinroam/domain/callable';
 import { getAccessErrorReason } from '@kinroam/domain/membership';
 import type { PlaceSnapshot } from '@kinroam/domain/places';
-import { buildAppendChanges, buildUndoChanges, type Trip, type TripChange } from '@kinroam/domain/trips';
+import {
+  attachBaseStops,
+  buildAppendChanges,
+  buildUndoChanges,
+  type Trip,
+  type TripChange,
+} from '@kinroam/domain/trips';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { showErrorNotice, showNotice } from '../../components/Notice';
@@ -57,7 +63,10 @@ export async function editTrip(
   tripId: string,
   buildChanges: (trip: Trip) => TripChange[],
 ): Promise<EditedTrip> {
-  const { before, after } = await submitEdit(tripId, (trip) => buildChanges(requireTrip(trip)));
+  const { before, after } = await submitEdit(tripId, (storedTrip) => {
+    const trip = requireTrip(storedTrip);
+    return attachBaseStops(trip, buildChanges(trip));
+  });
   return { before: requireTrip(before), after: requireTrip(after) };
 }
 

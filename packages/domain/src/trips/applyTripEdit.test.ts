@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { applyTestChanges, createTestSnapshot, createTestTrip, toTestId } from '../../test/tripFixtures';
 import {
   assertStopsPlaced,
+  attachBaseStops,
   buildAppendChanges,
   buildDuplicateChanges,
   buildMoveChanges,
@@ -112,7 +113,59 @@ describe('conflicts', () => {
     expect(applyTestChanges(removedState, state.edit.changes, 1).trip.stops).toEqual({});
   });
 
-  test('refuses a note for a removed stop', () => {
+  test('a note that is later than a removal restores the stop and its place', () => {
+    const state = createTestTrip([2]);
+    const { record } = applyTestChanges(state, [removeFirstStop], 10);
+    const changes = attachBaseStops(state.trip, [setNote('Booked')]);
+    const { trip } = applyTestChanges({ record, places: {} }, changes, 20);
+    expect(trip.stops[FIRST_STOP_ID]).toEqual({ ...state.trip.stops[FIRST_STOP_ID], note: 'Booked' });
+  });
+
+  test('refuses a note that is earlier than a removal', () => {
+    const state = createTestTrip([1]);
+    const removedState = applyTestChanges(state, [removeFirstStop], 20);
+    const changes = attachBaseStops(state.trip, [setNote('Too early')]);
+    expect(() => applyTestChanges(removedState, changes, 10)).toThrow(withReason('trip_stop_removed'));
+  });
+
+  test('the last write to a stop is in effect in every arrival order', () => {
+    const initialState = createTestTrip([1]);
+    const [, addFirstStop] = initialState.edit.changes;
+    const writeArbitrary = fc.constantFrom(
+      { change: removeFirstStop, expectedStop: undefined },
+      ...[
+        [addFirstStop, { dayIndex: 0, plannedTime: null, note: '' }],
+        [setNote('Booked'), { note: 'Booked' }],
+        [setNote('Bring hats'), { note: 'Bring hats' }],
+        [{ type: 'setStopTime', stopId: FIRST_STOP_ID, plannedTime: '09:00' }, { plannedTime: '09:00' }],
+        [...buildMoveChanges(initialState.trip, FIRST_STOP_ID, 2), { dayIndex: 2 }],
+      ].map(([change, fields]) => ({ change, expectedStop: expect.objectContaining(fields) })),
+    );
+    const arrivalsArbitrary = fc.uniqueArray(
+      fc.record({ write: writeArbitrary, time: fc.integer({ min: 2, max: 99 }) }),
+      { minLength: 1, maxLength: 5, selector: ({ time }) => time },
+    );
+
+    function applyUnlessRefused(state, { write, time }) {
+      try {
+        return applyTestChanges(state, attachBaseStops(initialState.trip, [write.change]), time);
+      } catch (error) {
+        if (error.reason === 'trip_stop_removed') return state;
+        throw error;
+      }
+    }
+
+    fc.assert(
+      fc.property(arrivalsArbitrary, (arrivals) => {
+        const { trip } = arrivals.reduce(applyUnlessRefused, initialState);
+        const lastArrival = arrivals.toSorted((first, second) => first.time - second.time).at(-1);
+        expect(trip.stops[FIRST_STOP_ID]).toEqual(lastArrival.write.expectedStop);
+      }),
+      { numRuns: 1_000 },
+    );
+  });
+
+  test('refuses a note without a base stop for a removed stop', () => {
     const state = applyTestChanges(createTestTrip([1]), [removeFirstStop]);
     expect(() => applyTestChanges(state, [setNote('Too late')])).toThrow(withReason('trip_stop_removed'));
   });

@@ -3,7 +3,7 @@ import { fitStops } from './fitStops';
 import { MAX_STOP_TOMBSTONES, MAX_STOPS_PER_DAY, MAX_STOPS_PER_TRIP, MAX_TRIPS } from './limits';
 import type { StopRecord, TripDetails, TripRecord } from './trip';
 import { countTripDays, getTripDatesErrorReason } from './tripDates';
-import type { TripChange, TripChangeOf, TripEdit } from './tripEdit';
+import type { StopValues, StopWrite, TripChange, TripEdit } from './tripEdit';
 
 function createTripRecord(id: string, details: TripDetails, time: number): TripRecord {
   const writeTimes = { title: time, destination: time, dates: time, settings: time };
@@ -20,31 +20,38 @@ function writeTripField(
   return { ...trip, ...values, writeTimes: { ...trip.writeTimes, [field]: time } };
 }
 
+function getLastWriteTime(stop: StopRecord): number {
+  return Math.max(...Object.values(stop.writeTimes));
+}
+
+/** Writes every field of a stop, unless the stop has a later write or removal. */
+function writeStop(trip: TripRecord, stopId: string, values: StopValues, time: number): TripRecord {
+  const { [stopId]: removedAt = 0, ...stopTombstones } = trip.stopTombstones;
+  const storedStop = trip.stops[stopId];
+  if (storedStop ? time <= getLastWriteTime(storedStop) : time < removedAt) return trip;
+  const { place, dayIndex, position, plannedTime, note } = values;
+  const writeTimes = { placement: time, plannedTime: time, note: time };
+  const stop = { id: stopId, placeId: place.id, dayIndex, position, plannedTime, note, writeTimes };
+  return { ...trip, stops: { ...trip.stops, [stopId]: stop }, stopTombstones };
+}
+
 function writeStopField(
   trip: TripRecord,
   field: keyof StopRecord['writeTimes'],
-  { type, stopId, ...values }: TripChangeOf<'moveStop' | 'setStopTime' | 'setStopNote'>,
+  { type, stopId, baseStop, ...values }: StopWrite,
   time: number,
 ): TripRecord {
-  const stop = trip.stops[stopId];
+  const restoredTrip = baseStop && !(stopId in trip.stops) ? writeStop(trip, stopId, baseStop, time) : trip;
+  const stop = restoredTrip.stops[stopId];
   if (!stop) throw new OperationError('trip_stop_removed', `${type}: trip ${trip.id} has no stop ${stopId}.`);
   if (time < stop.writeTimes[field]) return trip;
   const writeTimes = { ...stop.writeTimes, [field]: time };
-  return { ...trip, stops: { ...trip.stops, [stopId]: { ...stop, ...values, writeTimes } } };
-}
-
-function addStop(trip: TripRecord, change: TripChangeOf<'addStop'>, time: number): TripRecord {
-  const { type, stopId, place, ...values } = change;
-  const { [stopId]: removedAt = 0, ...stopTombstones } = trip.stopTombstones;
-  if (stopId in trip.stops || time < removedAt) return trip;
-  const writeTimes = { placement: time, plannedTime: time, note: time };
-  const stop = { ...values, id: stopId, placeId: place.id, writeTimes };
-  return { ...trip, stops: { ...trip.stops, [stopId]: stop }, stopTombstones };
+  return { ...restoredTrip, stops: { ...trip.stops, [stopId]: { ...stop, ...values, writeTimes } } };
 }
 
 function removeStop(trip: TripRecord, stopId: string, time: number): TripRecord {
   const { [stopId]: stop, ...stops } = trip.stops;
-  if (!stop || time < Math.max(...Object.values(stop.writeTimes))) return trip;
+  if (time < (stop ? getLastWriteTime(stop) : (trip.stopTombstones[stopId] ?? 0))) return trip;
   const tombstones = Object.entries({ ...trip.stopTombstones, [stopId]: time })
     .sort(([, firstTime], [, secondTime]) => secondTime - firstTime)
     .slice(0, MAX_STOP_TOMBSTONES);
@@ -67,7 +74,7 @@ function applyChange(trip: TripRecord | null, change: TripChange, edit: TripEdit
     case 'setSettings':
       return writeTripField(trip, 'settings', { settings: change.settings }, time);
     case 'addStop':
-      return addStop(trip, change, time);
+      return writeStop(trip, change.stopId, change, time);
     case 'moveStop':
       return writeStopField(trip, 'placement', change, time);
     case 'setStopTime':
@@ -91,7 +98,8 @@ function assertTripLimits(trip: TripRecord): void {
 
 /**
  * The reducer of both the app and the server. Null is a trip that does not exist. The write with the latest
- * `editedAt` wins for each field of each stop. Throws an `OperationError` to refuse the whole edit.
+ * `editedAt` decides whether a stop exists, and wins for each field that it writes. Throws an `OperationError`
+ * to refuse the whole edit.
  */
 export function applyTripEdit(trip: TripRecord | null, edit: TripEdit): TripRecord | null {
   const editedTrip = edit.changes.reduce((state, change) => applyChange(state, change, edit), trip);

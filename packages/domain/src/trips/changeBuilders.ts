@@ -4,7 +4,7 @@ import { MAX_POSITION_LENGTH } from './limits';
 import { assignPositions, getLastPosition, listDayStops } from './stopOrder';
 import type { Trip, TripDetails, TripStop } from './trip';
 import { shiftTripDates } from './tripDates';
-import type { TripChange, TripChangeOf } from './tripEdit';
+import { isStopWrite, type StopValues, type TripChange, type TripChangeOf } from './tripEdit';
 
 export interface NewStop {
   stopId: string;
@@ -57,8 +57,21 @@ export function buildMoveChanges(
   return buildReorderChanges(dayIndex, orderedStopIds);
 }
 
-function toAddStopChange({ id, placeId, schedule, ...values }: TripStop): TripChangeOf<'addStop'> {
-  return { type: 'addStop', stopId: id, ...values };
+function toStopValues({ id, placeId, schedule, ...values }: TripStop): StopValues {
+  return values;
+}
+
+function toAddStopChange(stop: TripStop): TripChangeOf<'addStop'> {
+  return { type: 'addStop', stopId: stop.id, ...toStopValues(stop) };
+}
+
+/** Gives each write to a stop of `trip` its `baseStop`. */
+export function attachBaseStops(trip: Trip, changes: TripChange[]): TripChange[] {
+  return changes.map((change) => {
+    if (!isStopWrite(change)) return change;
+    const stop = trip.stops[change.stopId];
+    return stop ? { ...change, baseStop: toStopValues(stop) } : change;
+  });
 }
 
 /** The changes that create a copy of `trip`. Stop ids need to be unique only within a trip. */

@@ -12,6 +12,12 @@ const placement = { dayIndex: dayIndexSchema, position: positionSchema };
 const plannedTime = localTimeSchema.nullable();
 const note = stopNoteSchema;
 
+const stopValuesSchema = z.object({ place: placeSnapshotSchema, ...placement, plannedTime, note });
+export type StopValues = z.infer<typeof stopValuesSchema>;
+
+/** `baseStop` is the stop as the device had it. The write restores it after an earlier removal elsewhere. */
+const stopWrite = { stopId, baseStop: stopValuesSchema.optional() };
+
 const tripChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('createTrip'), details: tripDetailsSchema }),
   z.object({ type: z.literal('deleteTrip') }),
@@ -19,21 +25,24 @@ const tripChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('setDestination'), destination }),
   z.object({ type: z.literal('setDates'), startDate, endDate }),
   z.object({ type: z.literal('setSettings'), settings }),
-  z.object({
-    type: z.literal('addStop'),
-    stopId,
-    place: placeSnapshotSchema,
-    ...placement,
-    plannedTime,
-    note,
-  }),
-  z.object({ type: z.literal('moveStop'), stopId, ...placement }),
-  z.object({ type: z.literal('setStopTime'), stopId, plannedTime }),
-  z.object({ type: z.literal('setStopNote'), stopId, note }),
+  z.object({ type: z.literal('addStop'), stopId, ...stopValuesSchema.shape }),
+  z.object({ type: z.literal('moveStop'), ...stopWrite, ...placement }),
+  z.object({ type: z.literal('setStopTime'), ...stopWrite, plannedTime }),
+  z.object({ type: z.literal('setStopNote'), ...stopWrite, note }),
   z.object({ type: z.literal('removeStop'), stopId }),
 ]);
 export type TripChange = z.infer<typeof tripChangeSchema>;
 export type TripChangeOf<Type extends TripChange['type']> = Extract<TripChange, { type: Type }>;
+export type StopWrite = TripChangeOf<'moveStop' | 'setStopTime' | 'setStopNote'>;
+
+export function isStopWrite(change: TripChange): change is StopWrite {
+  return ['moveStop', 'setStopTime', 'setStopNote'].includes(change.type);
+}
+
+function getAddedStop(change: TripChange): StopValues | undefined {
+  if (change.type === 'addStop') return change;
+  return isStopWrite(change) ? change.baseStop : undefined;
+}
 
 /** One action of the member. Its changes are applied or refused together. */
 export const tripEditSchema = z.object({
@@ -44,11 +53,12 @@ export const tripEditSchema = z.object({
 });
 export type TripEdit = z.infer<typeof tripEditSchema>;
 
-/** The places of the stops that `edits` add, as the device knew them. */
+/** The places of the stops that `edits` add or can restore, as the device knew them. */
 export function getAddedPlaces(edits: TripEdit[]): TripPlaces {
   const places: TripPlaces = {};
   for (const change of edits.flatMap(({ changes }) => changes)) {
-    if (change.type === 'addStop') places[change.place.id] = { snapshot: change.place, schedule: null };
+    const place = getAddedStop(change)?.place;
+    if (place) places[place.id] = { snapshot: place, schedule: null };
   }
   return places;
 }
