@@ -57,6 +57,14 @@ it('returns an empty day far from every place', async () => {
   expect((await planDay(await backend.createUser(), { destination: { lat: 0, lng: 0 } })).stops).toEqual([]);
 });
 
+it('plans today from the time at the destination', async () => {
+  const user = await backend.createUser();
+  const previousTime = backend.clock.now();
+  backend.clock.setTime(Date.parse(`${request.dates[0]}T14:20:00-07:00`));
+  const day = await planDay(user).finally(() => backend.clock.setTime(previousTime));
+  expect(day.stops[0].plannedTime).toBe('14:45');
+});
+
 it('refuses a guest', async () => {
   await expect(planDay(null)).rejects.toMatchObject({ reason: 'sign_in_required' });
 });

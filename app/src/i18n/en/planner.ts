@@ -18,6 +18,8 @@ export const planner = {
     noPlaces:
       'We found no open places around {{name}} that suit your family. Try going by car, or tell us where you’re staying.',
     freeDay: 'A free day: we found nothing else that is open and nearby.',
+    lateStart: 'The day is already under way there, so we planned only the time that’s left.',
+    tooLate: 'It’s late in the day there, and nothing nearby fits the time that’s left.',
     noLunch: 'No lunch stop fits this day. Pack a picnic, or eat where you’re staying.',
     unserved: 'Nothing on this day is listed for {{ages}}.',
     from: 'From {{name}}',

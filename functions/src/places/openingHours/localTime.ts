@@ -1,12 +1,7 @@
-import { MINUTE_MS, toMinuteOfDay } from '@kinroam/domain/time';
+import { MINUTE_MS, toMinuteOfDay, type LocalDateTime } from '@kinroam/domain/time';
 import { LRUCache } from 'lru-cache';
 
 const MAX_CACHED_OFFSET_COUNT = 5_000;
-
-export interface LocalDateTime {
-  localDate: string;
-  minuteOfDay: number;
-}
 
 // A wide viewport asks for the same few offsets for thousands of places, and Intl is slow.
 const offsetFormatters = new Map<string, Intl.DateTimeFormat>();

@@ -66,7 +66,7 @@ export function listStopAlternatives(
     const replacement = { ...replacedStop, place, schedule: getSchedule(date) };
     const swappedStops = stops.map((stop) => (stop === replacedStop ? replacement : stop));
     const rescheduledStops = rescheduleStops(swappedStops, context);
-    if (rescheduledStops !== null) days.push({ date, stops: rescheduledStops });
+    if (rescheduledStops !== null) days.push({ ...day, stops: rescheduledStops });
     if (days.length === MAX_STOP_ALTERNATIVES) break;
   }
   return days;

@@ -32,6 +32,8 @@ export type UntimedStop = Omit<PlannedStop, 'plannedTime'>;
 const plannedDaySchema = z.object({
   date: tripDateSchema,
   stops: z.array(plannedStopSchema).max(MAX_STOPS_PER_DAY),
+  /** True when the morning of `date` had passed at the destination, so that the day is short or empty. */
+  isLate: z.boolean().optional(),
 });
 export type PlannedDay = z.infer<typeof plannedDaySchema>;
 

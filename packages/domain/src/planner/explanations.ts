@@ -35,7 +35,7 @@ export function getDayGaps(
   };
 }
 
-/** Whether a day has less than even the relaxed pace asks for. */
+/** Whether a whole day has less than even the relaxed pace asks for. */
 export function hasFewPlaces(days: PlannedDay[]): boolean {
-  return days.some(({ stops }) => countActivities(stops) < ACTIVITIES_PER_DAY.relaxed);
+  return days.some(({ stops, isLate }) => !isLate && countActivities(stops) < ACTIVITIES_PER_DAY.relaxed);
 }

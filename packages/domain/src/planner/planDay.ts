@@ -12,8 +12,9 @@ const DRAFT_COUNT = 8;
 const MAX_DRAFTS_PER_CATEGORY = 4;
 
 const DEPARTURE_MINUTE = toMinuteOfDay('09:15');
+const PREPARATION_MINUTES = 15;
 const EARLIEST_START_MINUTE = toMinuteOfDay('09:45');
-const LATE_START_MINUTE = toMinuteOfDay('11:00');
+export const LATE_START_MINUTE = toMinuteOfDay('11:00');
 
 /** For sharing a category with the anchor of the day before, and of the days before that. */
 const REPETITION_PENALTIES = [0.3, 0.12, 0.05];
@@ -23,6 +24,8 @@ const LATE_START_PENALTY = 0.3;
 export interface DayQuery extends DayContext {
   /** Where the family sets out from. */
   base: Coordinates;
+  /** The minutes of `date` that have already passed at `base`. */
+  elapsedMinutes: number;
   activityCount: number;
   earlierDays: PlannedDay[];
 }
@@ -35,7 +38,8 @@ function getRepetitionPenalty({ place }: Candidate, { earlierDays }: DayQuery): 
 
 function scheduleAnchor({ place, getSchedule }: Candidate, query: DayQuery): PlannedStop | null {
   const { durationMinutes } = estimateTravelLeg(query.base, place, query.settings.travelMode);
-  const earliest = Math.max(EARLIEST_START_MINUTE, DEPARTURE_MINUTE + durationMinutes);
+  const departureMinute = Math.max(DEPARTURE_MINUTE, query.elapsedMinutes + PREPARATION_MINUTES);
+  const earliest = Math.max(EARLIEST_START_MINUTE, departureMinute + durationMinutes);
   const untimedStop = { place, schedule: getSchedule(query.date) };
   return scheduleStop(untimedStop, undefined, { earliest, latest: DAY_END_MINUTE }, query);
 }

@@ -4,6 +4,7 @@ import {
   createCandidate,
   createChild,
   createRequest,
+  FIRST_DATE,
   requestArbitrary,
 } from '../../test/plannerFixtures';
 import { toMinuteOfDay } from '../time';
@@ -11,10 +12,12 @@ import { estimateTravelLeg, MAX_STOPS_PER_DAY } from '../trips';
 import { checkDay, generateItineraryContract, hasFewPlaces, listStopAlternatives, planItinerary } from '.';
 import { VISIT_MINUTES } from './estimates';
 
+const BEFORE_TRIP = { localDate: '2030-01-01', minuteOfDay: 0 };
+
 function assertForEveryPlan(assertPlan) {
   fc.assert(
     fc.property(candidatesArbitrary, requestArbitrary, (candidates, request) => {
-      const days = planItinerary(candidates, request);
+      const days = planItinerary(candidates, request, BEFORE_TRIP);
       assertPlan({ days, candidates, request, stops: days.flatMap((day) => day.stops) });
     }),
     { numRuns: 25 },
@@ -29,7 +32,7 @@ function getVisit({ place, plannedTime }) {
 }
 
 function planCategories(candidates, overrides) {
-  return planItinerary(candidates, createRequest(overrides)).map(({ stops }) =>
+  return planItinerary(candidates, createRequest(overrides), BEFORE_TRIP).map(({ stops }) =>
     stops.map(({ place }) => place.category),
   );
 }
@@ -117,7 +120,7 @@ describe('every plan', () => {
 
   it('is deterministic', () => {
     assertForEveryPlan(({ days, candidates, request }) =>
-      expect(planItinerary(candidates, request)).toEqual(days),
+      expect(planItinerary(candidates, request, BEFORE_TRIP)).toEqual(days),
     );
   });
 });
@@ -136,13 +139,17 @@ describe('a planned day', () => {
 
   it('has lunch before a nap that starts at 13:00', () => {
     const settings = { napWindow: { start: '13:00', end: '14:30' } };
-    const [{ stops }] = planItinerary([park, playground, restaurant, museum], createRequest({ settings }));
+    const [{ stops }] = planItinerary(
+      [park, playground, restaurant, museum],
+      createRequest({ settings }),
+      BEFORE_TRIP,
+    );
     expect(stops.find(({ place }) => place.category === 'restaurant').plannedTime).toBe('12:00');
   });
 
   it('prefers a further lunch to ice cream', () => {
     const iceCream = createCandidate(5, 'restaurant', 10, { name: 'Heladería Sol' });
-    const [{ stops }] = planItinerary([museum, iceCream, restaurant], createRequest());
+    const [{ stops }] = planItinerary([museum, iceCream, restaurant], createRequest(), BEFORE_TRIP);
     expect(stops.map(({ place }) => place)).toEqual([museum.place, restaurant.place]);
   });
 
@@ -180,8 +187,35 @@ describe('a planned day', () => {
   });
 
   it('shares few places between the days, and reports the shortage', () => {
-    const days = planItinerary([museum, park, playground], createRequest({ dayCount: 3 }));
+    const days = planItinerary([museum, park, playground], createRequest({ dayCount: 3 }), BEFORE_TRIP);
     expect(days.map(({ stops }) => stops.length)).toEqual([1, 1, 1]);
     expect(hasFewPlaces(days)).toBe(true);
+  });
+});
+
+describe('a plan for today', () => {
+  const candidates = ['museum', 'park', 'playground', 'zoo', 'restaurant'].map((category, index) =>
+    createCandidate(index, category, index * 100),
+  );
+
+  function planAt(localTime, dayCount = 1) {
+    const now = { localDate: FIRST_DATE, minuteOfDay: toMinuteOfDay(localTime) };
+    return planItinerary(candidates, createRequest({ dayCount }), now);
+  }
+
+  it('starts after the current time', () => {
+    expect(planAt('14:20')[0].stops[0].plannedTime).toBe('14:45');
+  });
+
+  it('is empty in the evening', () => {
+    expect(planAt('19:00')).toEqual([{ date: FIRST_DATE, stops: [], isLate: true }]);
+  });
+
+  it('does not report the late hour as a shortage of places', () => {
+    expect(hasFewPlaces(planAt('19:00'))).toBe(false);
+  });
+
+  it('still starts the next day in the morning', () => {
+    expect(planAt('19:00', 2)[1].stops[0].plannedTime).toBe('10:00');
   });
 });

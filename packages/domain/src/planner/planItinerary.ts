@@ -1,10 +1,11 @@
 import type { Coordinates } from '../geo';
 import { SUGGESTION_RADIUS_METERS } from '../suggestions';
+import { countDaysBetween, MINUTES_PER_DAY, type LocalDateTime } from '../time';
 import type { TripSettings } from '../trips';
 import { CandidatePool } from './candidatePool';
 import type { Candidate } from './candidates';
 import type { ItineraryRequest, PlannedDay } from './contracts';
-import { planDay } from './planDay';
+import { LATE_START_MINUTE, planDay } from './planDay';
 import { rateCandidates } from './utility';
 
 /** Lunch comes on top. */
@@ -22,8 +23,15 @@ export function getItineraryArea({ destination, settings }: ItineraryRequest): S
   };
 }
 
-/** Plans one day for each of `request.dates`. The same arguments always give the same plan. */
-export function planItinerary(candidates: Candidate[], request: ItineraryRequest): PlannedDay[] {
+/**
+ * Plans one day for each of `request.dates`, with no stop before `now`, the time at the destination. The same
+ * arguments always give the same plan.
+ */
+export function planItinerary(
+  candidates: Candidate[],
+  request: ItineraryRequest,
+  now: LocalDateTime,
+): PlannedDay[] {
   const { dates, settings, children } = request;
   const base = getItineraryArea(request).origin;
   const days: PlannedDay[] = [];
@@ -36,9 +44,13 @@ export function planItinerary(candidates: Candidate[], request: ItineraryRequest
       ACTIVITIES_PER_DAY[settings.pace],
       Math.ceil(pool.activityCount / (dates.length - days.length)),
     );
-    const query = { date, settings, children, base, activityCount, earlierDays: days };
+    const elapsedMinutes = Math.max(
+      0,
+      countDaysBetween(date, now.localDate) * MINUTES_PER_DAY + now.minuteOfDay,
+    );
+    const query = { date, settings, children, base, elapsedMinutes, activityCount, earlierDays: days };
     const stops = planDay(pool, query).slice(0, remainingStopCount);
-    days.push({ date, stops });
+    days.push({ date, stops, isLate: elapsedMinutes > LATE_START_MINUTE });
     for (const { place } of stops) pool.removePlace(place);
     remainingStopCount -= stops.length;
   }

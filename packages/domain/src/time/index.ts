@@ -15,6 +15,11 @@ export const localDateSchema = z.iso.date();
 /** A wall-clock time, `HH:mm`, local to a place. */
 export const localTimeSchema = z.iso.time({ precision: -1 });
 
+export interface LocalDateTime {
+  localDate: string;
+  minuteOfDay: number;
+}
+
 // Date.parse reads a date-only string as UTC, so this arithmetic ignores the device's zone and daylight saving.
 export function addDays(localDate: string, dayCount: number): string {
   return new Date(Date.parse(localDate) + dayCount * DAY_MS).toISOString().slice(0, 10);

@@ -80,7 +80,11 @@ function PlanContent({ trip, dates }: { trip: Trip; dates: string[] }): ReactEle
       {days && (
         <EmptyState
           title={t('planner.plan.noPlacesTitle')}
-          message={t('planner.plan.noPlaces', { name: baseName })}
+          message={
+            days.every(({ isLate }) => isLate)
+              ? t('planner.plan.tooLate')
+              : t('planner.plan.noPlaces', { name: baseName })
+          }
         />
       )}
     </Screen>

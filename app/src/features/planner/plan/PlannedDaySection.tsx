@@ -15,9 +15,17 @@ import { formatDayTitle } from '../../trips/formatTrip';
 import { useChildren } from '../usePlannerInput';
 import { PlannedStopCard } from './PlannedStopCard';
 
-function DayGaps({ day: { stops } }: { day: PlannedDay }): ReactNode {
+function DayGaps({ day: { stops, isLate } }: { day: PlannedDay }): ReactNode {
   const { t } = useTranslation();
   const { lacksLunch, unservedAgeBands } = getDayGaps(stops, useChildren());
+  if (isLate) {
+    return (
+      <Banner
+        tone="neutral"
+        message={t(stops.length === 0 ? 'planner.plan.tooLate' : 'planner.plan.lateStart')}
+      />
+    );
+  }
   if (stops.length === 0) return <Banner tone="neutral" message={t('planner.plan.freeDay')} />;
   return (
     <>
