@@ -59,12 +59,12 @@ function hasCompatibleCategory(
   return categories.includes('attraction') && (categories.includes('park') || categories.includes('beach'));
 }
 
+function isNested(first: ComparablePlace, second: ComparablePlace): boolean {
+  return containsPoint(first.outline ?? null, second) || containsPoint(second.outline ?? null, first);
+}
+
 function isWithinRadius(first: ComparablePlace, second: ComparablePlace, radiusMeters: number): boolean {
-  return (
-    getDistanceMeters(first, second) <= radiusMeters ||
-    containsPoint(first.outline ?? null, second) ||
-    containsPoint(second.outline ?? null, first)
-  );
+  return getDistanceMeters(first, second) <= radiusMeters || isNested(first, second);
 }
 
 export function hasSameName(first: ComparablePlace, second: ComparablePlace): boolean {
@@ -76,11 +76,15 @@ function containsAllWords(nameKey: string, shorterNameKey: string): boolean {
   return words.length > 1 && words.every((word) => nameKey.split(' ').includes(word));
 }
 
-/** A map and a list often give one venue a short and a long name: "Museo (Nacional) del Prado". */
+/**
+ * A map and a list often give one venue a short and a long name: "Museo (Nacional) del Prado". A listed zoo
+ * inside a mapped zoo is that zoo under any name.
+ */
 function isVenueNameVariant(first: NamedPlace, second: NamedPlace): boolean {
   if (first.place.category !== second.place.category || !VENUE_CATEGORIES.includes(first.place.category))
     return false;
   if (first.place.sourceIds.some(isOsmSourceId) === second.place.sourceIds.some(isOsmSourceId)) return false;
+  if (first.place.category === 'zoo' && isNested(first.place, second.place)) return true;
   return (
     isWithinRadius(first.place, second.place, NAME_VARIANT_RADIUS_METERS) &&
     first.nameKeys.some((firstKey) =>

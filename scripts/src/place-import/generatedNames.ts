@@ -1,3 +1,5 @@
+import { groupItems } from '@kinroam/domain/collections';
+import { RADIANS_PER_DEGREE, type Coordinates } from '@kinroam/domain/geo';
 import { MAX_PLACE_NAME_LENGTH, type Category } from '@kinroam/domain/places';
 import { containsPoint, getExtent } from './outline';
 import type { Neighborhood, PlaceCandidate } from './placeCandidate';
@@ -13,6 +15,22 @@ const GENERATED_NAME_NOUNS: Partial<Record<Category, string>> = {
   toilets: 'Toilets',
 };
 const NON_LANDMARK_CATEGORIES: Category[] = ['restaurant', 'toilets'];
+const COMPASS_POINTS = [
+  'north',
+  'north-east',
+  'east',
+  'south-east',
+  'south',
+  'south-west',
+  'west',
+  'north-west',
+];
+
+interface GeneratedName {
+  candidate: PlaceCandidate;
+  name: string;
+  locality: string;
+}
 
 export function isNameableCategory(category: Category): boolean {
   return category in GENERATED_NAME_NOUNS;
@@ -22,7 +40,7 @@ export function isNameableCategory(category: Category): boolean {
  * Returns a function that names an unnamed candidate after the smallest place that encloses it, or else
  * after the nearest landmark, its street, the nearest neighbourhood, or `locality`.
  */
-export function createNameGenerator(
+function createNameGenerator(
   candidates: PlaceCandidate[],
   neighborhoods: Neighborhood[],
 ): (candidate: PlaceCandidate, locality: string) => string {
@@ -48,8 +66,47 @@ export function createNameGenerator(
     return `near ${neighborhood?.name ?? locality}`;
   }
 
-  return (candidate, locality) => {
-    const name = `${GENERATED_NAME_NOUNS[candidate.category]} ${describeLocation(candidate, locality)}`;
-    return truncateText(name, MAX_PLACE_NAME_LENGTH);
+  return (candidate, locality) =>
+    `${GENERATED_NAME_NOUNS[candidate.category]} ${describeLocation(candidate, locality)}`;
+}
+
+function getCompassPoint(origin: Coordinates, { lat, lng }: Coordinates): string {
+  const radians = Math.atan2((lng - origin.lng) * Math.cos(lat * RADIANS_PER_DEGREE), lat - origin.lat);
+  return COMPASS_POINTS.at(Math.round((radians / (2 * Math.PI)) * COMPASS_POINTS.length)) ?? '';
+}
+
+/** Adds the direction from the centre of `namesakes`, and a number from west to east where that repeats. */
+function qualifyNamesakes(namesakes: GeneratedName[]): [PlaceCandidate, string][] {
+  const center = {
+    lat: namesakes.reduce((sum, { candidate }) => sum + candidate.lat, 0) / namesakes.length,
+    lng: namesakes.reduce((sum, { candidate }) => sum + candidate.lng, 0) / namesakes.length,
   };
+  const sectors = groupItems(
+    namesakes.toSorted((first, second) => first.candidate.lng - second.candidate.lng),
+    ({ candidate }) => getCompassPoint(center, candidate),
+  );
+  return [...sectors].flatMap(([direction, sector]) =>
+    sector.map(({ candidate, name }, index): [PlaceCandidate, string] => {
+      const qualifier = sector.length === 1 ? ` (${direction})` : ` (${direction} ${index + 1})`;
+      const suffix = namesakes.length === 1 ? '' : qualifier;
+      return [candidate, truncateText(name, MAX_PLACE_NAME_LENGTH - suffix.length) + suffix];
+    }),
+  );
+}
+
+/** The names of the unnamed `candidates`. No two in one locality are equal. */
+export function generateNames(
+  candidates: PlaceCandidate[],
+  neighborhoods: Neighborhood[],
+  findLocality: (candidate: PlaceCandidate) => string,
+): Map<PlaceCandidate, string> {
+  const generateName = createNameGenerator(candidates, neighborhoods);
+  const generatedNames = candidates
+    .filter(({ name }) => name === '')
+    .map((candidate) => {
+      const locality = findLocality(candidate);
+      return { candidate, locality, name: generateName(candidate, locality) };
+    });
+  const groups = groupItems(generatedNames, ({ name, locality }) => `${name}|${locality}`);
+  return new Map([...groups.values()].flatMap(qualifyNamesakes));
 }

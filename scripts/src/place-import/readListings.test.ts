@@ -116,6 +116,23 @@ describe('surroundings', () => {
     expect(places[0]).toMatchObject({ name: expectedName, isNameGenerated: true });
   });
 
+  test('unnamed toilets in one park are told apart by direction, and then by number', async () => {
+    const positions = [
+      [0, 400],
+      [-20, -200],
+      [20, -300],
+    ];
+    const { names } = await readOsmPlaces(
+      ...positions.map((position, index) => createNode(index + 1, position, { amenity: 'toilets' })),
+      createSquare(4, [0, 0], 500, PARK),
+    );
+    expect(names.slice(0, 3)).toEqual([
+      'Toilets in Dolores Park (north)',
+      'Toilets in Dolores Park (south 1)',
+      'Toilets in Dolores Park (south 2)',
+    ]);
+  });
+
   test('an unnamed playground with an address is named after its street', async () => {
     const tags = { ...PLAYGROUND, 'addr:street': 'Noe Street', 'addr:city': 'San Francisco' };
     expect((await readOsmPlaces(createNode(1, [0, 0], tags))).names).toEqual(['Playground at Noe Street']);
@@ -137,6 +154,13 @@ describe('duplicates', () => {
     const { places } = await readPlaces(csvPath, osmPath);
     expect(places).toMatchObject([{ sourceIds: ['node/1', 'Q7'] }]);
     expect((await readPlaces(osmPath, csvPath)).places).toEqual(places);
+  });
+
+  test('a zoo in a CSV is the mapped zoo that encloses it', async () => {
+    const osmPath = writeOsmFile(createSquare(1, [0, 0], 300, { tourism: 'zoo', name: 'Parque Zoológico' }));
+    const csvPath = writeCsvFile(CSV_HEADER, createCsvRow('Q7', 'Zoo Aquarium', 'aquarium', [200, 0]));
+    const { places } = await readPlaces(csvPath, osmPath);
+    expect(places).toMatchObject([{ category: 'zoo', sourceIds: ['way/1', 'Q7'] }]);
   });
 
   test('the long name of a museum in a CSV matches its short name on the map', async () => {

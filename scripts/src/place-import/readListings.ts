@@ -6,7 +6,7 @@ import { createProgressReporter } from '../support/progress';
 import { CommandError } from '../support/runCommand';
 import { readCsvFile } from './csv/readCsvFile';
 import { addDefaultAmenities } from './defaultAmenities';
-import { createNameGenerator } from './generatedNames';
+import { generateNames } from './generatedNames';
 import type { ImportContext } from './importContext';
 import { mergeCandidates } from './mergeCandidates';
 import { readOsmFile } from './osm/readOsmFile';
@@ -47,7 +47,11 @@ function* generateListings(
   { log, summary }: ImportContext,
 ): Generator<ImportedListing> {
   const cityLocator = loadCityLocator();
-  const generateName = createNameGenerator(candidates, neighborhoods);
+  const generatedNames = generateNames(
+    candidates,
+    neighborhoods,
+    (candidate) => cityLocator.findNearestCity(candidate, findCountryCode(candidate)).name,
+  );
   const reportProgress = createProgressReporter(log, 'Places', candidates.length);
 
   for (const candidate of candidates) {
@@ -63,7 +67,7 @@ function* generateListings(
       sourceIds: candidate.sourceIds,
       wikidataId: candidate.wikidataId,
       source: 'directory',
-      name: candidate.name || generateName(candidate, city.name),
+      name: generatedNames.get(candidate) ?? candidate.name,
       isNameGenerated: candidate.name === '',
       alternateNames: candidate.alternateNames,
       category: candidate.category,

@@ -1,7 +1,8 @@
+import { groupItems } from '../collections';
 import { getDistanceMeters, type Coordinates, type EstimatedTravelMode } from '../geo';
 import type { Category, PlaceSnapshot } from '../places';
 import { isMeal, isRepeat, MAX_DUPLICATE_RADIUS_METERS } from './candidates';
-import { createRadiusSearch, groupItems, type RadiusSearch } from './lookups';
+import { createRadiusSearch, type RadiusSearch } from './lookups';
 import { getLegPenalty, sortByUtility, type RatedCandidate } from './utility';
 
 /** How much a category is worth as the main stop of a day. */

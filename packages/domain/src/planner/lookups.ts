@@ -1,3 +1,4 @@
+import { groupItems } from '../collections';
 import { getDistanceMeters, type Coordinates } from '../geo';
 
 const STRIP_DEGREES = 0.002;
@@ -5,18 +6,6 @@ const STRIP_DEGREES = 0.002;
 const METERS_PER_LATITUDE_DEGREE = 111_000;
 
 export type RadiusSearch<Item> = (origin: Coordinates, radiusMeters: number) => Item[];
-
-/** `Map.groupBy`, which Node 20 and Hermes lack. */
-export function groupItems<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-}
 
 function getStripIndex(lat: number): number {
   return Math.floor(lat / STRIP_DEGREES);

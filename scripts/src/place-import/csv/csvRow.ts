@@ -1,5 +1,6 @@
 import { AMENITIES, CATEGORIES, getCategoryDefaults, MAX_PLACE_NAME_LENGTH } from '@kinroam/domain/places';
 import { z } from 'zod';
+import { correctCategory } from '../correctCategory';
 import { internValue } from '../internValue';
 import { parseWikidataId, type PlaceCandidate } from '../placeCandidate';
 import { inferInterests } from '../placeInterests';
@@ -93,6 +94,7 @@ const rowSchema = z.object({
 const COLUMN_NAMES = Object.keys(rowSchema.shape);
 
 function toCandidate(row: z.output<typeof rowSchema>): PlaceCandidate {
+  const category = correctCategory(row.category, row.name);
   return {
     sourceId: row.id,
     sourceIds: [row.id],
@@ -100,7 +102,7 @@ function toCandidate(row: z.output<typeof rowSchema>): PlaceCandidate {
     name: row.name,
     isNameGenerated: false,
     alternateNames: internValue([]),
-    category: row.category,
+    category,
     lat: row.latitude,
     lng: row.longitude,
     address: truncateText(row.address, MAX_ADDRESS_LENGTH),
@@ -108,8 +110,8 @@ function toCandidate(row: z.output<typeof rowSchema>): PlaceCandidate {
     description: truncateText(row.description, MAX_DESCRIPTION_LENGTH),
     sourceAmenities: internValue(row.amenities),
     photoUrls: row.photourls.length > 0 ? row.photourls : internValue([]),
-    ageBands: internValue(getCategoryDefaults(row.category).ageBands),
-    interests: internValue(inferInterests(row.category, `${row.name} ${row.description}`)),
+    ageBands: internValue(getCategoryDefaults(category).ageBands),
+    interests: internValue(inferInterests(category, `${row.name} ${row.description}`)),
     openingHours: row.openinghours || null,
     outline: null,
     requiresNearbyPlayground: false,

@@ -1,4 +1,5 @@
 import type { Category } from '@kinroam/domain/places';
+import { correctCategory } from '../correctCategory';
 import type { OsmTags } from './osmElements';
 import { matchesAnyTag, type TagMatcher } from './osmTags';
 
@@ -19,8 +20,21 @@ const CATEGORY_MATCHERS: [Category, TagMatcher][] = [
   ['attraction', { tourism: ['attraction'], leisure: ['miniature_golf', 'maze'] }],
 ];
 
-export function getOsmCategory(tags: OsmTags): Category | null {
+/** Mappers also use `tourism=theme_park` for these, and for a single ride, which has an `attraction` tag. */
+const MINOR_AMUSEMENT_TAGS: TagMatcher = {
+  leisure: ['miniature_golf', 'maze', 'indoor_play', 'trampoline_park', 'water_park', 'playground'],
+};
+
+function getTaggedCategory(tags: OsmTags): Category | null {
+  if (tags.tourism === 'theme_park' && (tags.attraction || matchesAnyTag(tags, MINOR_AMUSEMENT_TAGS))) {
+    return getTaggedCategory({ ...tags, tourism: 'attraction' });
+  }
   if (tags.leisure === 'sports_centre' && tags.sport === 'swimming') return 'swimming';
   if (tags.leisure === 'playground' && tags.indoor === 'yes' && tags.name) return 'indoor_play';
   return CATEGORY_MATCHERS.find(([, matcher]) => matchesAnyTag(tags, matcher))?.[0] ?? null;
+}
+
+export function getOsmCategory(tags: OsmTags): Category | null {
+  const category = getTaggedCategory(tags);
+  return category && correctCategory(category, tags.name ?? '');
 }

@@ -1,4 +1,5 @@
 import { createImportContext } from '../importContext';
+import { getOsmCategory } from './osmCategory';
 import { convertOsmFeatures } from './readOsmFile';
 
 const PLAYGROUND = { leisure: 'playground' };
@@ -59,4 +60,15 @@ test('the subject of a museum becomes an interest', () => {
 test('the English name replaces a name in another script, which stays searchable', () => {
   const { candidate } = convertNode({ leisure: 'park', name: '上野公園', 'name:en': 'Ueno Park' });
   expect(candidate).toMatchObject({ name: 'Ueno Park', alternateNames: ['上野公園'] });
+});
+
+test.each([
+  [{}, 'theme_park'],
+  [{ leisure: 'park' }, 'theme_park'],
+  [{ leisure: 'miniature_golf' }, 'attraction'],
+  [{ attraction: 'big_wheel' }, 'attraction'],
+  [{ leisure: 'water_park' }, 'swimming'],
+  [{ leisure: 'trampoline_park' }, 'indoor_play'],
+])('a theme park with %j has the category %s', (tags, expectedCategory) => {
+  expect(getOsmCategory({ tourism: 'theme_park', ...tags })).toBe(expectedCategory);
 });

@@ -35,6 +35,7 @@ const NON_OUTING_TAGS: Partial<Record<Category, TagMatcher>> = {
     amenity: ['grave_yard'],
     historic: ['memorial'],
   },
+  theme_park: { shop: ['travel_agency'] },
   library: { library: ['academic', 'university', 'research', 'school'] },
   attraction: {
     sport: ['scuba_diving'],
