@@ -12,7 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { useAppNavigation, useRouteParams } from '../../../navigation/routes';
 import { editTrip, showUndoNotice } from '../../trips/tripActions';
 import { TripLoader } from '../../trips/TripLoader';
-import { PlaceListSkeleton } from '../PlaceListSkeleton';
+import { PlaceListSkeleton } from '../../places/PlaceListSkeleton';
 import { SettingsSummary } from '../settings/SettingsSummary';
 import { usePlannerInput } from '../usePlannerInput';
 import { PlanPreview } from './PlanPreview';
@@ -73,7 +73,7 @@ function PlanContent({ trip, dates }: { trip: Trip; dates: string[] }): ReactEle
   return (
     <Screen title={t('planner.plan.title')}>
       <SettingsSummary trip={trip} />
-      {query.isFetching && <PlaceListSkeleton />}
+      {query.isFetching && <PlaceListSkeleton hasHeading />}
       {query.isError && !query.isFetching && (
         <ErrorState title={t('planner.plan.failed')} error={query.error} onRetry={query.refetch} />
       )}
