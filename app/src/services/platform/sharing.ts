@@ -7,6 +7,8 @@ export interface SharedFile {
   fileName: string;
   mimeType: string;
   content: string;
+  /** How `content` represents the file's bytes. Defaults to `utf8`. */
+  encoding?: 'utf8' | 'base64';
 }
 
 export interface SharingService {
@@ -24,11 +26,11 @@ export const sharingService: SharingService = {
   async shareText(text) {
     await Share.share({ message: text });
   },
-  async shareFile({ fileName, mimeType, content }) {
+  async shareFile({ fileName, mimeType, content, encoding = 'utf8' }) {
     getSharedDirectory().create({ idempotent: true });
     const file = new File(getSharedDirectory(), fileName);
     file.create({ overwrite: true });
-    file.write(content);
+    file.write(content, { encoding });
     await shareAsync(file.uri, { mimeType });
   },
   async deleteSharedFiles() {
