@@ -1,7 +1,8 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, toMinuteOfDay } from '@kinroam/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kinroam/domain/time';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
-import { getHourCycle, getLanguageTag } from './locale';
+import { cacheFormatters } from './formatterCache';
+import { uses24HourClock } from './locale';
 
 // Hermes has neither `Intl.RelativeTimeFormat` nor `formatRange`, so those texts come from i18next.
 
@@ -27,36 +28,41 @@ type DateStyle = keyof typeof DATE_STYLES;
 
 const MAX_RELATIVE_AGE_MS = 7 * DAY_MS;
 
-function formatClockTime(timestamp: number, timeZone?: string): string {
-  const options = { timeStyle: 'short', hourCycle: getHourCycle(), timeZone } as const;
-  return new Intl.DateTimeFormat(getLanguageTag(), options).format(timestamp);
+/** No time zone changes its offset on this date, so every time of day exists. */
+const REFERENCE_DATE = '2001-01-15';
+
+const getDateFormatter = cacheFormatters(
+  (languageTag, style: DateStyle) =>
+    new Intl.DateTimeFormat(languageTag, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+);
+
+/** Formats `YYYY-MM-DD` without converting it between time zones. */
+export function formatLocalDate(localDate: string, style: DateStyle = 'medium'): string {
+  return getDateFormatter(style).format(Date.parse(localDate));
 }
 
 /** Formats an instant in the phone's time zone. */
 export function formatDate(timestamp: number, style: DateStyle = 'medium'): string {
-  return new Intl.DateTimeFormat(getLanguageTag(), DATE_STYLES[style]).format(timestamp);
+  return formatLocalDate(dayjs(timestamp).format('YYYY-MM-DD'), style);
 }
+
+// Times avoid `Intl`: Hermes counts the hours from 1 to 24 on Android, and ignores the 24-hour setting on iOS.
 
 /** Formats an instant in the phone's time zone. */
 export function formatTime(timestamp: number): string {
-  return formatClockTime(timestamp);
-}
-
-/** Formats `YYYY-MM-DD` without converting it between time zones. */
-export function formatLocalDate(localDate: string, style: DateStyle = 'medium'): string {
-  const options = { ...DATE_STYLES[style], timeZone: 'UTC' };
-  return new Intl.DateTimeFormat(getLanguageTag(), options).format(Date.parse(localDate));
+  return dayjs(timestamp).format(uses24HourClock() ? 'HH:mm' : 'h:mm A');
 }
 
 /** Formats `HH:mm` without converting it between time zones. */
 export function formatLocalTime(localTime: string): string {
-  return formatClockTime(toMinuteOfDay(localTime) * MINUTE_MS, 'UTC');
+  return formatTime(dayjs(`${REFERENCE_DATE}T${localTime}`).valueOf());
 }
 
-/** "9 am" or "09". */
+/** "9 AM" or "09". */
 export function formatLocalHour(hour: number): string {
-  const options = { hour: 'numeric', hourCycle: getHourCycle(), timeZone: 'UTC' } as const;
-  return new Intl.DateTimeFormat(getLanguageTag(), options).format(hour * HOUR_MS);
+  return dayjs(REFERENCE_DATE)
+    .hour(hour)
+    .format(uses24HourClock() ? 'HH' : 'h A');
 }
 
 /** "14 Jun – 18 Jun", with the year where it is not the current one. */

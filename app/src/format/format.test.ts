@@ -1,7 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kinroam/domain/time';
 import { getCalendars, getLocales } from 'expo-localization';
 import { formatAgeBands } from './ageBands';
-import { formatLocalDateRange, formatLocalTime, formatRelativeTime, formatRetryTime } from './dates';
+import {
+  formatLocalDate,
+  formatLocalDateRange,
+  formatLocalHour,
+  formatLocalTime,
+  formatRelativeTime,
+  formatRetryTime,
+} from './dates';
 import { formatList } from './lists';
 import { formatDistance, formatDuration } from './numbers';
 
@@ -41,9 +48,21 @@ test.each([
   expect(formatDuration(minutes)).toBe(expected);
 });
 
-test('a local time follows the 12-hour setting', () => {
-  setLocale({ languageTag: 'en-US', uses24hourClock: false });
-  expect(formatLocalTime('00:30')).toMatch(/^12:30\sAM$/);
+test.each([
+  ['en-US', false, '12:30 AM', '12 AM'],
+  ['en-US', true, '00:30', '00'],
+  ['en-GB', false, '12:30 AM', '12 AM'],
+])('half past midnight in %s with uses24hourClock %s is %s', (languageTag, uses24hourClock, time, hour) => {
+  setLocale({ languageTag, uses24hourClock });
+  expect([formatLocalTime('00:30'), formatLocalHour(0)]).toEqual([time, hour]);
+});
+
+test('dates of one style and language share a formatter', () => {
+  setLocale({ languageTag: 'en-NZ' });
+  const constructorSpy = jest.spyOn(Intl, 'DateTimeFormat');
+  ['2027-06-14', '2027-06-15'].forEach((localDate) => formatLocalDate(localDate));
+  expect(constructorSpy).toHaveBeenCalledTimes(1);
+  constructorSpy.mockRestore();
 });
 
 test.each([

@@ -9,9 +9,6 @@ export function usesMiles(): boolean {
   return measurementSystem === 'us' || measurementSystem === 'uk';
 }
 
-/** The phone's 12- or 24-hour setting, or undefined to follow the locale. */
-export function getHourCycle(): 'h12' | 'h23' | undefined {
-  const { uses24hourClock } = getCalendars()[0];
-  if (uses24hourClock === null) return undefined;
-  return uses24hourClock ? 'h23' : 'h12';
+export function uses24HourClock(): boolean {
+  return getCalendars()[0].uses24hourClock ?? true;
 }

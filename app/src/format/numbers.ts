@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import { getLanguageTag, usesMiles } from './locale';
+import { cacheFormatters } from './formatterCache';
+import { usesMiles } from './locale';
 
 const METERS_PER_KILOMETER = 1_000;
 const METERS_PER_MILE = 1_609.344;
@@ -7,11 +8,16 @@ const METERS_PER_FOOT = 0.3048;
 const MIN_DISPLAYED_MILES = 0.1;
 const MINUTES_PER_HOUR = 60;
 
+const getNumberFormatter = cacheFormatters(
+  (languageTag, fractionDigitCount: number) =>
+    new Intl.NumberFormat(languageTag, {
+      minimumFractionDigits: fractionDigitCount,
+      maximumFractionDigits: fractionDigitCount,
+    }),
+);
+
 export function formatNumber(value: number, fractionDigitCount = 0): string {
-  return value.toLocaleString(getLanguageTag(), {
-    minimumFractionDigits: fractionDigitCount,
-    maximumFractionDigits: fractionDigitCount,
-  });
+  return getNumberFormatter(fractionDigitCount).format(value);
 }
 
 export function formatScore(score: number): string {
