@@ -12,11 +12,14 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// From iOS 26 a swipe anywhere goes back by default, which competes with panning a map. The edge swipe remains.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer linking={linking} theme={useNavigationTheme()} onReady={hideSplashScreen}>
       <SheetProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={Tabs} options={{ title: 'Kinroam' }} />
           {STACK_SCREENS.map(({ name, component, options }) => (
             <Stack.Screen key={name} name={name} component={component} options={options} />

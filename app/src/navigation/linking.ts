@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { StackParams } from './routes';
 import { STACK_SCREENS } from './stackScreens';
 
@@ -6,6 +7,8 @@ const stackPaths = STACK_SCREENS.flatMap(({ name, path }) => (path === undefined
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['kinroam://'],
+  // The default drops the link when the system takes over 150 ms to answer, as it can during a cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // A screen that a link opens has the tabs beneath it, so that Back leads into the app.
     initialRouteName: 'Tabs',

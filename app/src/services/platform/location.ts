@@ -1,12 +1,13 @@
 import type { Coordinates } from '@kinroam/domain/geo';
 import { MINUTE_MS } from '@kinroam/domain/time';
 import * as Location from 'expo-location';
+import { toPermission, type Permission } from './permission';
 
-/** After `denied`, only the system settings can grant the permission. */
-export type LocationPermission = 'granted' | 'undetermined' | 'denied';
+export type LocationPermission = Permission;
 
 export interface LocationService {
   getPermission(): Promise<LocationPermission>;
+  /** The only call that shows a system prompt. On Android it also offers to turn location services on. */
   requestPermission(): Promise<LocationPermission>;
   /** Rejects when location services are off or no fix is available. */
   getPosition(): Promise<Coordinates>;
@@ -17,10 +18,8 @@ export interface LocationService {
 const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
 const WATCH_DISTANCE_METERS = 100;
 
-function toPermission({ granted, canAskAgain }: Location.LocationPermissionResponse): LocationPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
+/** Closing Android's "turn on location" dialog resumes the app, which requests a position and would reopen it. */
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
 
 function toCoordinates({ coords }: Location.LocationObject): Coordinates {
   return { lat: coords.latitude, lng: coords.longitude };
@@ -28,14 +27,19 @@ function toCoordinates({ coords }: Location.LocationObject): Coordinates {
 
 export const locationService: LocationService = {
   getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
-  requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+  async requestPermission() {
+    const response = await Location.requestForegroundPermissionsAsync();
+    // It rejects when the user declines, and GPS alone may still give a position.
+    if (response.granted) await Location.enableNetworkProviderAsync().catch(() => {});
+    return toPermission(response);
+  },
   async getPosition() {
     const recentPosition = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
-    return toCoordinates(recentPosition ?? (await Location.getCurrentPositionAsync()));
+    return toCoordinates(recentPosition ?? (await Location.getCurrentPositionAsync(POSITION_OPTIONS)));
   },
   async watchPosition(listener) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.Balanced, distanceInterval: WATCH_DISTANCE_METERS },
+      { ...POSITION_OPTIONS, distanceInterval: WATCH_DISTANCE_METERS },
       (position) => listener(toCoordinates(position)),
     );
     return () => subscription.remove();

@@ -1,11 +1,10 @@
 import { Camera, CameraView } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import type { PermissionResponse } from 'expo';
 import { useImperativeHandle, useRef, type ComponentType, type ReactElement, type Ref } from 'react';
+import { toPermission, type Permission } from './permission';
 
-/** `denied` means that only the system settings can grant it. */
-export type CameraPermission = 'granted' | 'undetermined' | 'denied';
+export type CameraPermission = Permission;
 
 export interface CameraHandle {
   /** Resolves to a temporary file, or to null when no picture was taken. */
@@ -53,11 +52,6 @@ function CameraPreview({ ref, onReady, onError }: CameraPreviewProps): ReactElem
   );
 }
 
-function toCameraPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
-
 function getDraftDirectory(): Directory {
   return new Directory(Paths.document, 'draft-photos');
 }
@@ -72,8 +66,8 @@ function deleteIfPresent(entry: File | Directory): void {
 
 export const photoService: PhotoService = {
   CameraPreview,
-  getCameraPermission: () => Camera.getCameraPermissionsAsync().then(toCameraPermission),
-  requestCameraPermission: () => Camera.requestCameraPermissionsAsync().then(toCameraPermission),
+  getCameraPermission: () => Camera.getCameraPermissionsAsync().then(toPermission),
+  requestCameraPermission: () => Camera.requestCameraPermissionsAsync().then(toPermission),
 
   // The system picker needs no permission.
   async pickFromLibrary(maxCount) {
