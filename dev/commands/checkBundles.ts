@@ -1,9 +1,10 @@
-import { cp, mkdtemp, readdir, readFile, rm, stat, symlink } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { registerCleanup, runCommand, runProgram } from '../backend/commandLifecycle';
 import { ROOT_DIRECTORY } from '../backend/paths';
 import { PROJECT_ID } from '../emulatorSettings';
+import { checkNativeProjects } from './checkNativeProjects';
 import { runExpo } from './runExpo';
 
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'app');
@@ -16,6 +17,9 @@ const PLACEHOLDER_SETTINGS = {
   FIREBASE_PROJECT_ID: PROJECT_ID,
   FUNCTIONS_BASE_URL: 'https://functions.invalid',
   MAPBOX_ACCESS_TOKEN: 'pk.placeholder',
+  MAIL_FROM: 'hello@kinroam.invalid',
+  CONTACT_EMAIL: 'help@kinroam.invalid',
+  OPERATOR_NAME: 'Placeholder',
 };
 
 async function checkSourceMap(sourceMapPath: string): Promise<void> {
@@ -31,7 +35,12 @@ async function checkFunctionsBundle(): Promise<void> {
   const bundlePath = path.join(ROOT_DIRECTORY, 'functions/lib/index.js');
   await checkSourceMap(`${bundlePath}.map`);
   await runProgram(process.execPath, [bundlePath], {
-    env: { ...process.env, GCLOUD_PROJECT: PROJECT_ID, METADATA_SERVER_DETECTION: 'none' },
+    env: {
+      ...process.env,
+      ...PLACEHOLDER_SETTINGS,
+      GCLOUD_PROJECT: PROJECT_ID,
+      METADATA_SERVER_DETECTION: 'none',
+    },
   });
   console.log('The functions bundle loads and lists no dev file.');
 }
@@ -59,22 +68,11 @@ async function checkAppBundles(outputDirectory: string): Promise<void> {
   }
 }
 
-/** Prebuild edits package.json and writes the native projects, so it runs on a copy. */
-async function checkNativeProjects(temporaryDirectory: string): Promise<void> {
-  const projectDirectory = path.join(temporaryDirectory, 'app');
-  for (const name of ['package.json', 'app.config.js', 'app.base.json', 'assets', 'plugins']) {
-    await cp(path.join(APP_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
-  }
-  await symlink(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(projectDirectory, 'node_modules'));
-  const template = path.join(ROOT_DIRECTORY, 'node_modules/expo/template.tgz');
-  await runExpo(projectDirectory, ['prebuild', '--no-install', '--template', template], PLACEHOLDER_SETTINGS);
-}
-
 runCommand(async () => {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'kinroam-bundles-'));
   registerCleanup(() => rm(temporaryDirectory, { recursive: true, force: true }));
 
   await checkFunctionsBundle();
   await checkAppBundles(path.join(APP_DIRECTORY, 'dist'));
-  await checkNativeProjects(temporaryDirectory);
+  await checkNativeProjects(temporaryDirectory, PLACEHOLDER_SETTINGS);
 });
