@@ -18,6 +18,7 @@ export function createEmulatorDependencies(projectId: string = PROJECT_ID): Depe
       smtpUrl: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
       mailFrom: 'Kinroam <hello@kinroam.test>',
       contactEmail: 'help@kinroam.test',
+      operatorName: 'Kinroam Test Ltd',
       functionsBaseUrl: getFunctionsBaseUrl(process.env.KINROAM_LAN_HOST ?? LOOPBACK_HOST),
     }),
   };

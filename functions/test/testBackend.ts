@@ -27,6 +27,7 @@ export function setUpTestBackend() {
     smtpUrl: 'smtp://127.0.0.1:2525',
     mailFrom: 'Kinroam <hello@kinroam.test>',
     contactEmail: 'help@kinroam.test',
+    operatorName: 'Kinroam Test Ltd',
     functionsBaseUrl: 'http://127.0.0.1:5001/functions',
   };
   const dependencies = {

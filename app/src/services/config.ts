@@ -1,8 +1,16 @@
 import { z } from 'zod';
 
-export const appConfigSchema = z.object({
-  firebase: z.object({ apiKey: z.string().min(1), projectId: z.string().min(1) }),
+const appConfigSchema = z.object({
+  firebase: z.object({
+    apiKey: z.string('FIREBASE_API_KEY is not set.'),
+    projectId: z.string('FIREBASE_PROJECT_ID is not set.'),
+  }),
   /** The URL under which the Functions are reachable, without a trailing slash. */
-  functionsBaseUrl: z.url(),
+  functionsBaseUrl: z.string('FUNCTIONS_BASE_URL is not set.'),
 });
 export type AppConfig = z.infer<typeof appConfigSchema>;
+
+/** `extra` is embedded by app.config.js, which checks the format of each setting. */
+export function parseAppConfig(extra: object | undefined): AppConfig {
+  return appConfigSchema.parse({ firebase: {}, ...extra });
+}

@@ -14,6 +14,8 @@ export interface ServerSettings {
   /** The URL under which the HTTP functions are reachable, without a trailing slash. */
   functionsBaseUrl: string;
   contactEmail: string;
+  /** The legal name of the person or company that runs the service. */
+  operatorName: string;
 }
 
 /** Everything that an entry point hands to the functions. */

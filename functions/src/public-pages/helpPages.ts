@@ -60,7 +60,7 @@ export function renderContact(contactLink: Html): Html {
 export function renderDeleteAccount(contactLink: Html): Html {
   return html`<ol>
       <li>Open Kinroam and go to <strong>Profile</strong>.</li>
-      <li>To keep a copy, tap <strong>Download my data</strong>.</li>
+      <li>To keep a copy, tap <strong>Download my data</strong> and <strong>Download my photos</strong>.</li>
       <li>Tap <strong>Delete account</strong> and confirm. We may ask you to sign in again.</li>
     </ol>
     <p>

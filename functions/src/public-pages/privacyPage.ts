@@ -72,7 +72,8 @@ const RETENTION = html`<h2>How long we keep it</h2>
     We keep your data until you delete it or your account. Copies of reported content are deleted
     ${EVIDENCE_RETENTION_MS / DAY_MS} days after the last report, even if the account has gone by then. The
     log of moderators’ decisions is kept, and refers to members by an account number, never by name or
-    address.
+    address. When something you shared is hidden, we keep a checksum of it until you delete your account, so
+    that a moderator sees it first if it is shared again.
   </p>`;
 
 /** Describes what this code does. Change it together with any change to what is stored or sent. */

@@ -4,7 +4,12 @@ import { servePublicPage } from './servePublicPage';
 
 function requestPage(path, contactEmail = 'help@kinroam.test') {
   const response = { status: jest.fn().mockReturnThis(), set: jest.fn().mockReturnThis(), send: jest.fn() };
-  servePublicPage({ contactEmail, functionsBaseUrl: 'https://functions.test' }, { path }, response);
+  const settings = {
+    contactEmail,
+    operatorName: 'Fog & Oatcakes Ltd',
+    functionsBaseUrl: 'https://functions.test',
+  };
+  servePublicPage(settings, { path }, response);
   return { statusCode: response.status.mock.calls[0][0], markup: response.send.mock.calls[0][0] };
 }
 
@@ -13,6 +18,10 @@ test.each(PUBLIC_PAGE_NAMES)('the page "%s" links to the configured contact', (p
     statusCode: 200,
     markup: expect.stringContaining('href="mailto:help@kinroam.test"'),
   });
+});
+
+test.each(PUBLIC_PAGE_NAMES)('the page "%s" names the operator', (pageName) => {
+  expect(requestPage(`/${pageName}`).markup).toContain('Fog &amp; Oatcakes Ltd');
 });
 
 test('a trailing slash is ignored', () => {

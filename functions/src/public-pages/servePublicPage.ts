@@ -29,7 +29,7 @@ function renderNavigation(functionsBaseUrl: string, currentName: PublicPageName 
 
 /** `GET …/pages/{name}`. It needs no account and reads no data. */
 export function servePublicPage(
-  { contactEmail, functionsBaseUrl }: ServerSettings,
+  { contactEmail, operatorName, functionsBaseUrl }: ServerSettings,
   request: Request,
   response: Response,
 ): void {
@@ -44,6 +44,9 @@ export function servePublicPage(
   }
 
   const contactLink = html`<a href="mailto:${contactEmail}">${contactEmail}</a>`;
-  const content = html`${PAGE_RENDERERS[pageName](contactLink)}${navigation}`;
+  const operatorNote = html`<p class="note">
+    Kinroam is run by ${operatorName}, who is responsible for your data.
+  </p>`;
+  const content = html`${PAGE_RENDERERS[pageName](contactLink)}${operatorNote}${navigation}`;
   sendPage(response, 200, { title: PUBLIC_PAGE_TITLES[pageName], content });
 }
