@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { CardSkeleton, RowSkeleton } from '../../components/ListSkeletons';
 import { Screen } from '../../components/Screen';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/Skeleton';
 import { useRouteParams } from '../../navigation/routes';
-import { RADII } from '../../theme/tokens';
 import { useAccess } from '../auth/useAccess';
 import { PostThread } from './comments/PostThread';
 import { CommunityInvitation } from './CommunityInvitation';
@@ -32,8 +32,8 @@ function LivePostScreen({ postId }: { postId: string }): ReactElement {
     }
     return (
       <SkeletonGroup>
-        <Skeleton height={220} radius={RADII.card} />
-        <Skeleton height={72} radius={RADII.card} />
+        <CardSkeleton />
+        <RowSkeleton />
       </SkeletonGroup>
     );
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Divider } from '../../components/ListRow';
+import { RowSkeleton } from '../../components/ListSkeletons';
 import { LiveListView } from '../../components/LiveListView';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/routes';
@@ -32,7 +33,7 @@ function InboxList(): ReactElement {
         <NotificationRow notification={item} isUnread={item.createdAt > initialReadAt} />
       )}
       ItemSeparatorComponent={Divider}
-      skeletonHeight={56}
+      skeleton={<RowSkeleton />}
       emptyState={
         <EmptyState
           scene="beach"

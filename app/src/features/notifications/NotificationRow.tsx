@@ -51,6 +51,7 @@ export function NotificationRow({
       subtitle={joinDetails([getExplanation(event), formatRelativeTime(createdAt)])}
       leading={'actorId' in event ? <Avatar name={displayName} /> : systemIcon}
       action={isUnread && <Tag label={t('notifications.unread')} tone="positive" />}
+      trailing={null}
       onPress={() => openSubject(navigation, event)}
     />
   );

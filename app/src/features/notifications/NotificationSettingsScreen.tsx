@@ -4,6 +4,9 @@ import {
   type NotificationSettings,
 } from '@kinroam/domain/notifications';
 import { useMutation } from '@tanstack/react-query';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/Banner';
@@ -19,6 +22,8 @@ import { useOwnDocumentSync } from '../auth/useOwnDocumentSync';
 import { useWriteOwnDocument } from '../auth/useWriteOwnDocument';
 
 const SETTINGS_PATH = 'settings/notifications';
+
+const SETTING_ICONS = { comments: MessageCircle, messages: Send, messageRequests: Mail };
 
 const SETTINGS_STATE: StoredStateDefinition<NotificationSettings> = {
   name: 'notificationSettings',
@@ -49,6 +54,7 @@ export function NotificationSettingsScreen(): ReactElement {
         {notificationSettingsSchema.keyof().options.map((name) => (
           <SwitchRow
             key={name}
+            icon={SETTING_ICONS[name]}
             title={t(`notifications.settings.${name}.title`)}
             subtitle={t(`notifications.settings.${name}.description`)}
             value={settings[name]}

@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Divider, ListRow } from '../../components/ListRow';
+import { RowSkeleton } from '../../components/ListSkeletons';
 import { LiveListView } from '../../components/LiveListView';
 import { Screen } from '../../components/Screen';
 import { formatDate } from '../../format/dates';
@@ -54,7 +55,7 @@ export function BlockedMembersScreen(): ReactElement {
         keyExtractor={(block) => block.blockedId}
         renderItem={({ item }) => <BlockedMemberRow block={item} />}
         ItemSeparatorComponent={Divider}
-        skeletonHeight={56}
+        skeleton={<RowSkeleton />}
         emptyState={
           <EmptyState
             title={t('safety.blockedMembers.emptyTitle')}

@@ -7,7 +7,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useIsLargeText } from '../../../components/useIsLargeText';
+import { useIsLargeText, useScaledLineCount } from '../../../components/useIsLargeText';
 import { formatRelativeTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -38,6 +38,7 @@ export function ConversationRow({ summary }: { summary: ConversationSummary }): 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
+  const titleLineCount = useScaledLineCount(1);
   const title = useConversationTitle(summary.title, summary.peerId);
   const hasFailure = useOutbox().entries.some(
     ({ conversationId, status }) => conversationId === id && status === 'failed',
@@ -49,6 +50,11 @@ export function ConversationRow({ summary }: { summary: ConversationSummary }): 
   const time = formatRelativeTime(updatedAt);
   const unreadText = isUnread && t('chat.list.unreadCount', { count: unreadCount });
 
+  const timeLabel = (
+    <Text variant="caption" tone="secondary">
+      {time}
+    </Text>
+  );
   const avatar =
     kind === 'group' ? <GroupAvatar size={AVATAR_SIZE} /> : <Avatar name={title} size={AVATAR_SIZE} />;
 
@@ -61,12 +67,10 @@ export function ConversationRow({ summary }: { summary: ConversationSummary }): 
       {!isLargeText && avatar}
       <View style={styles.text}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1} style={styles.flexible}>
+          <Text variant="bodyStrong" numberOfLines={titleLineCount} style={styles.flexible}>
             {title}
           </Text>
-          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>
-            {time}
-          </Text>
+          {!isLargeText && timeLabel}
         </View>
         <View style={styles.line}>
           <Text
@@ -79,6 +83,7 @@ export function ConversationRow({ summary }: { summary: ConversationSummary }): 
           </Text>
           {isUnread && <Badge count={unreadCount} />}
         </View>
+        {isLargeText && timeLabel}
       </View>
     </Touchable>
   );

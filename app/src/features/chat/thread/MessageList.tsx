@@ -12,6 +12,7 @@ import { RecyclingList } from '../../../components/RecyclingList';
 import type { LiveListResult } from '../../../services/useLiveList';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
+import { RequestExplanation } from './RequestExplanation';
 import { ThreadIntroduction } from './ThreadIntroduction';
 import type { ThreadRow } from './threadRows';
 import { ThreadSkeleton } from './ThreadSkeleton';
@@ -48,7 +49,15 @@ export function MessageList({ conversation, title, list }: MessageListProps): Re
   if (rows === undefined) return <ThreadSkeleton />;
 
   const introduction = <ThreadIntroduction conversation={conversation} title={title} />;
-  if (rows.length === 0 && !list.hasMore) return <ScrollView>{introduction}</ScrollView>;
+  const explanation = <RequestExplanation conversation={conversation} />;
+  if (rows.length === 0 && !list.hasMore) {
+    return (
+      <ScrollView>
+        {introduction}
+        {explanation}
+      </ScrollView>
+    );
+  }
 
   const loadEarlierButton = (
     <Button
@@ -69,6 +78,7 @@ export function MessageList({ conversation, title, list }: MessageListProps): Re
           <MessageRow {...item} isGroup={conversation.kind === 'group'} onOpenMenu={setMenuMessageId} />
         )}
         ListHeaderComponent={list.hasMore ? loadEarlierButton : introduction}
+        ListFooterComponent={<View style={styles.footer}>{explanation}</View>}
         maintainVisibleContentPosition={SCROLL_POSITION}
         onStartReached={list.loadMore}
         onScroll={({ nativeEvent }) => setShowsLatestButton(isScrolledUp(nativeEvent))}
@@ -92,6 +102,7 @@ export function MessageList({ conversation, title, list }: MessageListProps): Re
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  container: { flex: 1, paddingBottom: spacing.sm },
+  container: { flex: 1 },
+  footer: { paddingBottom: spacing.md },
   latestButton: { position: 'absolute', end: spacing.lg, bottom: spacing.lg },
 }));

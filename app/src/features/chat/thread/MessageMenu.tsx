@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { showErrorNotice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { useIsOnline } from '../../../services/connectivity';
 import { useServices } from '../../../services/services';
@@ -13,6 +14,8 @@ import { useDisplayName } from '../../safety/useDisplayName';
 import { useSafetyActions } from '../../safety/useSafetyActions';
 import { useOutbox } from '../useOutbox';
 import type { ThreadRow } from './threadRows';
+
+const QUOTE_LINE_COUNT = 3;
 
 interface MessageMenuProps {
   conversationId: string;
@@ -67,6 +70,11 @@ export function MessageMenu({ conversationId, row, onClose }: MessageMenuProps):
       onClose={onClose}
       title={t(row.deliveryStatus === 'failed' ? 'chat.menu.failedTitle' : 'chat.menu.messageTitle')}
       actions={row.isOwn ? [...failureActions, shareAction] : [shareAction, ...safetyActions]}
-    />
+    >
+      {/* The sheet covers the latest messages. */}
+      <Text tone="secondary" numberOfLines={QUOTE_LINE_COUNT}>
+        {row.text}
+      </Text>
+    </ActionSheet>
   );
 }

@@ -1,15 +1,13 @@
-import { acceptConversationContract, getPeerId, type Conversation } from '@kinroam/domain/chat';
+import { acceptConversationContract, type Conversation } from '@kinroam/domain/chat';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../components/Button';
 import { showErrorNotice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
 import { useServices } from '../../../services/services';
 import { useGatedAction } from '../../auth/useGatedAction';
-import { useDisplayName } from '../../safety/useDisplayName';
 import { useLeaveConversation } from './useLeaveConversation';
 
 interface RequestPanelProps {
@@ -23,7 +21,6 @@ export function RequestPanel({ conversation, userId, onOpenMenu }: RequestPanelP
   const { id: conversationId, kind } = conversation;
   const { t } = useTranslation();
   const { callFunction } = useServices();
-  const displayName = useDisplayName(getPeerId(conversation, userId)) ?? t('safety.unknownMember');
   const { isLeaving, leaveConversation } = useLeaveConversation(conversation, userId);
   const acceptance = useMutation({
     mutationFn: () => callFunction(acceptConversationContract, { conversationId }),
@@ -34,14 +31,6 @@ export function RequestPanel({ conversation, userId, onOpenMenu }: RequestPanelP
 
   return (
     <>
-      <ScrollView bounces={false} style={styles.explanation}>
-        <Text variant="bodyStrong" isCentered>
-          {t(`chat.request.${kind}.title`, { displayName })}
-        </Text>
-        <Text variant="label" tone="secondary" isCentered>
-          {t(`chat.request.${kind}.message`)}
-        </Text>
-      </ScrollView>
       <View style={styles.buttons}>
         <Button
           variant="secondary"
@@ -62,9 +51,7 @@ export function RequestPanel({ conversation, userId, onOpenMenu }: RequestPanelP
   );
 }
 
-const styles = StyleSheet.create(({ spacing }, runtime) => ({
-  // With large text it scrolls, so that the messages stay in view.
-  explanation: { maxHeight: runtime.screen.height / 4 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+const styles = StyleSheet.create(({ spacing }) => ({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: '45%' },
 }));

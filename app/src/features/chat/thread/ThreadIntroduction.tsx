@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Avatar } from '../../../components/Avatar';
 import { Text } from '../../../components/Text';
+import { joinDetails } from '../../../format/lists';
 import { GroupAvatar } from '../GroupAvatar';
 
 const AVATAR_SIZE = 64;
@@ -20,10 +21,12 @@ export function ThreadIntroduction({ conversation, title }: ThreadIntroductionPr
   const isGroup = conversation.kind === 'group';
   return (
     <View style={styles.container}>
-      {isGroup ? <GroupAvatar size={AVATAR_SIZE} /> : <Avatar name={title} size={AVATAR_SIZE} />}
+      <View style={styles.avatar}>
+        {isGroup ? <GroupAvatar size={AVATAR_SIZE} /> : <Avatar name={title} size={AVATAR_SIZE} />}
+      </View>
       <Text variant="bodyStrong" isCentered>
         {isGroup
-          ? t('chat.menu.memberCount', { count: conversation.memberIds.length })
+          ? joinDetails([title, t('chat.menu.memberCount', { count: conversation.memberIds.length })])
           : t('chat.thread.directIntroduction', { displayName: title })}
       </Text>
       <Text variant="label" tone="secondary" isCentered>
@@ -34,10 +37,6 @@ export function ThreadIntroduction({ conversation, title }: ThreadIntroductionPr
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  container: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xxl,
-    paddingVertical: spacing.lg,
-  },
+  container: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  avatar: { alignSelf: 'center' },
 }));

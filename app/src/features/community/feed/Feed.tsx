@@ -56,7 +56,6 @@ export function Feed({ filter, groupIds }: { filter: FeedFilter; groupIds: Topic
         ItemSeparatorComponent={PostSeparator}
         contentContainerStyle={CONTENT_STYLE}
         header={<FeedHeader groupId={groupId} />}
-        skeletonHeight={170}
         emptyState={
           <View style={styles.empty}>
             <EmptyState title={t('community.feed.emptyTitle')} message={t('community.feed.emptyMessage')} />

@@ -38,6 +38,7 @@ export function TopicGroupRow({
         aria-label={t(isMember ? 'community.groups.leaveGroup' : 'community.groups.joinGroup', { name })}
         isLoading={isSaving}
         onPress={toggleMembership}
+        style={styles.button}
       />
     </View>
   );
@@ -47,4 +48,6 @@ const styles = StyleSheet.create(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
   column: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
   summary: { flex: 1 },
+  // Both labels take the same width, so that the description does not wrap anew on joining.
+  button: { minWidth: 70, paddingHorizontal: spacing.md },
 }));

@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { ScoreLabel } from '../../../components/ScoreLabel';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useScaledLineCount } from '../../../components/useIsLargeText';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CategoryLabel } from '../../places/CategoryLabel';
 import { PlaceThumbnail } from '../../places/PlaceThumbnail';
@@ -15,11 +16,12 @@ const THUMBNAIL_SIZE = 52;
 
 export function LinkedPlace({ place }: { place: PlaceSnapshot }): ReactElement {
   const navigation = useAppNavigation();
+  const nameLineCount = useScaledLineCount(2);
   return (
     <Touchable onPress={() => navigation.push('PlaceDetail', { placeId: place.id })} style={styles.place}>
       <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />
       <View style={styles.text}>
-        <Text variant="labelStrong" numberOfLines={2}>
+        <Text variant="labelStrong" numberOfLines={nameLineCount}>
           {place.name}
         </Text>
         {place.score === null ? (

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, type IconComponent } from '../../../components/Icon';
+import type { IconComponent } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/InlineIcon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatNumber } from '../../../format/numbers';
@@ -23,7 +24,7 @@ function CountButton({ icon, count, label, isSelected, onPress }: CountButtonPro
   const tone = isSelected ? 'danger' : 'secondary';
   return (
     <Touchable aria-label={label} disabled={!onPress} onPress={() => onPress?.()} style={styles.button}>
-      <Icon icon={icon} tone={tone} isFilled={isSelected} />
+      <InlineIcon icon={icon} size={20} tone={tone} isFilled={isSelected} />
       {count > 0 && <Text tone={tone}>{formatNumber(count)}</Text>}
     </Touchable>
   );

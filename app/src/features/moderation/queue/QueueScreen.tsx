@@ -67,7 +67,6 @@ function QueueList({ queue }: { queue: QueueName }): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       onRefresh={() => refresh.mutate()}
       refreshing={refresh.isPending}
-      skeletonHeight={150}
       emptyState={
         <EmptyState
           scene={EMPTY_SCENES[queue]}

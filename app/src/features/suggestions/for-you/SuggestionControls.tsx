@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Chip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/InlineIcon';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -55,11 +55,11 @@ export function SuggestionControls(props: SuggestionControlsProps): ReactElement
         onPress={() => onChooseDestination()}
         style={styles.origin}
       >
-        <Icon icon={MapPin} size={16} tone="secondary" />
+        <InlineIcon icon={MapPin} size={16} tone="secondary" />
         <Text tone="secondary" numberOfLines={2} style={styles.originLabel}>
           {originLabel}
         </Text>
-        <Icon icon={ChevronDown} size={16} tone="secondary" />
+        <InlineIcon icon={ChevronDown} size={16} tone="secondary" />
       </Touchable>
       <SegmentedControl
         label={t('suggestions.modeLabel')}

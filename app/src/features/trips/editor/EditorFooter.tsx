@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/InlineIcon';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../services/connectivity';
 import { DirectionsSheet } from '../sharing/DirectionsSheet';
@@ -29,7 +29,11 @@ function SaveStatus({ tripId }: { tripId: string }): ReactElement {
 
   return (
     <View role="status" style={styles.status}>
-      <Icon icon={pendingCount + refusedCount === 0 ? CloudCheck : CloudUpload} size={16} tone="secondary" />
+      <InlineIcon
+        icon={pendingCount + refusedCount === 0 ? CloudCheck : CloudUpload}
+        size={16}
+        tone="secondary"
+      />
       <Text variant="caption" tone="secondary" style={styles.statusText}>
         {getLabel()}
       </Text>

@@ -11,6 +11,7 @@ import { Icon } from '../../../components/Icon';
 import { Tag, TagList } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useScaledLineCount } from '../../../components/useIsLargeText';
 import { formatLocalTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { MIN_TOUCH_TARGET } from '../../../theme/tokens';
@@ -31,6 +32,7 @@ interface StopRowProps {
 function StopCard({ item: { stop, index, warnings }, canEdit, onPress, onMove }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const thumbnailSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 44 : 56;
+  const nameLineCount = useScaledLineCount(3);
   const { id, place, plannedTime, note } = stop;
   const details = joinDetails([place.name, plannedTime && formatLocalTime(plannedTime), note, ...warnings]);
   const moveActions = [
@@ -50,7 +52,7 @@ function StopCard({ item: { stop, index, warnings }, canEdit, onPress, onMove }:
       >
         <PlaceThumbnail place={place} size={thumbnailSize} />
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={3}>
+          <Text variant="bodyStrong" numberOfLines={nameLineCount}>
             {place.name}
           </Text>
           <Text variant="label" tone="secondary" numberOfLines={2}>

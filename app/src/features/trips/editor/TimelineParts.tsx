@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/InlineIcon';
 import { Text } from '../../../components/Text';
 import { formatLocalTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
@@ -71,7 +71,7 @@ export function LegLine({
       ))}
     >
       <View style={styles.leg}>
-        <Icon icon={mode === 'walking' ? Footprints : Car} size={15} tone="secondary" />
+        <InlineIcon icon={mode === 'walking' ? Footprints : Car} size={15} tone="secondary" />
         <Text variant="caption" tone="secondary" style={styles.label}>
           {joinDetails([duration, formatDistance(distanceMeters)])}
         </Text>
@@ -90,7 +90,7 @@ export function NapLine({ napWindow }: { napWindow: TripSettings['napWindow'] })
   return (
     <TimelineLine>
       <View style={styles.nap}>
-        <Icon icon={Moon} size={16} tone="secondary" />
+        <InlineIcon icon={Moon} size={16} tone="secondary" />
         <Text variant="label" tone="secondary" style={styles.label}>
           {joinDetails([t('trips.editor.nap'), range])}
         </Text>
