@@ -57,6 +57,6 @@ const styles = StyleSheet.create(({ spacing, radii }) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  message: { maxWidth: 320 },
+  message: { width: '100%', maxWidth: 320 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 }));

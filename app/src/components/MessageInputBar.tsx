@@ -10,7 +10,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const COUNTER_THRESHOLD_RATIO = 0.9;
-const MAX_FIELD_HEIGHT = 132;
+/** At a font scale of 2 this is three whole lines. */
+const MAX_FIELD_HEIGHT = 154;
 
 interface MessageInputBarProps {
   /** The field's accessible name and placeholder. */

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { ANIMATION_DURATION_MS, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
+import { MAX_TITLE_FONT_SCALE } from './ScreenHeader';
 import { useSheetModality } from './SheetProvider';
 import { Text } from './Text';
 import { useAndroidBack } from './useAndroidBack';
@@ -22,6 +23,9 @@ const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
 /** Greater than a scroll view's own threshold, so that long content scrolls before the sheet drags. */
 const DRAG_THRESHOLD = 20;
+
+/** A longer title takes the smaller type size. */
+const MAX_LARGE_TITLE_LENGTH = 30;
 
 interface SheetProps {
   isOpen: boolean;
@@ -64,7 +68,13 @@ function SheetContent({ title, headerAction, footer, children, onClose }: SheetP
     >
       <View style={styles.handle} />
       <View style={styles.header}>
-        <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {headerAction}
@@ -151,7 +161,7 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,

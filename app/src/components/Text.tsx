@@ -35,5 +35,5 @@ const styles = StyleSheet.create((theme) => ({
     // A right-to-left paragraph aligns right, but a name stays beside its avatar or picture.
     textAlign: variant === 'body' ? undefined : 'left',
   }),
-  centered: { textAlign: 'center' },
+  centered: { maxWidth: '100%', textAlign: 'center' },
 }));

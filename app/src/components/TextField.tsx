@@ -55,6 +55,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     props;
   const { t } = useTranslation();
   const { theme } = useUnistyles();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -83,7 +84,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && styles.multiline(isLargeText)]}
         />
         {isPassword && (
           <IconButton
@@ -127,7 +128,11 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 120, maxHeight: 240, textAlignVertical: 'top' },
+  multiline: (isLargeText: boolean) => ({
+    minHeight: isLargeText ? 200 : 120,
+    maxHeight: 240,
+    textAlignVertical: 'top',
+  }),
   footer: { flexDirection: 'row', gap: spacing.md },
   stackedFooter: { flexDirection: 'column-reverse' },
   counter: { textAlign: 'right' },
