@@ -46,8 +46,9 @@ export function TripDatesField({ value, isInvalid, onChange }: TripDatesFieldPro
   }
 
   function selectSingleDate(name: keyof DraftDates, date: string): void {
-    onChange({ ...value, [name]: date });
-    setIsAwaitingEnd(false);
+    const isFirstDate = name === 'startDate' && endDate === null;
+    onChange(isFirstDate ? { startDate: date, endDate: date } : { ...value, [name]: date });
+    setIsAwaitingEnd(isFirstDate);
     setEditedName(null);
   }
 
