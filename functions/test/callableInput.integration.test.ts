@@ -91,6 +91,17 @@ describe.each(OPERATIONS.map((operation) => [operation.contract.name, operation]
       expect(outcomes.filter(({ outcome }) => outcome !== 'invalid_request')).toEqual([]);
     });
 
+    test('refuses null as its request', async () => {
+      expect(await getOutcome(operation, null)).toBe('invalid_request');
+    });
+
+    // JSON.parse reads 1e999 as Infinity.
+    test('refuses an infinite number in any field', async () => {
+      const isNumber = (value) => typeof value === 'number';
+      const outcomes = await getMutationOutcomes(operation, isNumber, () => Infinity);
+      expect(outcomes.filter(({ outcome }) => outcome !== 'invalid_request')).toEqual([]);
+    });
+
     test('refuses an oversized text or list in any field', async () => {
       const hasLength = (value) => typeof value === 'string' || value?.[0] !== undefined;
       const outcomes = await getMutationOutcomes(operation, hasLength, createOversizedValue);

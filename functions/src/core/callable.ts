@@ -5,6 +5,7 @@ import { HttpsError, onCall, type CallableFunction, type FunctionsErrorCode } fr
 import type { Dependencies } from './dependencies';
 import type { Identity } from './guard';
 import type { Operation, RuntimeOptions } from './operation';
+import { isDecodable } from './requestData';
 import { createRequestThrottle } from './requestThrottle';
 
 export const DEFAULT_RUNTIME_OPTIONS = {
@@ -31,18 +32,34 @@ function toHttpsError({ reason, message, retryAt }: OperationError): HttpsError 
   return new HttpsError(ERROR_CODES[reason] ?? 'failed-precondition', message, { reason, retryAt });
 }
 
-export function createCallable(
-  operation: Operation,
-  dependencies: Dependencies,
-): CallableFunction<unknown, Promise<unknown>> {
+type Callable = CallableFunction<unknown, Promise<unknown>>;
+
+/**
+ * The SDK decodes `data` before the handler runs, and answers `internal` when that throws. Such data is replaced
+ * with null, which every contract refuses as `invalid_request`.
+ */
+function withDecodableData(callable: Callable): Callable {
+  function handleRequest(...[request, response]: Parameters<Callable>): ReturnType<Callable> {
+    if (!isDecodable(request.body?.data)) request.body.data = null;
+    return callable(request, response);
+  }
+  // The Firebase CLI reads a function's deployment options from its properties.
+  return Object.assign(handleRequest, callable);
+}
+
+export function createCallable(operation: Operation, dependencies: Dependencies): Callable {
   const throttleRequest = createRequestThrottle(dependencies.clock, operation.clientAddressLimit);
-  return onCall<unknown>({ ...DEFAULT_RUNTIME_OPTIONS, ...operation.runtimeOptions }, async (request) => {
-    const identity = request.auth ? toIdentity(request.auth.token) : null;
-    try {
-      await throttleRequest(identity, request.rawRequest);
-      return await operation.execute(dependencies, identity, request.data);
-    } catch (error) {
-      throw error instanceof OperationError ? toHttpsError(error) : error;
-    }
-  });
+  const callable = onCall<unknown>(
+    { ...DEFAULT_RUNTIME_OPTIONS, ...operation.runtimeOptions },
+    async (request) => {
+      const identity = request.auth ? toIdentity(request.auth.token) : null;
+      try {
+        await throttleRequest(identity, request.rawRequest);
+        return await operation.execute(dependencies, identity, request.data);
+      } catch (error) {
+        throw error instanceof OperationError ? toHttpsError(error) : error;
+      }
+    },
+  );
+  return withDecodableData(callable);
 }

@@ -1,5 +1,4 @@
-/** Deeper than any contract nests. It bounds the recursion on a hostile request. */
-const MAX_DEPTH = 16;
+import { MAX_REQUEST_DEPTH } from './requestData';
 
 /**
  * Replaces lone surrogates in every string of a request with U+FFFD. A text that was cut in the middle of an emoji
@@ -7,7 +6,7 @@ const MAX_DEPTH = 16;
  */
 export function toWellFormedText(value: unknown, depth = 0): unknown {
   if (typeof value === 'string') return value.replace(/\p{Cs}/gu, '\uFFFD');
-  if (typeof value !== 'object' || value === null || depth === MAX_DEPTH) return value;
+  if (typeof value !== 'object' || value === null || depth === MAX_REQUEST_DEPTH) return value;
   if (Array.isArray(value)) return value.map((item) => toWellFormedText(item, depth + 1));
   return Object.fromEntries(
     Object.entries(value).map(([key, item]) => [key, toWellFormedText(item, depth + 1)]),
