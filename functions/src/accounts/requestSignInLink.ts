@@ -6,11 +6,12 @@ import {
 import { HOUR_MS } from '@kinroam/domain/time';
 import { SMTP_URL_SECRET } from '../core/dependencies';
 import { definePublicOperation } from '../core/operation';
+import { refundRateLimit } from '../core/rateLimits';
 import type { RequestLimit } from '../core/requestThrottle';
 import type { LinkMail } from '../mail/linkMail';
 import { sendMail } from '../mail/sendMail';
 import { SIGN_IN_LINK_PAGE_NAME } from './signInLinkPage';
-import { createSignInLink } from './signInLinks';
+import { createSignInLink, hashText, SIGN_IN_LINK_LIMIT } from './signInLinks';
 
 /** Stops one caller from mailing many recipients. Parents behind one carrier address share it. */
 const CLIENT_ADDRESS_LIMIT: RequestLimit = { maxCount: 100, windowMs: HOUR_MS };
@@ -49,7 +50,13 @@ export const requestSignInLink = definePublicOperation(
     const settings = context.getSettings();
     const token = await createSignInLink(context, email, purpose);
     const url = `${settings.functionsBaseUrl}/${SIGN_IN_LINK_PAGE_NAME}?token=${token}`;
-    await sendMail(settings, email, { ...MAIL_TEXT[purpose], url, footnote: FOOTNOTE });
+    try {
+      await sendMail(settings, email, { ...MAIL_TEXT[purpose], url, footnote: FOOTNOTE });
+    } catch (error) {
+      // Otherwise the attempts during an SMTP outage would lock the address out for an hour after it.
+      await refundRateLimit(context.firestore, SIGN_IN_LINK_LIMIT, hashText(email));
+      throw error;
+    }
     return {};
   },
   { secrets: [SMTP_URL_SECRET], maxInstances: 2, clientAddressLimit: CLIENT_ADDRESS_LIMIT },

@@ -2,6 +2,7 @@ import { OperationError, type ErrorReason } from '@kinroam/domain/callable';
 import {
   Timestamp,
   type CollectionReference,
+  type DocumentReference,
   type Firestore,
   type Transaction,
 } from 'firebase-admin/firestore';
@@ -31,6 +32,14 @@ export function getRateCountersCollection(
   return getCollection<RateCounter>(firestore, 'rateCounters');
 }
 
+function getCounterReference(
+  firestore: Firestore,
+  limit: RateLimit,
+  subjectId: string,
+): DocumentReference<RateCounter, RateCounter> {
+  return getRateCountersCollection(firestore).doc(`${subjectId}_${limit.name}`);
+}
+
 /**
  * Throws when `subjectId` has reached `limit`. Otherwise returns a function that records the event: call it
  * with the other writes, because a transaction reads before it writes.
@@ -42,7 +51,7 @@ export async function checkRateLimit(
   subjectId: string,
 ): Promise<() => void> {
   const now = clock.now();
-  const reference = getRateCountersCollection(firestore).doc(`${subjectId}_${limit.name}`);
+  const reference = getCounterReference(firestore, limit, subjectId);
   const storedTimes = (await transaction.get(reference)).data()?.eventTimes ?? [];
   const eventTimes = storedTimes.filter((time) => time > now - limit.windowMs);
 
@@ -54,4 +63,17 @@ export async function checkRateLimit(
 
   const expiresAt = Timestamp.fromMillis(now + limit.windowMs);
   return () => transaction.set(reference, { subjectId, eventTimes: [...eventTimes, now], expiresAt });
+}
+
+/** Removes the latest event of `subjectId`, for an action that failed after it was recorded. */
+export async function refundRateLimit(
+  firestore: Firestore,
+  limit: RateLimit,
+  subjectId: string,
+): Promise<void> {
+  const reference = getCounterReference(firestore, limit, subjectId);
+  await firestore.runTransaction(async (transaction) => {
+    const counter = (await transaction.get(reference)).data();
+    if (counter) transaction.update(reference, { eventTimes: counter.eventTimes.slice(0, -1) });
+  });
 }

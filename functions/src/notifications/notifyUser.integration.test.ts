@@ -1,7 +1,10 @@
+import { error as logError } from 'firebase-functions/logger';
 import { setUpTestBackend } from '../../test/testBackend';
 import { setBlock } from '../safety/setBlock';
 import { getInboxCollection, notifyUser } from './notifyUser';
 import { registerPushToken } from './registerPushToken';
+
+jest.mock('firebase-functions/logger');
 
 const { dependencies, firestore, pushSender, createUser, callOperation } = setUpTestBackend();
 const ALL_OFF = { comments: false, messages: false, messageRequests: false };
@@ -49,10 +52,12 @@ test('with every setting off, only decisions about the account are delivered', a
   expect(await listInboxTypes()).toEqual(['approval']);
 });
 
-test('a failing push sender does not fail the notification', async () => {
-  pushSender.sendToUser.mockRejectedValueOnce(new Error('vendor unavailable'));
+test('a failing push sender is logged and does not fail the notification', async () => {
+  const error = new Error('vendor unavailable');
+  pushSender.sendToUser.mockRejectedValueOnce(error);
   await notifyOfMessage();
   expect(await listInboxTypes()).toEqual(['message']);
+  expect(logError).toHaveBeenCalledWith(expect.stringContaining(recipient.id), error);
 });
 
 test('registerPushToken passes the token to the sender', async () => {
