@@ -112,9 +112,13 @@ test('a new device downloads every page, with places older than its cursor', asy
   expect((await createSyncedDevice()).state.trips).toEqual(device.state.trips);
 });
 
-test('an unreadable stored trip is downloaded again', async () => {
+test.each([
+  ['trips:places:trip', '"corrupt"'],
+  ['trips:places:trip', '{}'],
+  ['trips:record:trip', '[]'],
+])('a stored trip whose %s is %s is downloaded again', async (name, json) => {
   const expectedTrips = device.state.trips;
-  device.entries.set('trips:places:trip', '"corrupt"');
+  device.entries.set(name, json);
   await device.restartApp();
   await device.synchronizer.syncTrips();
   expect(device.state.trips).toEqual(expectedTrips);

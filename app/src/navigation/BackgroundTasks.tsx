@@ -8,6 +8,7 @@ import { useSavedPlaceSync } from '../features/saved-places/useSavedPlaceSync';
 import { useFacilityCacheSync } from '../features/suggestions/useFacilityCacheSync';
 import { useTripSync } from '../features/trips/useTripSync';
 import { useServices } from '../services/services';
+import { useCorruptStateNotice } from './useCorruptStateNotice';
 
 /** Work that continues on every screen. */
 export function BackgroundTasks(): null {
@@ -22,5 +23,6 @@ export function BackgroundTasks(): null {
   useUserDataCleanup(sharing.deleteSharedFiles);
   useMemoryCacheExpiry();
   useOutboxSender();
+  useCorruptStateNotice();
   return null;
 }

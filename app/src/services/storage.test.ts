@@ -38,6 +38,20 @@ test('the cache evicts its oldest entry past the budget', async () => {
   expect(entries.map((entry) => entry !== null)).toEqual([false, true, true]);
 });
 
+test.each(['[{"key":', '{"key":1}'])(
+  'with the index %s, older entries stay until the budget evicts them',
+  async (json) => {
+    const largeText = 'x'.repeat(OFFLINE_CACHE_BUDGET * 0.6);
+    await writeCacheEntry(null, 'first', largeText);
+    await AsyncStorage.setItem(getUserStorageKey(null, 'cache:index'), json);
+
+    await writeCacheEntry(null, 'small', 'text');
+    expect(await readCacheEntry(null, 'first', z.string())).not.toBeNull();
+    await writeCacheEntry(null, 'second', largeText);
+    expect(await readCacheEntry(null, 'first', z.string())).toBeNull();
+  },
+);
+
 test('a response that arrives after sign-out is not stored', async () => {
   await writeCacheEntry('signed-out-user', 'place', 'cached');
   expect(await AsyncStorage.getAllKeys()).toEqual([]);

@@ -22,9 +22,13 @@ export async function listStorageKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+export function readStoredJson(key: string): Promise<string | null> {
+  return AsyncStorage.getItem(key);
+}
+
 /** Returns null when the entry is absent or does not match `schema`. */
 export async function readStoredValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
-  const json = await AsyncStorage.getItem(key);
+  const json = await readStoredJson(key);
   if (json === null) return null;
   try {
     return schema.parse(JSON.parse(json));

@@ -2,11 +2,12 @@ import { useCallback, useEffect } from 'react';
 import type { z } from 'zod';
 import { create } from 'zustand';
 import { useUserId } from './currentUser';
+import { repairJson } from './repairJson';
 import {
   getDeviceStorageKey,
   getUserStorageKey,
   listStorageKeys,
-  readStoredValue,
+  readStoredJson,
   removeStoredValues,
   writeStoredValue,
 } from './storage';
@@ -33,10 +34,21 @@ export interface StoredState<Value> {
 /** The loaded values by storage key. Null stands for the default value. */
 const useLoadedValues = create<Record<string, unknown>>(() => ({}));
 
+/** How many values have been found corrupt since launch. */
+export const useCorruptValueCount = create<number>(() => 0);
+
 async function loadValue(key: string, schema: z.ZodType): Promise<void> {
-  const storedValue = await readStoredValue(key, schema);
-  // A value that was set during the read is newer.
-  useLoadedValues.setState((values) => ({ [key]: storedValue, ...values }));
+  const json = await readStoredJson(key).catch(() => undefined);
+  // A value that was set or loaded during the read is newer.
+  if (key in useLoadedValues.getState()) return;
+
+  const { value, wasCorrupt } =
+    json === undefined ? { value: null, wasCorrupt: true } : repairJson(json ?? 'null', schema);
+  useLoadedValues.setState({ [key]: value });
+  if (!wasCorrupt) return;
+  useCorruptValueCount.setState((count) => count + 1);
+  // Storing the repaired value reports it only once. After a failed read, the entry may be intact and stays.
+  if (json !== undefined) await writeStoredValue(key, value).catch(console.warn);
 }
 
 /** State that survives a restart and is shared by every component that uses `definition`. */

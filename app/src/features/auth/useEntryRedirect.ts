@@ -23,6 +23,9 @@ export function useEntryRedirect(): void {
     // New route keys remount every screen, so that nothing of the previous user stays in component state.
     if (previousUserId.current !== null && previousUserId.current !== userId) {
       navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Welcome' }] });
+    } else if (userId !== null && navigation.getState().routes.at(-1)?.name === 'Welcome') {
+      // The app's record of the session was corrupt, and Firebase Auth has restored its own.
+      navigation.popToTop();
     }
     previousUserId.current = userId;
   }, [navigation, userId]);

@@ -17,6 +17,7 @@ export const common = {
   hidePassword: 'Hide password',
   offline: 'Offline – showing saved data',
   outOfDate: 'Showing saved data, which may be out of date',
+  corruptState: 'Something saved on this phone was damaged. Please check your drafts and latest changes.',
   loadFailed: 'That didn’t load',
   labelWithCount: '{{label}}, {{count}}',
   list: '{{items}} and {{lastItem}}',
@@ -32,7 +33,7 @@ export const common = {
     outOfFive: '{{label}}: {{score}} out of 5',
     familyScore: 'Family score',
     reviewCount_one: '{{count}} review',
-    reviewCount_other: '{{count}} reviews',
+    reviewCount_other: '{{count, number}} reviews',
   },
   location: {
     title: 'See what’s near you',

@@ -1,5 +1,6 @@
 import { errorDetailsSchema } from '@kinroam/domain/callable';
 import {
+  getTripPlaceIds,
   revisionSchema,
   tripEditSchema,
   tripPlaceSchema,
@@ -58,7 +59,9 @@ const placesEntrySchema = z.record(z.string(), tripPlaceSchema);
 async function readSyncedTrip(storage: KeyValueStorage, recordName: string): Promise<SyncedTrip | null> {
   const entry = await storage.readValue(recordName, recordEntrySchema);
   const places = entry && (await storage.readValue(PLACES_PREFIX + entry.record.id, placesEntrySchema));
-  return entry && places && { ...entry, places };
+  if (entry === null || places === null) return null;
+  const hasEveryPlace = [...getTripPlaceIds(entry.record)].every((placeId) => placeId in places);
+  return hasEveryPlace ? { ...entry, places } : null;
 }
 
 async function readQueue(
