@@ -11,7 +11,7 @@ import { ServicesContext, type Services } from './services/services';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  useConnectivitySync(services.platform.connectivity);
+  useConnectivitySync(services.platform.connectivity, services.firestore);
 
   return (
     <ServicesContext value={services}>

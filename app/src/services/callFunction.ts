@@ -10,6 +10,7 @@ import { FirebaseError } from 'firebase/app';
 import type { Auth } from 'firebase/auth';
 import { FunctionsError, httpsCallableFromURL, type Functions } from 'firebase/functions';
 import { z } from 'zod';
+import { useCurrentUserStore } from './currentUser';
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -56,14 +57,26 @@ export function withTimeout<Result>(promise: Promise<Result>, timeoutMs: number)
   });
 }
 
+/** The server refused the ID token itself, before the operation ran. Refusals by an operation have details. */
+function isIdTokenRefusal(error: unknown): boolean {
+  return error instanceof FunctionsError && error.code === 'functions/unauthenticated' && !error.details;
+}
+
 export function createFunctionCaller(functions: Functions, auth: Auth, baseUrl: string): FunctionCaller {
   async function sendRequest<C extends Contract>(contract: C, request: unknown): Promise<ResponseOf<C>> {
+    const { userId } = useCurrentUserStore.getState();
     if (contract.access !== 'public') {
       // When a token refresh fails, the SDK sends the call without a token, which would look like a sign-out.
       await auth.authStateReady();
       await auth.currentUser?.getIdToken();
     }
-    const { data } = await httpsCallableFromURL(functions, `${baseUrl}/${contract.name}`)(request);
+    const sendOnce = httpsCallableFromURL(functions, `${baseUrl}/${contract.name}`);
+    const { data } = await sendOnce(request).catch(async (error: unknown) => {
+      if (!isIdTokenRefusal(error) || auth.currentUser?.uid !== userId) throw error;
+      // The SDK expires a token by the phone's clock, which may have been set back. A revoked session signs out here.
+      await auth.currentUser.getIdToken(true);
+      return sendOnce(request);
+    });
     return z.parse<C['response']>(contract.response, data);
   }
 

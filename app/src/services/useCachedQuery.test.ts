@@ -1,9 +1,10 @@
 import { OperationError } from '@kinroam/domain/callable';
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 import { renderHookWithServices } from '../../test/renderWithServices';
 import { useCurrentUserStore } from './currentUser';
 import { writeCacheEntry } from './offlineCache';
+import { RECOVERY_INTERVAL_MS } from './queryClient';
 import { useCachedQuery } from './useCachedQuery';
 
 async function runQuery(fetchData) {
@@ -37,4 +38,20 @@ test('one user does not receive the stored result of another', async () => {
   await runQuery(async () => 'hello');
   useCurrentUserStore.setState({ userId: 'second' });
   expect((await runQuery(failWith('unreachable'))).data).toBeUndefined();
+});
+
+describe('a mounted query that failed', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['unreachable', 2],
+    ['timeout', 2],
+    ['not_found', 1],
+  ])('with %s makes %i requests in all', async (reason, expectedCount) => {
+    const fetchData = jest.fn(async () => 'hello').mockImplementationOnce(failWith(reason));
+    renderHookWithServices(() => useCachedQuery({ queryKey: ['greeting'], schema: z.string(), fetchData }));
+    await act(() => jest.advanceTimersByTimeAsync(3 * RECOVERY_INTERVAL_MS));
+    expect(fetchData).toHaveBeenCalledTimes(expectedCount);
+  });
 });

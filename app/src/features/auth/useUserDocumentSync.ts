@@ -8,13 +8,16 @@ import { useUserId } from '../../services/currentUser';
 import { useServices, type Services } from '../../services/services';
 import { storeUser, useSessionStore } from './sessionStore';
 import { signOutDeletedUser } from './signOutDeletedUser';
+import { verifySession } from './verifySession';
 
 function subscribeToUser({ auth, firestore, callFunction }: Services, userId: string): () => void {
-  /** The rules refuse a revoked session and a deleted account alike, but only the first keeps its local data. */
+  let isSubscribed = true;
+
+  /** A revoked session keeps its local data, and a deleted account does not. */
   async function endRefusedSession(): Promise<void> {
-    const reason = await callFunction(ensureUserContract, {}).then(() => null, getErrorReason);
-    if (reason === 'not_found') await signOutDeletedUser(auth, userId);
-    else if (auth.currentUser?.uid === userId) await signOut(auth);
+    const reason = await verifySession(callFunction, () => isSubscribed).then(() => null, getErrorReason);
+    if (!isSubscribed) return;
+    await (reason === 'not_found' ? signOutDeletedUser(auth, userId) : signOut(auth));
   }
 
   // Read once, because the reply of ensureUser can overtake an older snapshot without the document.
@@ -33,12 +36,16 @@ function subscribeToUser({ auth, firestore, callFunction }: Services, userId: st
     }
   }
 
-  return onSnapshot(
+  const unsubscribe = onSnapshot(
     doc(firestore, 'users', userId),
     { includeMetadataChanges: true },
     handleSnapshot,
     (error) => (error.code === 'permission-denied' ? void endRefusedSession() : console.warn(error)),
   );
+  return () => {
+    isSubscribed = false;
+    unsubscribe();
+  };
 }
 
 /** Keeps role and status live, so that an approval or a suspension shows at once. */

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { useIsOnline } from '../../services/connectivity';
 import { useUserId } from '../../services/currentUser';
 import { readCacheEntry, writeCacheEntry } from '../../services/offlineCache';
+import { getRecoveryInterval, RECOVERY_INTERVAL_MS } from '../../services/queryClient';
 import type { LiveListResult } from '../../services/useLiveList';
 
 interface CachedPagesOptions<Page, Item> {
@@ -16,6 +17,10 @@ interface CachedPagesOptions<Page, Item> {
 }
 
 const FIRST_CURSOR = null as PageCursor | null;
+
+function hasStoredCopy(data: { pages: { isStoredCopy: boolean }[] } | undefined): boolean {
+  return data?.pages.some(({ isStoredCopy }) => isStoredCopy) ?? false;
+}
 
 /** A paged list from a callable. When the server cannot be reached, each page falls back to its stored copy. */
 export function useCachedPages<Page extends { nextCursor: PageCursor | null }, Item>(
@@ -44,15 +49,16 @@ export function useCachedPages<Page extends { nextCursor: PageCursor | null }, I
     initialPageParam: FIRST_CURSOR,
     getNextPageParam: ({ page }) => page.nextCursor,
     refetchOnReconnect: 'always',
+    refetchInterval: ({ state }) =>
+      isOnline && hasStoredCopy(state.data) ? RECOVERY_INTERVAL_MS : getRecoveryInterval({ state }),
   });
   const pages = query.data?.pages;
-  const hasStoredCopy = pages?.some(({ isStoredCopy }) => isStoredCopy) ?? false;
 
   return {
     items: pages?.flatMap(({ page }) => getItems(page)),
     error: pages === undefined || !isTransientError(query.error) ? query.error : null,
     hasMore: query.hasNextPage,
-    isDisconnected: !isOnline || hasStoredCopy || query.isError,
+    isDisconnected: !isOnline || hasStoredCopy(query.data) || query.isError,
     loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
     retry: () => void query.refetch(),
   };

@@ -40,6 +40,6 @@ export function useDisplayName(memberId: string | null): string | undefined {
 
   if (memberId === null) return undefined;
   if (memberId === userId) return user?.displayName ?? undefined;
-  const fallbackName = serverQuery.isError ? t('safety.unknownMember') : undefined;
+  const fallbackName = serverQuery.errorUpdateCount > 0 ? t('safety.unknownMember') : undefined;
   return serverQuery.data ?? storedQuery.data?.displayName ?? fallbackName;
 }

@@ -1,4 +1,3 @@
-import { ensureUserContract } from '@kinroam/domain/accounts';
 import { applySavedPlaceEdits, savedPlaceSchema, type SavedPlaceEdit } from '@kinroam/domain/saved-places';
 import {
   collection,
@@ -17,6 +16,7 @@ import { useServices, type Services } from '../../services/services';
 import { useStoredState } from '../../services/storedState';
 import { useReportUnsyncedEdits } from '../auth/unsyncedEdits';
 import { useSession } from '../auth/useSession';
+import { verifySession } from '../auth/verifySession';
 import { QUEUED_EDITS_STATE, SYNCED_PLACES_STATE } from './savedPlaceState';
 
 function getSavedPlacesCollection(firestore: Firestore, userId: string): CollectionReference {
@@ -31,14 +31,14 @@ async function sendEdit(
   { firestore, callFunction }: Services,
   userId: string,
   { placeId, savedPlace }: SavedPlaceEdit,
+  isNeeded: () => boolean,
 ): Promise<boolean> {
   const reference = doc(getSavedPlacesCollection(firestore, userId), placeId);
   try {
     await (savedPlace === null ? deleteDoc(reference) : setDoc(reference, savedPlace));
     return true;
   } catch {
-    // The rules give a revoked session the same error as an invalid edit.
-    await callFunction(ensureUserContract, {});
+    await verifySession(callFunction, isNeeded);
     return false;
   }
 }
@@ -80,7 +80,7 @@ function useSavedPlaceUpload(userId: string | undefined): void {
   useEffect(() => {
     if (userId === undefined || nextEdit === undefined || !isOnline) return;
     let isCurrent = true;
-    sendEdit(services, userId, nextEdit).then((isAccepted) => {
+    sendEdit(services, userId, nextEdit, () => isCurrent).then((isAccepted) => {
       if (isCurrent) settleEdit(nextEdit, isAccepted);
     }, console.warn);
     return () => {

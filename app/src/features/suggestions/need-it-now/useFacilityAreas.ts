@@ -53,7 +53,8 @@ export function useFacilityAreas(origin: Coordinates): FacilityAreas {
     ? [serverQuery.data]
     : (storedQuery.data ?? []).filter((area) => getOffsetMeters(area) <= FACILITY_RADIUS_METERS);
   const offsetMeters = Math.min(...areas.map(getOffsetMeters));
-  const isUnreachable = !isOnline || serverQuery.isError;
+  // Unlike `isError`, this holds during a retry, so that the stored facilities stay.
+  const isUnreachable = !isOnline || serverQuery.errorUpdatedAt > serverQuery.dataUpdatedAt;
   const isReady = offsetMeters <= FACILITY_AREA_RADIUS_METERS || (isUnreachable && !storedQuery.isPending);
   return {
     areas: isReady ? areas : undefined,
