@@ -51,13 +51,13 @@ export function PostThread({ post }: { post: Post }): ReactElement {
   const listRef = useRef<FlashListRef<Comment>>(null);
   const inputRef = useRef<TextInput>(null);
   const [createdCommentId, setCreatedCommentId] = useState<string | null>(null);
-  const form = useCommentForm(post.id, setCreatedCommentId);
   const comments = useAuthoredList({
     name: `comments:${post.id}`,
     createQuery: (firestore, userId) => createCommentsQuery(firestore, userId, post.id),
     schema: commentSchema,
     pageSize: COMMENT_PAGE_SIZE,
   });
+  const form = useCommentForm(post.id, comments.items ?? [], setCreatedCommentId);
 
   // The new comment can be on a page that has not loaded yet.
   const isCreatedCommentLoaded = comments.items?.some(({ id }) => id === createdCommentId) ?? false;

@@ -1,7 +1,7 @@
 import { saveCommentContract, type Comment } from '@kinroam/domain/community';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
 import { showErrorNotice } from '../../../components/Notice';
 import { useServices } from '../../../services/services';
@@ -24,7 +24,11 @@ export interface CommentForm {
 }
 
 /** The input below a post: a new comment, which survives a restart, or an edit of an earlier one. */
-export function useCommentForm(postId: string, onCreated: (commentId: string) => void): CommentForm {
+export function useCommentForm(
+  postId: string,
+  comments: Comment[],
+  onCreated: (commentId: string) => void,
+): CommentForm {
   const { callFunction } = useServices();
   const [edit, setEdit] = useState<CommentDraft | null>(null);
   const storedDraft = useStoredState<CommentDraft | null>({
@@ -44,6 +48,18 @@ export function useCommentForm(postId: string, onCreated: (commentId: string) =>
       await storedDraft.resetValue();
     },
   });
+
+  // After a lost reply the comment arrives while its draft remains, and typing over the draft would edit it.
+  const isDraftPosted =
+    !save.isPending &&
+    comments.some(({ id, text }) => id === storedDraft.value?.id && text === storedDraft.value.text.trim());
+  const deleteDraft = useEffectEvent(() => {
+    save.reset();
+    storedDraft.resetValue().catch(showErrorNotice);
+  });
+  useEffect(() => {
+    if (isDraftPosted) deleteDraft();
+  }, [isDraftPosted]);
 
   function setText(text: string): void {
     if (save.isPending) return;

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useUserId } from '../../../services/currentUser';
 import type { LiveListResult } from '../../../services/useLiveList';
 import { createFeedQuery } from '../communityQueries';
+import { usePostedDraftCleanup } from '../composer/usePostedDraftCleanup';
 import { useAuthoredList } from '../useAuthoredList';
 
 interface FeedState extends LiveListResult<Post> {
@@ -26,6 +27,7 @@ export function useFeed(groupIds: TopicGroupId[]): FeedState {
     schema: postSchema,
     pageSize: FEED_PAGE_SIZE,
   });
+  usePostedDraftCleanup(list.items ?? []);
 
   const [previousCutoff, setCutoff] = useState(0);
   const cutoff = getFeedCutoff(list.items ?? [], previousCutoff, useUserId());
