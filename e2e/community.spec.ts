@@ -1,5 +1,4 @@
 import { openDirectConversation } from '@kinroam/functions/chat/openDirectConversation';
-import { getPostsCollection } from '@kinroam/functions/community/postDocuments';
 import { executeAs } from '@kinroam/functions/core/executeAs';
 import { getUserReference } from '@kinroam/functions/core/users';
 import sharp from 'sharp';
@@ -9,6 +8,7 @@ import {
   createComment,
   createPost,
   createUniqueText,
+  deletePostsAfterEach,
   getArticle,
   selectMenuAction,
 } from './support/community';
@@ -16,15 +16,7 @@ import { confirmPhoto, providePhotos } from './support/reviews';
 import { completeFamilySetup, expectHeading, signUp, tapButton } from './support/signIn';
 import { backend, expect, test } from './support/test';
 
-// Other specs expect the seeded posts at the top of the feed.
-let startTime;
-test.beforeEach(() => {
-  startTime = Date.now();
-});
-test.afterEach(async () => {
-  const { docs } = await getPostsCollection(backend.firestore).where('createdAt', '>=', startTime).get();
-  await Promise.all(docs.map(({ ref }) => backend.firestore.recursiveDelete(ref)));
-});
+deletePostsAfterEach();
 
 test('acceptance 1: a new member reads the feed and awaits approval', async ({ page }) => {
   const post = await createPost(await createMember());

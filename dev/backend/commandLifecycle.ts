@@ -4,6 +4,8 @@ import { ROOT_DIRECTORY } from './paths';
 
 type Cleanup = () => unknown;
 
+export type StopService = () => Promise<void>;
+
 const cleanups: Cleanup[] = [];
 let isExiting = false;
 

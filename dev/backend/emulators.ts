@@ -3,9 +3,10 @@ import { once } from 'node:events';
 import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 import devConfig from '../../firebase.dev.json';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../emulatorSettings';
-import { exitCommand, registerCleanup } from './commandLifecycle';
+import { exitCommand, registerCleanup, type StopService } from './commandLifecycle';
 import { ROOT_DIRECTORY } from './paths';
 import { requireFreePorts, requireProgram } from './prerequisites';
 
@@ -55,7 +56,7 @@ async function enableEmailPrivacy(): Promise<void> {
   });
 }
 
-export async function startEmulators(options: EmulatorOptions): Promise<void> {
+export async function startEmulators(options: EmulatorOptions): Promise<StopService> {
   requireProgram('java', 'Java');
   const firebasePath = requireProgram('firebase', 'The Firebase CLI');
   await requireFreePorts(options.emulators);
@@ -67,24 +68,31 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
-      FORCE_COLOR: '0',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       METADATA_SERVER_DETECTION: 'none',
       KINROAM_LAN_HOST: options.lanHost,
     },
   });
   const exit = once(child, 'exit');
-  registerCleanup(async () => {
-    child.kill('SIGINT');
+  let isStopRequested = false;
+  async function stopEmulators(): Promise<void> {
+    if (!isStopRequested) child.kill('SIGINT');
+    isStopRequested = true;
     await exit;
+  }
+  registerCleanup(stopEmulators);
+  void exit.then(() => {
+    if (!isStopRequested)
+      void exitCommand(new Error('The Firebase emulators stopped. See firebase-debug.log.'));
   });
-  void exit.then(() => exitCommand(new Error('The Firebase emulators stopped. See firebase-debug.log.')));
 
   await new Promise<void>((resolve) => {
-    createInterface(child.stdout).on('line', (line) => {
+    createInterface(child.stdout).on('line', (coloredLine) => {
+      const line = stripVTControlCharacters(coloredLine);
       if (PRINTED_LINE_PATTERN.test(line)) console.log(line);
       if (READY_PATTERN.test(line)) resolve();
     });
   });
   await enableEmailPrivacy();
+  return stopEmulators;
 }

@@ -2,6 +2,7 @@ import { simpleParser } from 'mailparser';
 import { createServer } from 'node:http';
 import { SMTPServer } from 'smtp-server';
 import { LOOPBACK_HOST, PORTS } from '../emulatorSettings';
+import type { StopService } from './commandLifecycle';
 import { requireFreePorts } from './prerequisites';
 
 export interface ReceivedMail {
@@ -36,16 +37,22 @@ function printMail({ recipients, subject, text }: ReceivedMail): void {
   console.log(`  In a browser: http://localhost:${PORTS.expo}/sign-in-link${new URL(link).search}`);
 }
 
-/** Prints the first link of each message, and serves all messages as JSON on the mailbox port. */
-export async function startMailServer(): Promise<void> {
-  await requireFreePorts(['smtp', 'mailbox']);
-  const mailbox: ReceivedMail[] = [];
+const mailbox: ReceivedMail[] = [];
 
-  createSmtpServer((mail) => {
+/** Prints the first link of each message, and adds the message to the mailbox. */
+export async function startSmtpServer(): Promise<StopService> {
+  await requireFreePorts(['smtp']);
+  const server = createSmtpServer((mail) => {
     mailbox.push(mail);
     printMail(mail);
-  }).listen(PORTS.smtp, LOOPBACK_HOST);
+  });
+  server.listen(PORTS.smtp, LOOPBACK_HOST);
+  return () => new Promise((resolve) => server.close(resolve));
+}
 
+/** Serves all received messages as JSON on the mailbox port. */
+export async function startMailboxServer(): Promise<void> {
+  await requireFreePorts(['mailbox']);
   createServer((_request, response) => {
     response.setHeader('Content-Type', 'application/json').end(JSON.stringify(mailbox));
   }).listen(PORTS.mailbox, LOOPBACK_HOST);

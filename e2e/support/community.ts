@@ -1,8 +1,21 @@
+import { getPostsCollection } from '@kinroam/functions/community/postDocuments';
 import { saveComment } from '@kinroam/functions/community/saveComment';
 import { savePost } from '@kinroam/functions/community/savePost';
 import { executeAs } from '@kinroam/functions/core/executeAs';
 import { randomUUID } from 'node:crypto';
-import { backend } from './test';
+import { backend, test } from './test';
+
+/** Other specs expect the seeded posts at the top of the feed. */
+export function deletePostsAfterEach() {
+  let startTime;
+  test.beforeEach(() => {
+    startTime = Date.now();
+  });
+  test.afterEach(async () => {
+    const { docs } = await getPostsCollection(backend.firestore).where('createdAt', '>=', startTime).get();
+    await Promise.all(docs.map(({ ref }) => backend.firestore.recursiveDelete(ref)));
+  });
+}
 
 /** Tests share one feed, so each text is unique. */
 export function createUniqueText(text) {
