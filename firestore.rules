@@ -151,8 +151,8 @@ service cloud.firestore {
         && settings.comments is bool && settings.messages is bool && settings.messageRequests is bool;
     }
 
-    function isReadMarker(marker, markerId) {
-      return hasFieldCount(marker, 1) && marker.readAt is int && isText(markerId, 128);
+    function isReadMarker(marker) {
+      return hasFieldCount(marker, 1) && marker.readAt is int;
     }
 
     match /users/{userId} {
@@ -183,8 +183,8 @@ service cloud.firestore {
         allow read: if isOwner(userId);
       }
 
-      match /visibility/{documentId} {
-        allow read: if isOwner(userId);
+      match /visibility/hiddenUsers {
+        allow get: if isOwner(userId);
       }
 
       match /inbox/{notificationId} {
@@ -213,9 +213,9 @@ service cloud.firestore {
         allow create, update: if isUnsuspendedOwner(userId) && isNotificationSettings(request.resource.data);
       }
 
-      match /readMarkers/{markerId} {
-        allow read: if isOwner(userId);
-        allow create, update: if isUnsuspendedOwner(userId) && isReadMarker(request.resource.data, markerId);
+      match /readMarkers/inbox {
+        allow get: if isOwner(userId);
+        allow create, update: if isUnsuspendedOwner(userId) && isReadMarker(request.resource.data);
       }
     }
 
@@ -227,12 +227,28 @@ service cloud.firestore {
       return content.status == 'visible' || isCaller(content.authorId);
     }
 
+    // A block in either direction separates the caller from userId.
+    function isHiddenFromCaller(userId) {
+      let path = /databases/$(database)/documents/users/$(request.auth.uid)/visibility/hiddenUsers;
+      return exists(path) && userId in get(path).data.hiddenUserIds;
+    }
+
+    function canGetContent(content) {
+      return isReader() && isVisibleOrOwn(content) && !isHiddenFromCaller(content.authorId);
+    }
+
+    // A query is granted as a whole, so `list` cannot depend on the authors of its results.
     match /posts/{postId} {
-      allow read: if isReader() && isVisibleOrOwn(resource.data);
+      allow get: if canGetContent(resource.data);
+      allow list: if isReader() && isVisibleOrOwn(resource.data);
 
       match /comments/{commentId} {
-        allow read: if isReader() && isVisibleOrOwn(resource.data)
-          && isVisibleOrOwn(get(/databases/$(database)/documents/posts/$(postId)).data);
+        function canGetPost() {
+          return canGetContent(get(/databases/$(database)/documents/posts/$(postId)).data);
+        }
+
+        allow get: if canGetPost() && canGetContent(resource.data);
+        allow list: if canGetPost() && isVisibleOrOwn(resource.data);
       }
     }
 
@@ -240,12 +256,20 @@ service cloud.firestore {
       return isReader() && request.auth.uid in conversation.memberIds;
     }
 
+    // A member who was added to an existing group reads nothing from before the invitation.
+    function canReadMessage(message, conversation) {
+      let startTimes = conversation.get('historyStartTimes', {});
+      return isParticipant(conversation) && message.status == 'sent'
+        && (!(request.auth.uid in startTimes) || message.sentAt >= startTimes[request.auth.uid]);
+    }
+
     match /conversations/{conversationId} {
       allow get: if isParticipant(resource.data);
 
+      // Blocks do not apply, so that a sender cannot prevent a report by blocking the recipient.
       match /messages/{messageId} {
-        allow read: if resource.data.status == 'sent'
-          && isParticipant(get(/databases/$(database)/documents/conversations/$(conversationId)).data);
+        allow read: if canReadMessage(
+          resource.data, get(/databases/$(database)/documents/conversations/$(conversationId)).data);
       }
     }
   }

@@ -1,6 +1,9 @@
 import { getMessagesCollection, getSummaryReference } from '@kinroam/functions/chat/conversationDocuments';
+import { inviteGroupMembers } from '@kinroam/functions/chat/inviteGroupMembers';
+import { executeAs } from '@kinroam/functions/core/executeAs';
 import { getCasesCollection } from '@kinroam/functions/moderation/caseDocuments';
 import { getInboxCollection } from '@kinroam/functions/notifications/notifyUser';
+import { setBlock } from '@kinroam/functions/safety/setBlock';
 import { createMember, openAsMember } from './support/accounts';
 import {
   createDirectConversation,
@@ -79,6 +82,50 @@ test('a blocked member who writes in an existing thread causes no delivery, noti
   await sendMessageAs(friend, groupId, 'From a friend');
   await expect(getRow(page, 'From a friend')).toBeVisible();
   await expect(getRow(page, 'After the block')).toBeHidden();
+});
+
+test('a member reports a message whose sender has blocked them', async ({ page }) => {
+  const [member, sender] = await Promise.all([createMember(), createMember()]);
+  await sendMessageAs(sender, await createDirectConversation(sender, member), 'Something nasty');
+  await executeAs(backend, sender.id, setBlock, { userId: member.id, isBlocked: true });
+  await openAsMember(page, member, '/messages');
+  await getButton(page, 'Hidden conversations').click();
+  await getRow(page, sender.displayName).click();
+  await getButton(page, 'Show hidden messages').click();
+  await getRow(page, 'Something nasty').click();
+  await getButton(page, 'Report message').click();
+  await page.getByRole('radio', { name: /^Spam/ }).click();
+  await getButton(page, 'Send report').click();
+  await expect
+    .poll(
+      async () =>
+        (await backend.firestore.collection('reports').where('reporterId', '==', member.id).get()).size,
+    )
+    .toBe(1);
+});
+
+test('the badge counts an unread conversation that 30 newer ones precede', async ({ page }) => {
+  const member = await createMember();
+  const group = { kind: 'group', title: 'Picnic', peerId: null, isRequest: false, lastMessage: null };
+  const batch = backend.firestore.batch();
+  for (let index = 0; index <= 30; index++) {
+    const summary = { ...group, id: `group-${index}`, updatedAt: index, unreadCount: index === 0 ? 1 : 0 };
+    batch.set(getSummaryReference(backend.firestore, member.id, summary.id), summary);
+  }
+  await batch.commit();
+  await openAsMember(page, member, '/community');
+  await expect(page.getByRole('button', { name: /^Messages.*1/ })).toBeVisible();
+});
+
+test('a member who is added to a group reads only the later messages', async ({ page }) => {
+  const [member, inviter, friend] = await Promise.all([createMember(), createMember(), createMember()]);
+  const conversationId = await createGroup('Picnic', inviter, [friend]);
+  await sendMessageAs(friend, conversationId, 'Before the invitation');
+  await executeAs(backend, inviter.id, inviteGroupMembers, { conversationId, invitedIds: [member.id] });
+  await sendMessageAs(friend, conversationId, 'After the invitation');
+  await openAsMember(page, member, `/messages/${conversationId}`);
+  await expect(getRow(page, 'After the invitation')).toBeVisible();
+  await expect(getRow(page, 'Before the invitation')).toBeHidden();
 });
 
 test('a member reports a message in a request, and declines the request', async ({ page }) => {

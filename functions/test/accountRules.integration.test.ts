@@ -147,6 +147,10 @@ describe('saved places', () => {
     );
   });
 
+  test('a revoked session has no access to its own', async () => {
+    expect(await listAllowedOperations('revoked', 'users/revoked/savedPlaces/park', SAVED_PLACE)).toEqual([]);
+  });
+
   test.each([
     { amenities: [...AMENITIES], absentAmenities: [...AMENITIES], score: 4.5 },
     { cover: { source: 'member', photoId: 'photo' } },
@@ -185,6 +189,7 @@ describe('collections that no client reads or writes', () => {
     'cityCells',
     'signInLinks',
     'rateCounters',
+    'accountDeletions',
     'photoBytes',
   ])('%s', async (name) => {
     for (const actor of ['guest', 'owner', 'suspended', 'moderator']) {

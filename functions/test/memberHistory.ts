@@ -98,6 +98,10 @@ async function addConversations(backend, member, friend, stranger) {
   const group = { conversationId: randomUUID(), title: 'Park days', invitedIds: [friend.id, stranger.id] };
   await callAs(backend, member, 'createGroupConversation', group);
   await sendText(member, group.conversationId, 'Welcome');
+
+  const otherGroup = { conversationId: randomUUID(), title: 'Swimming', invitedIds: [stranger.id] };
+  await callAs(backend, friend, 'createGroupConversation', otherGroup);
+  await callAs(backend, friend, 'inviteGroupMembers', { ...otherGroup, invitedIds: [member.id] });
   return { conversationId };
 }
 

@@ -1,5 +1,7 @@
+import { MAX_GROUP_MEMBER_COUNT } from '@kinroam/domain/chat';
 import { randomUUID } from 'node:crypto';
 import { setUpTestBackend } from '../../test/testBackend';
+import { createReport } from '../moderation/createReport';
 import { getInboxCollection } from '../notifications/notifyUser';
 import { setBlock } from '../safety/setBlock';
 import { acceptConversation } from './acceptConversation';
@@ -9,6 +11,7 @@ import {
   getSummaryReference,
 } from './conversationDocuments';
 import { createGroupConversation } from './createGroupConversation';
+import { inviteGroupMembers } from './inviteGroupMembers';
 import { leaveConversation } from './leaveConversation';
 import { openDirectConversation } from './openDirectConversation';
 import { sendMessage } from './sendMessage';
@@ -123,6 +126,114 @@ describe('requests', () => {
   });
 });
 
+describe('group invitations', () => {
+  const REFUSAL = { reason: 'invitee_request_pending' };
+
+  test('a declined one cannot be repeated with a new group', async () => {
+    await callOperation(recipient, leaveConversation, { conversationId: await createGroup() });
+    await expect(createGroup()).rejects.toMatchObject(REFUSAL);
+  });
+
+  test('an unanswered one cannot be repeated, even after the inviter has left that group', async () => {
+    await callOperation(sender, leaveConversation, { conversationId: await createGroup() });
+    await expect(createGroup()).rejects.toMatchObject(REFUSAL);
+  });
+
+  test('an accepted one can be followed by another', async () => {
+    await createAcceptedGroup();
+    expect(await readSummary(await createGroup())).toMatchObject({ isRequest: true });
+  });
+
+  test('a member who has accepted a direct conversation can be invited after declining', async () => {
+    await callOperation(recipient, leaveConversation, { conversationId: await createGroup() });
+    await openAcceptedDirect();
+    expect(await readSummary(await createGroup())).toMatchObject({ isRequest: true });
+  });
+
+  test('a retried creation is not a repeated invitation', async () => {
+    const request = { conversationId: await createGroup(), title: 'Picnic', invitedIds: [recipient.id] };
+    expect(await callOperation(sender, createGroupConversation, request)).toEqual({});
+  });
+});
+
+describe('inviting to an existing group', () => {
+  let conversationId, invitee;
+  beforeEach(async () => {
+    [conversationId, invitee] = [await createAcceptedGroup(), await createUser()];
+  });
+
+  function inviteMembers(user = recipient, invitees = [invitee]) {
+    return callOperation(user, inviteGroupMembers, {
+      conversationId,
+      invitedIds: invitees.map(({ id }) => id),
+    });
+  }
+
+  async function readGroup() {
+    return (await getConversationsCollection(firestore).doc(conversationId).get()).data();
+  }
+
+  test('it arrives as a request, with no preview of an earlier message', async () => {
+    await sendText(conversationId);
+    await inviteMembers();
+    expect(await readSummary(conversationId, invitee)).toMatchObject({ isRequest: true, lastMessage: null });
+  });
+
+  test('the history of the invitee starts at the first of two identical requests', async () => {
+    const invitedAt = clock.now();
+    await inviteMembers();
+    clock.advanceBy(1);
+    await inviteMembers();
+    expect((await readGroup()).historyStartTimes).toEqual({ [invitee.id]: invitedAt });
+  });
+
+  test('the invitee is notified of three messages before joining', async () => {
+    await inviteMembers();
+    for (let index = 0; index < 4; index++) await sendText(conversationId);
+    expect((await readSummary(conversationId, invitee)).unreadCount).toBe(3);
+  });
+
+  test('a further invitation sends no more messages to a pending member', async () => {
+    await inviteMembers();
+    for (let index = 0; index < 3; index++) await sendText(conversationId);
+    await inviteMembers(sender, [await createUser()]);
+    await sendText(conversationId);
+    expect((await readSummary(conversationId, invitee)).unreadCount).toBe(3);
+  });
+
+  test('a declined invitation cannot be repeated', async () => {
+    await inviteMembers();
+    await callOperation(invitee, leaveConversation, { conversationId });
+    await expect(inviteMembers()).rejects.toMatchObject({ reason: 'invitee_request_pending' });
+  });
+
+  test('a member who blocks the inviter cannot be invited', async () => {
+    await callOperation(invitee, setBlock, { userId: recipient.id, isBlocked: true });
+    await expect(inviteMembers()).rejects.toMatchObject({ reason: 'member_unavailable' });
+  });
+
+  test('a member who has not joined cannot invite', async () => {
+    await inviteMembers();
+    await expect(inviteMembers(invitee, [await createUser()])).rejects.toMatchObject({ reason: 'not_found' });
+  });
+
+  test('a direct conversation takes no third member', async () => {
+    conversationId = await openAcceptedDirect();
+    await expect(inviteMembers()).rejects.toMatchObject({ reason: 'not_found' });
+  });
+
+  test('the group cannot exceed its member limit', async () => {
+    const invitees = Array.from({ length: MAX_GROUP_MEMBER_COUNT - 1 }, () => ({ id: randomUUID() }));
+    await expect(inviteMembers(sender, invitees)).rejects.toMatchObject({ reason: 'group_full' });
+  });
+
+  test('it counts towards the daily limit of a new account', async () => {
+    await createUser({ id: recipient.id, createdAt: clock.now() });
+    for (let index = 0; index < 3; index++) await inviteMembers(recipient, [await createUser()]);
+    await expect(inviteMembers()).rejects.toMatchObject({ reason: 'new_account_conversation_limit' });
+  });
+});
+
 describe('sending', () => {
   test('a retried send creates one message and one unread count', async () => {
     const conversationId = await openAcceptedDirect();
@@ -145,6 +256,18 @@ describe('sending', () => {
     const conversationId = await openAcceptedDirect();
     await blockSender();
     await expect(sendText(conversationId)).rejects.toMatchObject({ reason: 'member_unavailable' });
+  });
+
+  test('a message can be reported after its sender has blocked the recipient', async () => {
+    const [parentId, id] = [await openAcceptedDirect(), randomUUID()];
+    await sendText(parentId, { messageId: id });
+    await callOperation(sender, setBlock, { userId: recipient.id, isBlocked: true });
+    await callOperation(recipient, createReport, {
+      target: { type: 'message', id, parentId },
+      reason: 'harassment',
+      detail: '',
+    });
+    expect((await firestore.collection('moderationCases').where('target.id', '==', id).get()).size).toBe(1);
   });
 
   test('a blocked member who writes in a shared group causes no preview, badge or notification', async () => {

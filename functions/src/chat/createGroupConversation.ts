@@ -1,16 +1,10 @@
 import { OperationError } from '@kinroam/domain/callable';
-import { createGroupConversationContract, getSendRestriction, type Conversation } from '@kinroam/domain/chat';
-import { defineMemberOperation, type MemberContext } from '../core/operation';
-import { checkDailyLimit } from '../safety/checkDailyLimit';
+import { createGroupConversationContract, type Conversation } from '@kinroam/domain/chat';
+import { defineMemberOperation } from '../core/operation';
 import { containsLink, containsListedWord, normalizeText } from '../safety/textRules';
-import {
-  createSummary,
-  getConversationsCollection,
-  getDirectConversationId,
-  getSummaryReference,
-} from './conversationDocuments';
+import { createSummary, getConversationsCollection, getSummaryReference } from './conversationDocuments';
+import { inviteToGroup } from './groupInvitations';
 import { notifyRecipients } from './notifyRecipients';
-import { requireContactableMembers } from './requireContactableMembers';
 
 /** Invited strangers read the title, and no moderator can hold or hide it. */
 function requireAllowedTitle(title: string): void {
@@ -20,29 +14,12 @@ function requireAllowedTitle(title: string): void {
   }
 }
 
-/** An invitation would otherwise bypass a direct request that was declined or has reached its message limit. */
-async function requireNoExhaustedRequest(
-  { firestore, user }: MemberContext,
-  invitedId: string,
-): Promise<void> {
-  const reference = getConversationsCollection(firestore).doc(getDirectConversationId([user.id, invitedId]));
-  const conversation = (await reference.get()).data();
-  if (conversation && getSendRestriction(conversation, user.id, []) === 'request_limit_reached') {
-    throw new OperationError(
-      'invitee_request_pending',
-      `User ${invitedId} has not accepted the request of user ${user.id}.`,
-    );
-  }
-}
-
 export const createGroupConversation = defineMemberOperation(
   createGroupConversationContract,
   async (context, request) => {
     const { firestore, clock, user } = context;
     const invitedIds = [...new Set(request.invitedIds)];
     requireAllowedTitle(request.title);
-    await requireContactableMembers(context, invitedIds);
-    await Promise.all(invitedIds.map((invitedId) => requireNoExhaustedRequest(context, invitedId)));
 
     const conversation: Conversation = {
       id: request.conversationId,
@@ -57,13 +34,9 @@ export const createGroupConversation = defineMemberOperation(
 
     const isCreated = await firestore.runTransaction(async (transaction) => {
       if ((await transaction.get(reference)).exists) return false;
-      const recordCreation = await checkDailyLimit(context, transaction, 'conversation');
-      transaction.set(reference, conversation);
-      for (const memberId of conversation.memberIds) {
-        const summary = createSummary(conversation, memberId, conversation.createdAt);
-        transaction.set(getSummaryReference(firestore, memberId, conversation.id), summary);
-      }
-      recordCreation();
+      await inviteToGroup(context, transaction, conversation, invitedIds);
+      const summary = createSummary(conversation, user.id, conversation.createdAt);
+      transaction.set(getSummaryReference(firestore, user.id, conversation.id), summary);
       return true;
     });
 

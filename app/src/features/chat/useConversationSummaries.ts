@@ -1,4 +1,9 @@
-import { conversationSummarySchema, filterSummaries, type ConversationSummary } from '@kinroam/domain/chat';
+import {
+  conversationSummarySchema,
+  filterSummaries,
+  isPeerHidden,
+  type ConversationSummary,
+} from '@kinroam/domain/chat';
 import { useLiveList, type LiveListResult } from '../../services/useLiveList';
 import { useAccess } from '../auth/useAccess';
 import { useHiddenUserIds } from '../safety/useHiddenUserIds';
@@ -6,7 +11,12 @@ import { createSummariesQuery } from './chatQueries';
 
 const SUMMARY_PAGE_SIZE = 30;
 
-export function useConversationSummaries(): LiveListResult<ConversationSummary> {
+interface ConversationSummaries extends LiveListResult<ConversationSummary> {
+  /** The loaded direct conversations that a block excludes from `items`. */
+  hiddenItems: ConversationSummary[] | undefined;
+}
+
+export function useConversationSummaries(): ConversationSummaries {
   const hiddenUserIds = useHiddenUserIds();
   const list = useLiveList({
     name: 'conversationSummaries',
@@ -15,5 +25,9 @@ export function useConversationSummaries(): LiveListResult<ConversationSummary> 
     pageSize: SUMMARY_PAGE_SIZE,
     isEnabled: useAccess('reader').isAllowed,
   });
-  return { ...list, items: list.items && filterSummaries(list.items, hiddenUserIds) };
+  return {
+    ...list,
+    items: list.items && filterSummaries(list.items, hiddenUserIds),
+    hiddenItems: list.items?.filter((summary) => isPeerHidden(summary, hiddenUserIds)),
+  };
 }

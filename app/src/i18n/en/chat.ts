@@ -1,4 +1,8 @@
-import { MAX_GROUP_TITLE_LENGTH, MAX_REQUEST_MESSAGE_COUNT } from '@kinroam/domain/chat';
+import {
+  MAX_GROUP_MEMBER_COUNT,
+  MAX_GROUP_TITLE_LENGTH,
+  MAX_REQUEST_MESSAGE_COUNT,
+} from '@kinroam/domain/chat';
 
 export const chat = {
   title: 'Messages',
@@ -38,6 +42,23 @@ export const chat = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },
+  invite: {
+    title: 'Invite parents',
+    introduction: 'They’ll see messages from now on, but none of the earlier ones.',
+    submit: 'Send invitation',
+    done_one: 'Invitation sent.',
+    done_other: 'Invitations sent.',
+  },
+  hidden: {
+    title: 'Hidden conversations',
+    introduction:
+      'You and these members can’t message each other. Open a conversation if you need to report it.',
+    emptyTitle: 'Nothing is hidden',
+    show: 'Show hidden messages',
+    showHint: 'If you need to report one',
+    shownNotice: 'Showing hidden messages. Tap one to report it.',
+    hide: 'Hide',
+  },
   thread: {
     inputLabel: 'Message',
     send: 'Send',
@@ -55,7 +76,7 @@ export const chat = {
     unavailableMessage: 'You may have left it, or it has been deleted.',
     openList: 'See your messages',
     blockedTitle: 'Messages are hidden',
-    blockedMessage: 'You can see the members you’ve blocked in Profile.',
+    blockedMessage: 'If something here wasn’t OK, you can still report it. They won’t know that you looked.',
     remainingCount_one: 'You can send {{count}} more message until your request is accepted.',
     remainingCount_other: 'You can send {{count}} more messages until your request is accepted.',
     restrictions: {
@@ -96,7 +117,8 @@ export const chat = {
     group: {
       action: 'Leave group',
       title: 'Leave this group?',
-      message: 'You won’t be able to read it or join it again. The others keep your messages.',
+      message:
+        'You won’t be able to read it, or join again without a new invitation. The others keep your messages.',
     },
     direct: {
       action: 'Remove from my list',
@@ -115,6 +137,7 @@ export const chatErrors = {
   member_unavailable: 'This member can’t be messaged.',
   request_not_accepted: 'You can write more once the request has been accepted.',
   invitee_request_pending:
-    'Someone you chose hasn’t accepted your message request, so you can’t invite them yet.',
+    'Someone you chose hasn’t accepted your earlier request or invitation, so you can’t invite them.',
   group_title_not_allowed: 'Choose a group name without links, adverts or strong language.',
+  group_full: `A group can have up to ${MAX_GROUP_MEMBER_COUNT} members.`,
 } as const;

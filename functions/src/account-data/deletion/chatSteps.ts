@@ -1,5 +1,6 @@
 import type { ConversationSummary } from '@kinroam/domain/chat';
 import { getConversationsCollection, getMessagesCollection } from '../../chat/conversationDocuments';
+import { getGroupInvitationsCollection } from '../../chat/groupInvitations';
 import { removeMember } from '../../chat/leaveConversation';
 import { deleteMatches, drainQueryInTransactions } from '../../core/drainQuery';
 import { getCollectionGroup } from '../memberQueries';
@@ -21,6 +22,12 @@ export function leaveConversations({ firestore, userId }: DeletionContext): Prom
       transaction.delete(reference);
     }
   });
+}
+
+export async function deleteGroupInvitations({ firestore, userId }: DeletionContext): Promise<void> {
+  for (const fieldName of ['inviterId', 'inviteeId']) {
+    await deleteMatches(getGroupInvitationsCollection(firestore).where(fieldName, '==', userId));
+  }
 }
 
 /** Removes the member's id and last message from the conversation lists of other members. */

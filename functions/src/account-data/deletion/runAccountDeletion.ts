@@ -12,6 +12,7 @@ import {
 } from './accountSteps';
 import {
   clearConversationSummaries,
+  deleteGroupInvitations,
   deleteMessages,
   deleteSentNotifications,
   leaveConversations,
@@ -39,6 +40,7 @@ const DELETION_STEPS: ((context: DeletionContext) => Promise<void>)[] = [
   detachPlaces,
   deleteMessages,
   leaveConversations,
+  deleteGroupInvitations,
   clearConversationSummaries,
   deleteSentNotifications,
   ({ firestore, userId }) => anonymizeReports(firestore, userId),

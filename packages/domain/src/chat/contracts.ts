@@ -4,6 +4,10 @@ import { MAX_GROUP_MEMBER_COUNT, MAX_GROUP_TITLE_LENGTH, MAX_MESSAGE_LENGTH } fr
 
 const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
 const groupTitleSchema = z.string().trim().min(1).max(MAX_GROUP_TITLE_LENGTH);
+const invitedIdsSchema = z
+  .array(documentIdSchema)
+  .min(1)
+  .max(MAX_GROUP_MEMBER_COUNT - 1);
 
 const conversationIdSchema = z.object({ conversationId: documentIdSchema });
 
@@ -22,11 +26,16 @@ export const createGroupConversationContract = defineContract({
     // A UUID cannot equal the id of a direct conversation.
     conversationId: z.uuid(),
     title: groupTitleSchema,
-    invitedIds: z
-      .array(documentIdSchema)
-      .min(1)
-      .max(MAX_GROUP_MEMBER_COUNT - 1),
+    invitedIds: invitedIdsSchema,
   }),
+  response: emptyPayloadSchema,
+});
+
+/** Open to every member who has joined the group. An id that is already in the group is ignored. */
+export const inviteGroupMembersContract = defineContract({
+  name: 'inviteGroupMembers',
+  access: 'poster',
+  request: conversationIdSchema.extend({ invitedIds: invitedIdsSchema }),
   response: emptyPayloadSchema,
 });
 

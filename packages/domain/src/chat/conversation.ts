@@ -20,6 +20,8 @@ export const conversationSchema = z.object({
   pendingMemberIds: z.array(z.string()),
   /** The messages that pending members have been sent. */
   requestMessageCount: z.int(),
+  /** By user id, when each member who was added to an existing group was invited. They read no earlier message. */
+  historyStartTimes: z.record(z.string(), timestampSchema).optional(),
   createdAt: timestampSchema,
 });
 export type Conversation = z.infer<typeof conversationSchema>;

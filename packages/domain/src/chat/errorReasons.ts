@@ -3,4 +3,5 @@ export const CHAT_ERROR_REASONS = [
   'request_not_accepted',
   'invitee_request_pending',
   'group_title_not_allowed',
+  'group_full',
 ] as const;

@@ -18,12 +18,14 @@ const RECENT_POST_COUNT = 30;
 const postAuthorSchema = postSchema.pick({ authorId: true });
 
 interface CandidateSectionsProps {
+  /** Members who are not offered. */
+  excludedIds?: string[];
   /** Returns a keyed row. */
   renderMember(memberId: string): ReactElement;
 }
 
 /** The members whom the user can choose: their direct peers, then the authors of recent posts. */
-export function CandidateSections({ renderMember }: CandidateSectionsProps): ReactElement {
+export function CandidateSections({ excludedIds = [], renderMember }: CandidateSectionsProps): ReactElement {
   const { t } = useTranslation();
   const userId = useUserId();
   const hiddenUserIds = useHiddenUserIds();
@@ -47,10 +49,12 @@ export function CandidateSections({ renderMember }: CandidateSectionsProps): Rea
     );
   }
 
-  const peerIds = summaries.items.flatMap(({ peerId, isRequest }) => (peerId && !isRequest ? [peerId] : []));
-  const excludedIds = [userId, ...hiddenUserIds, ...peerIds];
+  const peerIds = summaries.items
+    .flatMap(({ peerId, isRequest }) => (peerId && !isRequest ? [peerId] : []))
+    .filter((peerId) => !excludedIds.includes(peerId));
+  const excludedAuthorIds = [userId, ...excludedIds, ...hiddenUserIds, ...peerIds];
   const authorIds = [...new Set(posts.items.map(({ authorId }) => authorId))].filter(
-    (authorId) => !excludedIds.includes(authorId),
+    (authorId) => !excludedAuthorIds.includes(authorId),
   );
   if (peerIds.length + authorIds.length === 0) {
     return <EmptyState title={t('chat.compose.emptyTitle')} message={t('chat.compose.noDirectory')} />;

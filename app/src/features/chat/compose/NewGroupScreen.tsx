@@ -2,8 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { createGroupConversationContract, MAX_GROUP_MEMBER_COUNT } from '@kinroam/domain/chat';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,15 +9,12 @@ import type { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { FormTextField } from '../../../components/FormTextField';
-import { playHaptic } from '../../../components/haptics';
-import { Icon } from '../../../components/Icon';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
-import { MemberRow } from '../MemberRow';
-import { CandidateSections } from './CandidateSections';
+import { InviteePicker } from './InviteePicker';
 
 const MAX_INVITED_COUNT = MAX_GROUP_MEMBER_COUNT - 1;
 const groupFormSchema = createGroupConversationContract.request.omit({ conversationId: true });
@@ -50,26 +45,6 @@ export function NewGroupScreen(): ReactElement {
     if (creation.isSuccess) navigation.replace('ChatThread', { conversationId });
   }, [creation.isSuccess, navigation, conversationId]);
 
-  function renderMember(memberId: string): ReactElement {
-    const isInvited = invitedIds.includes(memberId);
-    return (
-      <MemberRow
-        key={memberId}
-        memberId={memberId}
-        role="checkbox"
-        aria-checked={isInvited}
-        isDisabled={!isInvited && invitedIds.length === MAX_INVITED_COUNT}
-        trailing={
-          <Icon icon={isInvited ? CircleCheck : Circle} size={26} tone={isInvited ? 'positive' : 'outline'} />
-        }
-        onPress={() => {
-          playHaptic('selection');
-          field.onChange(isInvited ? invitedIds.filter((id) => id !== memberId) : [...invitedIds, memberId]);
-        }}
-      />
-    );
-  }
-
   const footer = (
     <>
       <ErrorBanner error={creation.error} />
@@ -95,7 +70,7 @@ export function NewGroupScreen(): ReactElement {
         invalidMessage={t('chat.compose.groupNameInvalid')}
         returnKeyType="done"
       />
-      <CandidateSections renderMember={renderMember} />
+      <InviteePicker invitedIds={invitedIds} maxCount={MAX_INVITED_COUNT} onChange={field.onChange} />
     </Screen>
   );
 }

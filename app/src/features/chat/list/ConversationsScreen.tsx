@@ -1,10 +1,12 @@
 import type { ConversationSummary } from '@kinroam/domain/chat';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { LiveListView } from '../../../components/LiveListView';
@@ -49,6 +51,14 @@ function ConversationList(): ReactElement {
     navigation.navigate('NewConversation'),
   );
   const composeAction = { label: t('chat.compose.newMessage'), icon: SquarePen, onPress: startMessage };
+  const hiddenListButton = list.hiddenItems?.length ? (
+    <Button
+      variant="quiet"
+      icon={EyeOff}
+      label={t('chat.hidden.title')}
+      onPress={() => navigation.navigate('HiddenConversations')}
+    />
+  ) : null;
 
   return (
     <Screen title={t('chat.title')} actions={<IconButton {...composeAction} />} isScrollable={false}>
@@ -59,6 +69,7 @@ function ConversationList(): ReactElement {
         getItemType={(item) => typeof item}
         renderItem={({ item }) => <ListItemView item={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
+        {...(!list.hasMore && { ListFooterComponent: hiddenListButton })}
         skeletonHeight={74}
         emptyState={
           <EmptyState
@@ -66,7 +77,9 @@ function ConversationList(): ReactElement {
             title={t('chat.list.emptyTitle')}
             message={t('chat.list.emptyMessage')}
             action={accessNotice === null ? composeAction : undefined}
-          />
+          >
+            {hiddenListButton}
+          </EmptyState>
         }
       />
     </Screen>

@@ -45,14 +45,14 @@ function deliverMessages(items) {
   return act(async () => onChange({ items, hasMore: false, isFromCache: false, error: null }));
 }
 
-async function renderThread({ user, sendMessage } = {}) {
+async function renderThread({ user, sendMessage, expectedText = 'Note 3' } = {}) {
   jest.clearAllMocks();
   startLiveList.mockReturnValue({ loadMore() {}, stop() {} });
   await signInTestUser(user);
   const routeParams = { conversationId: 'thread' };
   const services = renderWithServices(<ThreadWithSender />, { routeParams, functions: { sendMessage } });
   await deliverMessages(HISTORY);
-  await screen.findByText('Note 3');
+  await screen.findByText(expectedText);
   return services;
 }
 
@@ -106,6 +106,14 @@ test('a refused message tells why', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   fireEvent.press(await screen.findByRole('button', { name: /Not sent/ }));
   expect(await screen.findByText('This member can’t be messaged.')).toBeOnTheScreen();
+});
+
+test('the messages of a member who blocks the user can be shown, and then reported', async () => {
+  await writeStoredValue(getUserStorageKey('test-user', 'hiddenUsers'), { hiddenUserIds: ['peer'] });
+  await renderThread({ expectedText: 'Messages are hidden' });
+  fireEvent.press(screen.getByRole('button', { name: 'Show hidden messages' }));
+  fireEvent.press(await screen.findByText('Note 3'));
+  expect(await screen.findByText('Report message')).toBeOnTheScreen();
 });
 
 test('text over the limit is kept but cannot be sent', async () => {

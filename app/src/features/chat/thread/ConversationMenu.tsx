@@ -1,12 +1,16 @@
-import { getPeerId, type Conversation } from '@kinroam/domain/chat';
+import { getPeerId, MAX_GROUP_MEMBER_COUNT, type Conversation } from '@kinroam/domain/chat';
+import Eye from 'lucide-react-native/icons/eye';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { ListGroup, ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/SectionHeader';
 import { Sheet } from '../../../components/Sheet';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useAccess } from '../../auth/useAccess';
 import { MemberSheet } from '../../safety/MemberSheet';
 import { useDisplayName } from '../../safety/useDisplayName';
 import { useHiddenUserIds } from '../../safety/useHiddenUserIds';
@@ -19,6 +23,8 @@ import { useLeaveConversation } from './useLeaveConversation';
 interface ConversationMenuProps {
   conversation: Conversation;
   userId: string;
+  /** Absent when no message is hidden. Only a group's menu offers it. */
+  onShowHiddenMessages?(): void;
   onClose(): void;
 }
 
@@ -47,11 +53,66 @@ function GroupMemberSheet({ memberId, onClose }: { memberId: string; onClose(): 
   );
 }
 
-function GroupMenu({ conversation, userId, onClose }: ConversationMenuProps): ReactElement {
+/** A hook, because a sheet's content is in a portal, outside the screen's navigation context. */
+function useGroupActions({
+  conversation,
+  userId,
+  onShowHiddenMessages,
+  onClose,
+}: ConversationMenuProps): ReactElement {
+  const { id: conversationId, memberIds, pendingMemberIds } = conversation;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { label, leaveConversation } = useLeaveConversation(conversation, userId);
+  const canInvite =
+    useAccess('poster').isAllowed &&
+    !pendingMemberIds.includes(userId) &&
+    memberIds.length < MAX_GROUP_MEMBER_COUNT;
+
+  function createPressHandler(runAction: () => void): () => void {
+    return () => {
+      onClose();
+      runAction();
+    };
+  }
+
+  return (
+    <ListGroup>
+      {canInvite && (
+        <ListRow
+          title={t('chat.invite.title')}
+          icon={UserPlus}
+          onPress={createPressHandler(() =>
+            navigation.navigate('InviteMembers', { conversationId, memberIds }),
+          )}
+        />
+      )}
+      {onShowHiddenMessages && (
+        <ListRow
+          title={t('chat.hidden.show')}
+          subtitle={t('chat.hidden.showHint')}
+          icon={Eye}
+          trailing={null}
+          onPress={createPressHandler(onShowHiddenMessages)}
+        />
+      )}
+      <ListRow
+        title={label}
+        icon={LogOut}
+        isDestructive
+        trailing={null}
+        onPress={createPressHandler(leaveConversation)}
+      />
+    </ListGroup>
+  );
+}
+
+function GroupMenu(props: ConversationMenuProps): ReactElement {
+  const { conversation, userId, onClose } = props;
   const { title, memberIds, pendingMemberIds } = conversation;
   const { t } = useTranslation();
   const hiddenUserIds = useHiddenUserIds();
-  const { label, leaveConversation } = useLeaveConversation(conversation, userId);
+  const groupActions = useGroupActions(props);
   const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
   if (selectedMemberId !== null) return <GroupMemberSheet memberId={selectedMemberId} onClose={onClose} />;
 
@@ -75,18 +136,7 @@ function GroupMenu({ conversation, userId, onClose }: ConversationMenuProps): Re
           ))}
         </ListGroup>
       </Section>
-      <ListGroup>
-        <ListRow
-          title={label}
-          icon={LogOut}
-          isDestructive
-          trailing={null}
-          onPress={() => {
-            onClose();
-            leaveConversation();
-          }}
-        />
-      </ListGroup>
+      {groupActions}
     </Sheet>
   );
 }

@@ -2,12 +2,16 @@ import {
   countRemainingRequestMessages,
   getPeerId,
   getSendRestriction,
+  isPeerHidden,
   type Conversation,
 } from '@kinroam/domain/chat';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { DisconnectedBanner } from '../../../components/LiveListView';
@@ -32,7 +36,8 @@ export function Thread({ conversation, userId }: ThreadProps): ReactElement {
   const { t } = useTranslation();
   const hiddenUserIds = useHiddenUserIds();
   const accessNotice = useAccessNotice();
-  const list = useThreadRows(conversation.id, userId);
+  const [showsHiddenSenders, setShowsHiddenSenders] = useState(false);
+  const list = useThreadRows(conversation, userId, showsHiddenSenders);
   const peerId = getPeerId(conversation, userId);
   const title = useConversationTitle(conversation.title, peerId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -40,9 +45,10 @@ export function Thread({ conversation, userId }: ThreadProps): ReactElement {
   useMarkRead(conversation.id, userId, canWrite && list.items !== undefined && !list.isDisconnected);
 
   const restriction = getSendRestriction(conversation, userId, hiddenUserIds);
-  const isPeerHidden = peerId !== null && hiddenUserIds.includes(peerId);
+  const isThreadHidden = isPeerHidden({ peerId }, hiddenUserIds) && !showsHiddenSenders;
   const isGroup = conversation.kind === 'group';
   const openMenu = (): void => setIsMenuOpen(true);
+  const showHiddenSenders = (): void => setShowsHiddenSenders(true);
 
   function renderFooter(): ReactElement {
     if (restriction === 'own_request_pending' && !list.isDisconnected) {
@@ -68,18 +74,36 @@ export function Thread({ conversation, userId }: ThreadProps): ReactElement {
   return (
     <Screen title={title} actions={menuButton} footer={renderFooter()} isScrollable={false}>
       {list.isDisconnected && <DisconnectedBanner />}
-      {isPeerHidden ? (
+      {showsHiddenSenders && (
+        <Banner
+          icon={Eye}
+          message={t('chat.hidden.shownNotice')}
+          action={{ label: t('chat.hidden.hide'), onPress: () => setShowsHiddenSenders(false) }}
+          style={styles.banner}
+        />
+      )}
+      {isThreadHidden ? (
         <EmptyState
           isCompact
           title={t('chat.thread.blockedTitle')}
           message={t('chat.thread.blockedMessage')}
+          action={{ label: t('chat.hidden.show'), icon: Eye, onPress: showHiddenSenders }}
         />
       ) : (
         <MessageList conversation={conversation} title={title} list={list} />
       )}
       {isMenuOpen && (
-        <ConversationMenu conversation={conversation} userId={userId} onClose={() => setIsMenuOpen(false)} />
+        <ConversationMenu
+          conversation={conversation}
+          userId={userId}
+          onShowHiddenMessages={list.hasHiddenSenders && !showsHiddenSenders ? showHiddenSenders : undefined}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+}));

@@ -1,4 +1,4 @@
-import { messageSchema } from '@kinroam/domain/chat';
+import { getHistoryStartTime, messageSchema, type Conversation } from '@kinroam/domain/chat';
 import { useEffect, useEffectEvent } from 'react';
 import { useLiveList, type LiveListResult } from '../../../services/useLiveList';
 import { useHiddenUserIds } from '../../safety/useHiddenUserIds';
@@ -7,13 +7,24 @@ import type { OutboxEntry } from '../outboxEntry';
 import { useOutbox } from '../useOutbox';
 import { buildThreadRows, type ThreadRow } from './threadRows';
 
+interface ThreadRows extends LiveListResult<ThreadRow> {
+  /** A block separates the user from the sender of a loaded message. */
+  hasHiddenSenders: boolean;
+}
+
 /** The live messages of a conversation, merged with its outbox. */
-export function useThreadRows(conversationId: string, userId: string): LiveListResult<ThreadRow> {
+export function useThreadRows(
+  conversation: Conversation,
+  userId: string,
+  showsHiddenSenders: boolean,
+): ThreadRows {
+  const conversationId = conversation.id;
+  const startTime = getHistoryStartTime(conversation, userId);
   const hiddenUserIds = useHiddenUserIds();
   const { entries, removeEntries } = useOutbox();
   const list = useLiveList({
-    name: `messages:${conversationId}`,
-    createQuery: (firestore) => createMessagesQuery(firestore, conversationId),
+    name: startTime === 0 ? `messages:${conversationId}` : `messages:${conversationId}:${startTime}`,
+    createQuery: (firestore) => createMessagesQuery(firestore, conversationId, startTime),
     schema: messageSchema,
     pageSize: MESSAGE_PAGE_SIZE,
     isEnabled: true,
@@ -31,5 +42,10 @@ export function useThreadRows(conversationId: string, userId: string): LiveListR
     if (hasFalseFailure) removeFalseFailures();
   }, [hasFalseFailure]);
 
-  return { ...list, items: messages && buildThreadRows({ messages, outboxEntries, userId, hiddenUserIds }) };
+  const content = { outboxEntries, userId, hiddenUserIds: showsHiddenSenders ? [] : hiddenUserIds };
+  return {
+    ...list,
+    items: messages && buildThreadRows({ ...content, messages }),
+    hasHiddenSenders: (messages ?? []).some(({ senderId }) => hiddenUserIds.includes(senderId)),
+  };
 }
