@@ -164,10 +164,13 @@ describe('serving', () => {
     expect(await listAllowedReaders(await uploadDraft(readers.owner))).toEqual([]);
   });
 
-  test("everybody gets a review's photo", async () => {
-    expect(await listAllowedReaders(await publishPhoto(readers.owner, 'reviews'))).toEqual(
-      Object.keys(readers),
-    );
+  test("everybody but a blocked member gets a review's photo", async () => {
+    expect(await listAllowedReaders(await publishPhoto(readers.owner, 'reviews'))).toEqual([
+      'guest',
+      'member',
+      'owner',
+      'moderator',
+    ]);
   });
 
   test("a post's photo needs a member who is not blocked", async () => {

@@ -29,13 +29,14 @@ async function canViewPhoto(
 ): Promise<boolean> {
   if (photo.status !== 'published') return false;
   const isVisible = isPhotoVisible(photo) && !(await isPlaceHidden(firestore, photo));
-  if (isVisible && photo.parent?.collection === 'reviews') return true;
+  const hiddenUserIds = identity === null ? [] : await getHiddenUserIds(firestore, identity.userId);
+  const isShown = isVisible && !hiddenUserIds.includes(photo.ownerId);
+  if (isShown && photo.parent?.collection === 'reviews') return true;
   if (identity === null) return false;
 
   const user = await authorizeUser(firestore, identity, 'reader');
   if (photo.ownerId === user.id) return !photo.isHidden;
-  if (getAccessErrorReason(user, 'moderator') === null) return true;
-  return isVisible && !(await getHiddenUserIds(firestore, user.id)).includes(photo.ownerId);
+  return isShown || getAccessErrorReason(user, 'moderator') === null;
 }
 
 /** Returns the redacted bytes, or null when the photo does not exist or `identity` may not see it. */

@@ -1,8 +1,7 @@
-import { getPhotoUrl, type PhotoVariant } from '@kinroam/domain/photos';
-import { useQuery } from '@tanstack/react-query';
+import type { PhotoVariant } from '@kinroam/domain/photos';
 import { Image, type ImageSource } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -11,9 +10,8 @@ import { Icon } from '../../components/Icon';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../services/connectivity';
-import { useUserId } from '../../services/currentUser';
-import { useServices } from '../../services/services';
 import { ANIMATION_DURATION_MS } from '../../theme/tokens';
+import { usePhotoSource } from '../places/usePhotoSource';
 
 const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
@@ -23,40 +21,6 @@ interface MemberPhotoProps {
   variant: PhotoVariant;
   /** True for the photos of a post, and of the member's own held review. */
   requiresToken: boolean;
-}
-
-interface PhotoSource {
-  /** Null until the ID token is known. */
-  source: ImageSource | null;
-  hasTokenFailed: boolean;
-  refreshToken(): void;
-}
-
-function usePhotoSource({ photoId, variant, requiresToken }: MemberPhotoProps): PhotoSource {
-  const { auth, config } = useServices();
-  const {
-    data: idToken,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['idToken', useUserId()],
-    queryFn: async () => {
-      await auth.authStateReady();
-      return (await auth.currentUser?.getIdToken()) ?? null;
-    },
-    enabled: requiresToken,
-    staleTime: 0,
-  });
-  const source = useMemo(() => {
-    const uri = getPhotoUrl(config.functionsBaseUrl, photoId, variant);
-    if (!requiresToken) return { uri };
-    return idToken ? { uri, headers: { Authorization: `Bearer ${idToken}` } } : null;
-  }, [config, photoId, variant, requiresToken, idToken]);
-  return {
-    source,
-    hasTokenFailed: source === null && isError,
-    refreshToken: () => void (requiresToken && refetch()),
-  };
 }
 
 interface LoadOutcome {
@@ -90,7 +54,11 @@ function FullPhotoFailure({ onRetry }: { onRetry(): void }): ReactElement {
 
 /** A published photo. It stays out of the disk cache, so that hiding it on the server removes it here too. */
 export function MemberPhoto(props: MemberPhotoProps): ReactElement {
-  const { source, hasTokenFailed, refreshToken } = usePhotoSource(props);
+  const { source, hasTokenFailed, refreshToken } = usePhotoSource(
+    props.photoId,
+    props.variant,
+    props.requiresToken,
+  );
   const isOnline = useIsOnline();
   const [outcome, setOutcome] = useState<LoadOutcome | null>(null);
   const status = hasTokenFailed ? 'failed' : getLoadStatus(outcome, source, isOnline);
