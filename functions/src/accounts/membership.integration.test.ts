@@ -2,6 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { setUpTestBackend } from '../../test/testBackend';
 import { getUserReference } from '../core/users';
 import { authorizeUser } from '../core/guard';
+import { openDirectConversation } from '../chat/openDirectConversation';
+import { sendMessage } from '../chat/sendMessage';
+import { createReport } from '../moderation/createReport';
+import { listOwnReports } from '../moderation/listOwnReports';
+import { getHiddenUserIds } from '../safety/blocks';
+import { setBlock } from '../safety/setBlock';
 import { acceptRules } from './acceptRules';
 import { approveMember } from './approveMember';
 import { ensureUser } from './ensureUser';
@@ -139,6 +145,40 @@ describe('resetProfile', () => {
     expect(await readFamilyProfile(firestore, user.id)).toBeNull();
     expect((await readDisplayNames(firestore, [user.id])).size).toBe(0);
     expect((await firestore.collection(`users/${user.id}/savedPlaces`).get()).size).toBe(0);
+  });
+
+  test('lifts the blocks of the earlier registrant, for both members', async () => {
+    const [user, blocked] = [await createUser({ memberStatus: 'pending' }), await createUser()];
+    await callOperation(user, setBlock, { userId: blocked.id, isBlocked: true });
+    await callOperation(user, resetProfile, {});
+    expect(await Promise.all([user, blocked].map(({ id }) => getHiddenUserIds(firestore, id)))).toEqual([
+      [],
+      [],
+    ]);
+  });
+
+  test('keeps a block that another member placed on the account', async () => {
+    const [user, blocker] = [await createUser({ memberStatus: 'pending' }), await createUser()];
+    await callOperation(user, setBlock, { userId: blocker.id, isBlocked: true });
+    await callOperation(blocker, setBlock, { userId: user.id, isBlocked: true });
+    await callOperation(user, resetProfile, {});
+    expect(await getHiddenUserIds(firestore, blocker.id)).toEqual([user.id]);
+  });
+
+  test('empties the conversation list and the inbox', async () => {
+    const [user, sender] = [await createUser({ memberStatus: 'pending' }), await createUser()];
+    const { conversationId } = await callOperation(sender, openDirectConversation, { peerId: user.id });
+    await callOperation(sender, sendMessage, { conversationId, messageId: randomUUID(), text: 'Hello' });
+    await callOperation(user, resetProfile, {});
+    expect(await getUserReference(firestore, user.id).listCollections()).toEqual([]);
+  });
+
+  test('detaches the reports of the earlier registrant', async () => {
+    const user = await createUser({ memberStatus: 'pending' });
+    const target = { type: 'user', id: (await createUser()).id, parentId: null };
+    await callOperation(user, createReport, { target, reason: 'spam', detail: '' });
+    await callOperation(user, resetProfile, {});
+    expect(await listOwnReports(firestore, user.id)).toEqual([]);
   });
 
   test.each(['active', 'suspended', 'declined'])('cannot undo the status %s', async (memberStatus) => {

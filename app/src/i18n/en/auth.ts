@@ -63,7 +63,8 @@ export const auth = {
     freshProfile: 'That wasn’t me: start afresh',
     skip: 'Carry on without a password',
     confirmTitle: 'Start with a fresh profile?',
-    confirmMessage: 'The display name, family, saved places and trips on this account will be deleted.',
+    confirmMessage:
+      'The display name, family, saved places, trips, notifications and blocks on this account will be deleted.',
     confirmLabel: 'Start afresh',
   },
   newPassword: {
