@@ -57,8 +57,8 @@ export function createModerationFixtures({ firestore, clock, createUser, callOpe
     return createTarget('message', messageId, conversationId);
   }
 
-  async function uploadDraft(owner) {
-    const request = await createUploadRequest();
+  async function uploadDraft(owner, overrides) {
+    const request = await createUploadRequest(overrides);
     await callOperation(owner, uploadPhoto, request);
     return createTarget('photo', request.photoId);
   }

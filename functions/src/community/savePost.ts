@@ -20,7 +20,7 @@ export const savePost = defineMemberOperation(savePostContract, async (context, 
     const now = clock.now();
     const recordSave = await checkSaveLimit(context, transaction, 'post', storedPost !== undefined);
     const id = getScreeningId(reference.path, storedPost?.createdAt ?? now);
-    const screening = await screenContent(context, transaction, { id, text });
+    const screening = await screenContent(context, transaction, { id, text, photoIds: request.photoIds });
     const { attachments, writePhotos } = await prepareAttachmentChange(firestore, transaction, {
       ownerId: user.id,
       parent: { collection: 'posts', id: postId },
@@ -38,8 +38,12 @@ export const savePost = defineMemberOperation(savePostContract, async (context, 
       commentCount: 0,
     };
     // Unchanged text keeps its status, or a change of group would hold again what a moderator released.
+    // Only `previously_hidden` can result from a change of photos alone.
+    const dependsOnPhotos = [storedPost?.holdReason, screening.holdReason].includes('previously_hidden');
     const { status, holdReason } =
-      storedPost?.text === text ? storedPost : getScreenedStatus(storedPost?.status, screening.holdReason);
+      storedPost?.text === text && !dependsOnPhotos
+        ? storedPost
+        : getScreenedStatus(storedPost?.status, screening.holdReason);
     const post: Post = {
       ...(storedPost ?? newPost),
       status,

@@ -7,6 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { defineMemberOperation, type MemberContext } from '../core/operation';
 import { checkRateLimit } from '../core/rateLimits';
 import { setPhotoHidden } from '../photos/attachments';
+import { readPhotos } from '../photos/readPhotos';
 import { writeAuditEntry } from '../safety/auditLog';
 import {
   getCaseId,
@@ -17,7 +18,7 @@ import {
   type ModerationCase,
 } from './caseDocuments';
 import { notifyAuthor } from './notifyAuthor';
-import { readPhotos } from './readPhotos';
+import { prepareStatusChange } from './prepareStatusChange';
 import type { LoadedTarget } from './targets/loadedTarget';
 import { loadTarget } from './targets/loadTarget';
 
@@ -88,9 +89,12 @@ async function applyAutoHiding(
     shouldAutoHide({ targetType: target.type, reason, reporterCount, isCleared });
   const attachedIds = reason === 'child_privacy' && target.type !== 'photo' ? content.snapshot.photoIds : [];
   const photos = (await readPhotos(firestore, transaction, attachedIds)).filter(({ isHidden }) => !isHidden);
+  const hideTarget = isTargetHidden
+    ? await prepareStatusChange(firestore, transaction, target.type, content, 'hidden')
+    : null;
 
   // In this order, because setting a review's status rewrites its `hiddenPhotoIds`.
-  if (isTargetHidden) content.setStatus?.('hidden');
+  hideTarget?.();
   photos.forEach((photo) => setPhotoHidden(firestore, transaction, photo, true));
   transaction.set(getCasesCollection(firestore).doc(caseId), {
     ...moderationCase,

@@ -12,6 +12,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../core/dependencies';
 import { getUserReference } from '../core/users';
 import { setPhotoHidden } from '../photos/attachments';
+import { readPhotos } from '../photos/readPhotos';
 import {
   createOpenReportsQuery,
   getCaseId,
@@ -21,7 +22,7 @@ import {
 } from './caseDocuments';
 import type { CaseState } from './caseState';
 import type { AuthorNotice } from './notifyAuthor';
-import { readPhotos } from './readPhotos';
+import { prepareStatusChange } from './prepareStatusChange';
 
 export type Decision = RequestOf<typeof decideCaseContract>;
 
@@ -63,13 +64,14 @@ function getContentOutcome(
 }
 
 /** A sanction hides the target. Any other action shows it, unless something other than this case hid it. */
-const prepareContentStatus: EffectPreparer = async (_dependencies, _transaction, state, { action }) => {
-  const setStatus = state.content?.setStatus;
+const prepareContentStatus: EffectPreparer = async ({ firestore }, transaction, state, { action }) => {
+  const { target, content } = state;
   const outcome = getContentOutcome(state, action);
-  if (setStatus === undefined || outcome === null) return null;
+  if (content?.setStatus === undefined || outcome === null) return null;
+  const status = isSanction(action) ? 'hidden' : 'visible';
   return {
-    writeChanges: () => setStatus(isSanction(action) ? 'hidden' : 'visible'),
-    notice: { outcome, targetType: state.target.type },
+    writeChanges: await prepareStatusChange(firestore, transaction, target.type, content, status),
+    notice: { outcome, targetType: target.type },
   };
 };
 

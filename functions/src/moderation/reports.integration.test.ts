@@ -136,7 +136,7 @@ describe('a child privacy report', () => {
     const [author, reporter] = [await createUser(), await createUser()];
     const post = await writePost(author, { photoIds: [(await uploadDraft(author)).id] });
     await fileReport(post, 'child_privacy', reporter);
-    const addedPhoto = await uploadDraft(author);
+    const addedPhoto = await uploadDraft(author, { blurBoxes: [{ x: 0, y: 0, w: 0.2, h: 0.2 }] });
     await writePost(author, { postId: post.id, photoIds: [addedPhoto.id] });
     await fileReport(post, 'child_privacy', reporter);
     expect(await isPhotoServed(addedPhoto, reporter)).toBe(false);

@@ -1,6 +1,7 @@
 import { OperationError } from '@kinroam/domain/callable';
 import { MAX_PHOTO_COUNT, type PhotoAttachments } from '@kinroam/domain/photos';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { setFingerprintsHidden } from '../safety/fingerprints';
 import { getPhotosCollection, type Photo, type PhotoParent } from './photoDocuments';
 import { createPhotoStore, STORED_VARIANTS } from './photoStore';
 
@@ -52,6 +53,7 @@ export function setPhotoHidden(
   isHidden: boolean,
 ): void {
   transaction.update(getPhotosCollection(firestore).doc(photo.id), { isHidden });
+  setFingerprintsHidden(firestore, transaction, photo.ownerId, { photos: [photo] }, isHidden);
   if (photo.parent === null) return;
   const hiddenPhotoIds = isHidden ? FieldValue.arrayUnion(photo.id) : FieldValue.arrayRemove(photo.id);
   transaction.update(firestore.collection(photo.parent.collection).doc(photo.parent.id), { hiddenPhotoIds });

@@ -16,6 +16,8 @@ export interface Photo {
   status: 'processing' | 'draft' | 'failed' | 'published';
   originalPath: string | null;
   redactedPath: string | null;
+  /** The SHA-256 of the redacted image. Absent until redaction, and on photos stored without one. */
+  imageHash?: string;
   blurBoxes: BlurBox[];
   exifStripped: boolean;
   confirmedNoIdentifiableChild: boolean;

@@ -5,6 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import { defineMemberOperation, type MemberContext } from '../core/operation';
 import { checkRateLimit, type RateLimit } from '../core/rateLimits';
+import { computeHash } from '../safety/fingerprints';
 import { getPhotosCollection } from './photoDocuments';
 import { createPhotoStore } from './photoStore';
 import type { RedactedImage } from './redactImage';
@@ -67,7 +68,8 @@ function finishProcessing(firestore: Firestore, photoId: string, image: Redacted
     const store = createPhotoStore(firestore);
     const redactedPath = store.writeBytes(transaction, photoId, 'full', image.full);
     store.writeBytes(transaction, photoId, 'thumbnail', image.thumbnail);
-    transaction.update(reference, { status: 'draft', redactedPath, exifStripped: true });
+    const imageHash = computeHash(image.full);
+    transaction.update(reference, { status: 'draft', redactedPath, imageHash, exifStripped: true });
   });
 }
 

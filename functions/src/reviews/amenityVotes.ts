@@ -2,15 +2,17 @@ import { AMENITIES } from '@kinroam/domain/places';
 import { getCountedAnswers, type AmenityAnswers, type Review } from '@kinroam/domain/reviews';
 import {
   FieldValue,
+  type CollectionReference,
   type DocumentReference,
   type Firestore,
   type Transaction,
 } from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
+import { drainQueryInTransactions } from '../core/drainQuery';
 import type { MemberContext } from '../core/operation';
 import { getUserReference } from '../core/users';
 import { updatePlaceFields, type WriteContext } from './placeCounters';
-import { getReviewsCollection } from './reviewDocuments';
+import { getReviewsCollection, readMemberReview } from './reviewDocuments';
 
 /** One member's votes on one place, whether they came from a review or from "Tell us". */
 interface AmenityVotes {
@@ -18,12 +20,19 @@ interface AmenityVotes {
   updatedAt: number;
 }
 
+function getAmenityVotesCollection(
+  firestore: Firestore,
+  userId: string,
+): CollectionReference<AmenityVotes, AmenityVotes> {
+  return getCollection<AmenityVotes>(getUserReference(firestore, userId), 'amenityVotes');
+}
+
 export function getAmenityVotesReference(
   firestore: Firestore,
   userId: string,
   placeId: string,
 ): DocumentReference<AmenityVotes, AmenityVotes> {
-  return getCollection<AmenityVotes>(getUserReference(firestore, userId), 'amenityVotes').doc(placeId);
+  return getAmenityVotesCollection(firestore, userId).doc(placeId);
 }
 
 /** Moves the place's vote counts from the answers `before` to the answers `after`. */
@@ -75,4 +84,18 @@ export async function prepareAmenityVotes(
       getCountedAnswers(after, reviewAfter),
     );
   };
+}
+
+/** Deletes all the votes of `userId`, and their share of the places' counts. Safe to repeat after an interruption. */
+export function withdrawAmenityVotes(context: WriteContext, userId: string): Promise<void> {
+  const { firestore } = context;
+  const query = getAmenityVotesCollection(firestore, userId);
+  return drainQueryInTransactions(query, async (transaction, { answers }, reference) => {
+    const placeId = reference.id;
+    const review = await readMemberReview(firestore, transaction, userId, placeId);
+    transaction.delete(reference);
+    if (review !== null)
+      transaction.update(getReviewsCollection(firestore).doc(review.id), { amenityAnswers: {} });
+    updateVoteCounts(context, transaction, placeId, getCountedAnswers(answers, review), {});
+  });
 }

@@ -1,6 +1,7 @@
 import { OperationError } from '@kinroam/domain/callable';
 import { deleteReviewContract } from '@kinroam/domain/reviews';
 import { defineMemberOperation } from '../core/operation';
+import { setFingerprintsHidden } from '../safety/fingerprints';
 import { removeReview } from './reviewChanges';
 import { getReviewsCollection } from './reviewDocuments';
 
@@ -13,6 +14,8 @@ export const deleteReview = defineMemberOperation(deleteReviewContract, async (c
       throw new OperationError('not_owner', `Review ${reviewId} belongs to another user.`);
     }
     removeReview(context, transaction, review);
+    // A stored review can be hidden without having fingerprints.
+    if (review.status === 'hidden') setFingerprintsHidden(firestore, transaction, user.id, review, true);
   });
   return {};
 });

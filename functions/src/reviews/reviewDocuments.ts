@@ -1,5 +1,5 @@
 import type { Review } from '@kinroam/domain/reviews';
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 import { getUserReference } from '../core/users';
 
@@ -18,4 +18,17 @@ export function getReviewedPlacesCollection(
   userId: string,
 ): CollectionReference<ReviewedPlace, ReviewedPlace> {
   return getCollection<ReviewedPlace>(getUserReference(firestore, userId), 'reviewedPlaces');
+}
+
+export async function readMemberReview(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+  placeId: string,
+): Promise<Review | null> {
+  const reviewedPlace = (
+    await transaction.get(getReviewedPlacesCollection(firestore, userId).doc(placeId))
+  ).data();
+  if (reviewedPlace === undefined) return null;
+  return (await transaction.get(getReviewsCollection(firestore).doc(reviewedPlace.reviewId))).data() ?? null;
 }

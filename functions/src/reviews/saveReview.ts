@@ -56,7 +56,7 @@ async function replaceReview(
   const { firestore, clock, user } = context;
   const createdAt = current?.createdAt ?? clock.now();
   const id = getScreeningId(getReviewsCollection(firestore).doc(reviewId).path, createdAt);
-  const screening = await screenContent(context, transaction, { id, text: content.text });
+  const screening = await screenContent(context, transaction, { id, text: content.text, photoIds, placeId });
   const photoChange = await prepareAttachmentChange(firestore, transaction, {
     ownerId: user.id,
     parent: { collection: 'reviews', id: reviewId },

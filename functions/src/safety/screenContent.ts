@@ -5,6 +5,8 @@ import { createHash } from 'node:crypto';
 import { getCollection } from '../core/collections';
 import type { MemberContext } from '../core/operation';
 import { getUserReference } from '../core/users';
+import { readPhotos } from '../photos/readPhotos';
+import { hasHiddenFingerprint } from './fingerprints';
 import { containsLink, containsListedWord, normalizeText } from './textRules';
 
 /** Shorter texts, such as "Thank you so much!", repeat in ordinary use. */
@@ -15,6 +17,14 @@ interface RecentText {
   contentId: string;
   hash: string;
   writtenAt: number;
+}
+
+interface ScreenedContent {
+  id: string;
+  text: string;
+  photoIds?: string[];
+  /** Of a review. */
+  placeId?: string;
 }
 
 export interface Screening {
@@ -29,11 +39,11 @@ export function getScreeningId(documentPath: string, createdAt: number): string 
   return `${documentPath}@${createdAt}`;
 }
 
-/** Screens the text of a new or edited post, comment or review. */
+/** Screens a new or edited post, comment or review. */
 export async function screenContent(
   { firestore, clock, user }: Pick<MemberContext, 'firestore' | 'clock' | 'user'>,
   transaction: Transaction,
-  content: { id: string; text: string },
+  content: ScreenedContent,
 ): Promise<Screening> {
   const now = clock.now();
   const text = normalizeText(content.text);
@@ -48,7 +58,11 @@ export async function screenContent(
     ({ contentId, writtenAt }) => contentId !== content.id && writtenAt > now - DAY_MS,
   );
 
+  const photos = await readPhotos(firestore, transaction, content.photoIds ?? []);
+  const wasHidden = await hasHiddenFingerprint(firestore, transaction, user.id, { ...content, photos });
+
   function getHoldReason(): HoldReason | null {
+    if (wasHidden) return 'previously_hidden';
     if (isNewAccount(user, now) && containsLink(text)) return 'link';
     if (containsListedWord(text)) return 'word_list';
     const isRepeated =

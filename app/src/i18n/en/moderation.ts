@@ -44,7 +44,12 @@ export const moderation = {
     place: 'Place',
     user: 'Member',
   },
-  holdReasons: { link: 'Link from a new member', word_list: 'Listed word', repeated_text: 'Repeated text' },
+  holdReasons: {
+    link: 'Link from a new member',
+    word_list: 'Listed word',
+    repeated_text: 'Repeated text',
+    previously_hidden: 'Replaces hidden content',
+  },
   memberStatuses: {
     pending: 'Awaiting approval',
     active: 'Approved member',
@@ -143,14 +148,16 @@ export const moderation = {
     },
     hide_all: {
       title: 'Hide everything from {{displayName}}?',
-      effect: 'Their posts, comments, reviews and messages stay hidden even if they’re reinstated.',
+      effect:
+        'Their posts, comments, reviews and messages stay hidden even if they’re reinstated, and their votes on facilities are removed.',
     },
     alsoHides: 'What you’ve just read is hidden too.',
     reason: 'Reason',
     note: 'Message to the member (optional)',
     noteHint: 'Your name isn’t shown.',
     hideAll: 'Hide everything they’ve shared',
-    hideAllHint: 'Posts, comments, reviews and messages. Reinstating doesn’t bring them back.',
+    hideAllHint:
+      'Posts, comments, reviews, messages and votes on facilities. Reinstating doesn’t bring them back.',
   },
   correction: {
     title: 'Correct place',

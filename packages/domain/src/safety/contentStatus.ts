@@ -5,7 +5,7 @@ export const contentStatusSchema = z.enum(['visible', 'pending_review', 'hidden'
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
 /** Why screening held content for a moderator. */
-export const holdReasonSchema = z.enum(['link', 'word_list', 'repeated_text']);
+export const holdReasonSchema = z.enum(['link', 'word_list', 'repeated_text', 'previously_hidden']);
 export type HoldReason = z.infer<typeof holdReasonSchema>;
 
 export interface ScreenedStatus {

@@ -7,7 +7,12 @@ export type CaseChoice = CaseAction | 'approve_member';
 
 type WordingKey = keyof typeof moderation.actions;
 
-const HOLD_REPORT_REASONS = { link: 'spam', repeated_text: 'spam', word_list: 'harassment' } as const;
+const HOLD_REPORT_REASONS = {
+  link: 'spam',
+  repeated_text: 'spam',
+  word_list: 'harassment',
+  previously_hidden: 'other',
+} as const;
 
 export function listChoices({ target, author, actions }: CaseDetail): CaseChoice[] {
   const isApplicant = target.type === 'user' && author?.memberStatus === 'pending';

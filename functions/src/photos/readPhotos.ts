@@ -1,5 +1,5 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { getPhotosCollection, type Photo } from '../photos/photoDocuments';
+import { getPhotosCollection, type Photo } from './photoDocuments';
 
 /** Leaves out photos that have been deleted. */
 export async function readPhotos(
