@@ -1,8 +1,9 @@
 import type { SharedFile, SharingService } from '@kinroam/app/src/services/platform/sharing';
 
-async function downloadFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
+async function downloadFile({ fileName, mimeType, content, encoding }: SharedFile): Promise<void> {
+  const data = encoding === 'base64' ? Uint8Array.from(atob(content), (byte) => byte.charCodeAt(0)) : content;
   const anchor = document.createElement('a');
-  anchor.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  anchor.href = URL.createObjectURL(new Blob([data], { type: mimeType }));
   anchor.download = fileName;
   anchor.click();
   URL.revokeObjectURL(anchor.href);

@@ -24,6 +24,7 @@ const CALLABLES_BY_LEVEL = {
     'acceptRules',
     'deleteAccount',
     'exportAccountData',
+    'exportPhotos',
     'registerPushToken',
     'resetProfile',
     'revokeOlderSessions',
@@ -48,6 +49,7 @@ const CALLABLES_BY_LEVEL = {
   poster: [
     'createGroupConversation',
     'findSimilarPlaces',
+    'inviteGroupMembers',
     'openDirectConversation',
     'proposePlace',
     'saveComment',

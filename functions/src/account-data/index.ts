@@ -6,6 +6,7 @@ import type { RuntimeOptions } from '../core/operation';
 import { deleteAccount } from './deleteAccount';
 import { resumeAccountDeletions, runAccountDeletion } from './deletion/runAccountDeletion';
 import { exportAccountData } from './exportAccountData';
+import { exportPhotos } from './exportPhotos';
 
 const DELETION_RUNTIME_OPTIONS = {
   memory: '256MiB',
@@ -15,7 +16,7 @@ const DELETION_RUNTIME_OPTIONS = {
 } satisfies RuntimeOptions;
 
 export const accountDataFunctions: FunctionGroup = {
-  operations: [deleteAccount, exportAccountData],
+  operations: [deleteAccount, exportAccountData, exportPhotos],
   createEventFunctions: (dependencies) => ({
     runAccountDeletion: onDocumentCreated(
       { ...DELETION_RUNTIME_OPTIONS, document: `${ACCOUNT_DELETIONS_COLLECTION}/{userId}`, retry: true },

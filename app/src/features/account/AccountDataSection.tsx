@@ -5,6 +5,7 @@ import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/SectionHeader';
 import { useAppNavigation } from '../../navigation/routes';
 import { DownloadDataRow } from './DownloadDataRow';
+import { DownloadPhotosRow } from './DownloadPhotosRow';
 
 export function AccountDataSection(): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function AccountDataSection(): ReactElement {
     <Section title={t('account.sectionTitle')}>
       <ListGroup>
         <DownloadDataRow />
+        <DownloadPhotosRow />
         <ListRow
           isDestructive
           icon={Trash2}

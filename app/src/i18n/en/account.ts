@@ -1,12 +1,18 @@
-import { DELETION_SUMMARY, PUBLIC_PAGE_TITLES } from '@kinroam/domain/account-data';
+import { DELETION_SUMMARY, PHOTO_ARCHIVE_PART_SIZE, PUBLIC_PAGE_TITLES } from '@kinroam/domain/account-data';
 
 export const account = {
   sectionTitle: 'Your data',
   pages: PUBLIC_PAGE_TITLES,
   download: {
     title: 'Download my data',
-    description: 'One file with your profile, trips and all you’ve written. Photos are listed, not included.',
+    description: 'One file with your profile, trips and all you’ve written.',
     preparing: 'Preparing your file…',
+  },
+  photos: {
+    title: 'Download my photos',
+    description: `As you shared them, blurs included, up to ${PHOTO_ARCHIVE_PART_SIZE} in each ZIP file.`,
+    progress: 'That was file {{sharedCount}} of {{partCount}}. Tap for the next one.',
+    empty: 'There are no photos to download.',
   },
   deletion: {
     title: 'Delete account',
