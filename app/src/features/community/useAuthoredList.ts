@@ -2,7 +2,7 @@ import { useLiveList, type LiveListOptions, type LiveListResult } from '../../se
 import { useAccess } from '../auth/useAccess';
 import { useHiddenUserIds } from '../safety/useHiddenUserIds';
 
-interface AuthoredList<Item> extends LiveListResult<Item> {
+export interface AuthoredList<Item> extends LiveListResult<Item> {
   /** The loaded items that a block excludes from `items`. */
   hiddenItems: Item[];
 }

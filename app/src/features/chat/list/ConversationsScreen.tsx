@@ -9,6 +9,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
+import { RowSkeleton } from '../../../components/ListSkeletons';
 import { LiveListView } from '../../../components/LiveListView';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -70,7 +71,7 @@ function ConversationList(): ReactElement {
         renderItem={({ item }) => <ListItemView item={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         {...(!list.hasMore && { ListFooterComponent: hiddenListButton })}
-        skeletonHeight={74}
+        skeleton={<RowSkeleton />}
         emptyState={
           <EmptyState
             scene="playground"

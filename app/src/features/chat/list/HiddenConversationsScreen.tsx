@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListRow';
+import { RowSkeleton } from '../../../components/ListSkeletons';
 import { LiveListView } from '../../../components/LiveListView';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -44,7 +45,7 @@ export function HiddenConversationsScreen(): ReactElement {
         }
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HiddenConversationRow {...item} />}
-        skeletonHeight={64}
+        skeleton={<RowSkeleton />}
         emptyState={<EmptyState isCompact title={t('chat.hidden.emptyTitle')} />}
       />
     </Screen>

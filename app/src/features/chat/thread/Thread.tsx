@@ -10,6 +10,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
@@ -83,12 +84,14 @@ export function Thread({ conversation, userId }: ThreadProps): ReactElement {
         />
       )}
       {isThreadHidden ? (
-        <EmptyState
-          isCompact
-          title={t('chat.thread.blockedTitle')}
-          message={t('chat.thread.blockedMessage')}
-          action={{ label: t('chat.hidden.show'), icon: Eye, onPress: showHiddenSenders }}
-        />
+        <ScrollView contentContainerStyle={styles.hiddenNotice}>
+          <EmptyState
+            isCompact
+            title={t('chat.thread.blockedTitle')}
+            message={t('chat.thread.blockedMessage')}
+            action={{ label: t('chat.hidden.show'), icon: Eye, onPress: showHiddenSenders }}
+          />
+        </ScrollView>
       ) : (
         <MessageList conversation={conversation} title={title} list={list} />
       )}
@@ -105,5 +108,6 @@ export function Thread({ conversation, userId }: ThreadProps): ReactElement {
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
+  hiddenNotice: { flexGrow: 1 },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 }));

@@ -11,14 +11,16 @@ interface HiddenCommentsProps {
   post: Post;
   /** The comments that a block hides from the user. */
   comments: Comment[];
+  /** Rendered when there is nothing to offer. */
+  fallback: ReactNode;
 }
 
 /** Other members still see these comments, so the post's author can show them in order to report one. */
-export function HiddenComments({ post, comments }: HiddenCommentsProps): ReactNode {
+export function HiddenComments({ post, comments, fallback }: HiddenCommentsProps): ReactNode {
   const { t } = useTranslation();
   const userId = useUserId();
   const [isShown, setIsShown] = useState(false);
-  if (post.authorId !== userId || comments.length === 0) return null;
+  if (post.authorId !== userId || comments.length === 0) return fallback;
   if (!isShown) {
     return (
       <Button
