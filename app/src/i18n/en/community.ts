@@ -52,6 +52,7 @@ export const community = {
     commentCount_other: '{{count}} comments',
     unavailableTitle: 'This post isn’t available',
     unavailableMessage: 'It may have been deleted or hidden.',
+    openFeed: 'See other posts',
   },
   comments: {
     title: 'Comments',

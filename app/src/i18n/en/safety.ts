@@ -49,6 +49,7 @@ export const safety = {
     done: '{{displayName}} is unblocked.',
   },
   blockedMembers: {
+    introduction: 'You and these members don’t see each other’s posts, comments, reviews or messages.',
     title: 'Blocked members',
     blockedOn: 'Blocked on {{date}}',
     emptyTitle: 'You haven’t blocked anyone',
