@@ -20,8 +20,8 @@ import { openTripDay, readTripRecords, saveStopNote, sendTripChanges } from './s
 
 // These faults take real time, so `npm run test:outage` runs them and CI does not.
 
-/** Firestore's listeners and the trip queue back off for up to 90 s. */
-const RECOVERY = { timeout: 2 * MINUTE_MS };
+/** Firestore retries a broken connection before it reports it, and then backs off for up to 90 s. */
+const BACKOFF_WAIT = { timeout: 2 * MINUTE_MS };
 
 /** Opens the app on a phone of its own. */
 async function openPhone(browser, member, path) {
@@ -49,7 +49,7 @@ test('open screens outlast a restart of the emulators, and every edit arrives on
   try {
     await saveStopNote(page, 1, 'Bring hats');
     await expectText(page, '1 change waiting to sync');
-    await expectText(chatPage, 'chat is paused');
+    await expectText(chatPage, 'chat is paused', BACKOFF_WAIT);
     await placePage.reload();
     await expectText(placePage, SAVED_DATA_TEXT);
     await tapButton(placePage, 'Save Exploratorium');
@@ -57,16 +57,16 @@ test('open screens outlast a restart of the emulators, and every edit arrives on
     await controlService('emulators', 'start');
   }
 
-  await expectText(page, 'Saved, and available offline', RECOVERY);
-  await expect(getVisibleText(placePage, SAVED_DATA_TEXT)).toBeHidden(RECOVERY);
-  await expect(getMessageField(chatPage)).toHaveValue('Half a thought', RECOVERY);
-  await expect(getVisibleText(chatPage, 'chat is paused')).toBeHidden(RECOVERY);
+  await expectText(page, 'Saved, and available offline', BACKOFF_WAIT);
+  await expect(getVisibleText(placePage, SAVED_DATA_TEXT)).toBeHidden(BACKOFF_WAIT);
+  await expect(getMessageField(chatPage)).toHaveValue('Half a thought', BACKOFF_WAIT);
+  await expect(getVisibleText(chatPage, 'chat is paused')).toBeHidden(BACKOFF_WAIT);
   await tapButton(chatPage, 'Send');
   await sendMessageAs(peer, conversationId, 'Bring wellies');
   await expect(getRow(chatPage, 'Bring wellies')).toBeVisible();
 
   const savedPlaces = backend.firestore.collection(`users/${member.id}/savedPlaces`);
-  await expect.poll(() => countDocuments(savedPlaces), RECOVERY).toBe(1);
+  await expect.poll(() => countDocuments(savedPlaces), BACKOFF_WAIT).toBe(1);
   await expect.poll(() => countDocuments(getMessagesCollection(backend.firestore, conversationId))).toBe(2);
   expect((await readTripRecords(member))[0].stops[toTestId(1)].note).toBe('Bring hats');
   await Promise.all([chatPage.close(), placePage.close()]);
