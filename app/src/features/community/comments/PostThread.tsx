@@ -12,19 +12,19 @@ import { RecyclingList } from '../../../components/RecyclingList';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
-import type { LiveListResult } from '../../../services/useLiveList';
 import { RADII } from '../../../theme/tokens';
 import { createCommentsQuery } from '../communityQueries';
 import { PostCard } from '../post/PostCard';
-import { useAuthoredList } from '../useAuthoredList';
+import { useAuthoredList, type AuthoredList } from '../useAuthoredList';
 import { CommentInput } from './CommentInput';
 import { CommentRow } from './CommentRow';
+import { HiddenComments } from './HiddenComments';
 import { useCommentForm } from './useCommentForm';
 
 const COMMENT_PAGE_SIZE = 30;
 
 /** What follows the loaded comments. */
-function CommentListFooter({ comments }: { comments: LiveListResult<Comment> }): ReactNode {
+function CommentListFooter({ post, comments }: { post: Post; comments: AuthoredList<Comment> }): ReactNode {
   const { t } = useTranslation();
   const { items, error, hasMore, isDisconnected, retry } = comments;
   if (error) return <ErrorState isCompact error={error} onRetry={retry} />;
@@ -35,14 +35,14 @@ function CommentListFooter({ comments }: { comments: LiveListResult<Comment> }):
       </SkeletonGroup>
     );
   }
-  if (items.length > 0) return null;
-  return (
+  const emptyState = items.length === 0 && (
     <EmptyState
       isCompact
       title={t('community.comments.emptyTitle')}
       message={t('community.comments.emptyMessage')}
     />
   );
+  return <HiddenComments post={post} comments={comments.hiddenItems} fallback={emptyState} />;
 }
 
 /** A post above its live comments and the comment input. */
@@ -98,7 +98,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
             <SectionHeader title={t('community.comments.title')} />
           </View>
         }
-        ListFooterComponent={<CommentListFooter comments={comments} />}
+        ListFooterComponent={<CommentListFooter post={post} comments={comments} />}
         contentContainerStyle={LIST_CONTENT_STYLE}
         onEndReached={comments.loadMore}
         keyboardDismissMode="interactive"
