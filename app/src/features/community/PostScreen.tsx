@@ -5,7 +5,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { CardSkeleton, RowSkeleton } from '../../components/ListSkeletons';
 import { Screen } from '../../components/Screen';
 import { SkeletonGroup } from '../../components/Skeleton';
-import { useRouteParams } from '../../navigation/routes';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { useAccess } from '../auth/useAccess';
 import { PostThread } from './comments/PostThread';
 import { CommunityInvitation } from './CommunityInvitation';
@@ -14,6 +14,7 @@ import { useOwnReactionSync } from './post/useReaction';
 
 function LivePostScreen({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { needsOnboarding } = useAccess('reader');
   const { post, error, retry } = usePost(postId);
   useOwnReactionSync();
@@ -27,6 +28,10 @@ function LivePostScreen({ postId }: { postId: string }): ReactElement {
           scene="rain"
           title={t('community.post.unavailableTitle')}
           message={t('community.post.unavailableMessage')}
+          action={{
+            label: t('community.post.openFeed'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Community' }),
+          }}
         />
       );
     }

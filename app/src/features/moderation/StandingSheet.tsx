@@ -11,6 +11,7 @@ import { Card } from '../../components/Card';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useScaledLineCount } from '../../components/useIsLargeText';
 import { useOpenUrl } from '../../components/useOpenUrl';
 import { formatDate } from '../../format/dates';
 import { useServices } from '../../services/services';
@@ -57,6 +58,7 @@ export function StandingSheet({
 }: StandingSheetProps): ReactElement {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const quoteLineCount = useScaledLineCount(QUOTE_LINE_COUNT);
   const { status, reason, note, targetType, quotedText, isAllContentHidden, decidedAt } = standing;
   const footer =
     status === 'warned' ? (
@@ -84,7 +86,7 @@ export function StandingSheet({
           <Text variant="labelStrong" tone="secondary">
             {t('moderation.standing.hiddenContent', { content: t(`notifications.content.${targetType}`) })}
           </Text>
-          {quotedText !== '' && <Text numberOfLines={QUOTE_LINE_COUNT}>{quotedText}</Text>}
+          {quotedText !== '' && <Text numberOfLines={quoteLineCount}>{quotedText}</Text>}
         </Card>
       )}
       {isAllContentHidden && <Text variant="label">{t('moderation.standing.allContentHidden')}</Text>}

@@ -6,15 +6,13 @@ import Route from 'lucide-react-native/icons/route';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { showErrorNotice } from '../../components/Notice';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAccess } from '../auth/useAccess';
+import { DayActionButton } from '../trips/editor/DayActionButton';
 import { useToday } from '../trips/useTrips';
 import { RainPlanSheet } from './rain/RainPlanSheet';
 import { tidyRoute } from './tidyRoute';
-
-const PILL_PROPS = { isPill: true, variant: 'secondary' } as const;
 
 export function PlannerDayActions({ trip, dayIndex }: { trip: Trip; dayIndex: number }): ReactNode {
   const { t } = useTranslation();
@@ -28,24 +26,21 @@ export function PlannerDayActions({ trip, dayIndex }: { trip: Trip; dayIndex: nu
   return (
     <>
       {listPlannableDates(trip, today).includes(date) && (
-        <Button
-          {...PILL_PROPS}
+        <DayActionButton
           icon={Sparkles}
           label={t('planner.plan.planDay')}
           onPress={() => navigation.navigate('PlanDays', { tripId: trip.id, dates: [date] })}
         />
       )}
       {canReorderStops(stops) && (
-        <Button
-          {...PILL_PROPS}
+        <DayActionButton
           icon={Route}
           label={t('planner.route.action')}
           onPress={() => tidyRoute(trip, dayIndex).catch(showErrorNotice)}
         />
       )}
       {listOutdoorStops(stops).length > 0 && (
-        <Button
-          {...PILL_PROPS}
+        <DayActionButton
           icon={CloudRain}
           label={t('planner.rain.title')}
           onPress={() => setIsRainPlanOpen(true)}

@@ -2,6 +2,7 @@ import { blockSchema, type Block } from '@kinroam/domain/safety';
 import { collection, orderBy, query } from 'firebase/firestore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,6 +10,7 @@ import { Divider, ListRow } from '../../components/ListRow';
 import { RowSkeleton } from '../../components/ListSkeletons';
 import { LiveListView } from '../../components/LiveListView';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { formatDate } from '../../format/dates';
 import { useLiveList } from '../../services/useLiveList';
 import { useAccess } from '../auth/useAccess';
@@ -55,6 +57,11 @@ export function BlockedMembersScreen(): ReactElement {
         keyExtractor={(block) => block.blockedId}
         renderItem={({ item }) => <BlockedMemberRow block={item} />}
         ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <Text tone="secondary" style={styles.introduction}>
+            {t('safety.blockedMembers.introduction')}
+          </Text>
+        }
         skeleton={<RowSkeleton />}
         emptyState={
           <EmptyState
@@ -66,3 +73,7 @@ export function BlockedMembersScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create(({ spacing }) => ({
+  introduction: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+}));

@@ -32,7 +32,7 @@ function CaptionShade(): ReactElement {
           >
             <Stop offset={0} stopColor={SHADE_COLOR} stopOpacity={0} />
             <Stop offset={0.45} stopColor={SHADE_COLOR} stopOpacity={0.55} />
-            <Stop offset={1} stopColor={SHADE_COLOR} stopOpacity={0.8} />
+            <Stop offset={1} stopColor={SHADE_COLOR} stopOpacity={0.7} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

@@ -1,10 +1,10 @@
 import { TOPIC_GROUP_IDS } from '@kinroam/domain/community';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Chip } from '../../../components/Chip';
+import { ScrollingChips } from '../../../components/ScrollingChips';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useJoinedGroupIds } from '../groups/useGroupMemberships';
 import { isTopicGroup, useFeedFilter, type FeedFilter } from './useFeedFilter';
@@ -18,53 +18,25 @@ export function FeedFilterBar(): ReactElement {
     ? ['all', 'joined', ...TOPIC_GROUP_IDS]
     : ['all', ...TOPIC_GROUP_IDS];
 
-  // A group that was chosen on the Topic groups screen can be out of view.
-  const scrollRef = useRef<ScrollView>(null);
-  const [chipOffsets, setChipOffsets] = useState<Partial<Record<FeedFilter, number>>>({});
-  const selectedOffset = isTopicGroup(filter) ? chipOffsets[filter] : 0;
-  useEffect(() => {
-    if (selectedOffset !== undefined) scrollRef.current?.scrollTo({ x: selectedOffset });
-  }, [selectedOffset]);
-
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-      >
+    <ScrollingChips
+      role="radiogroup"
+      label={t('community.feed.filters')}
+      leading={
         <Chip
           icon={LayoutGrid}
           label={t('community.groups.browse')}
           onPress={() => navigation.navigate('TopicGroups')}
         />
-        <View role="radiogroup" aria-label={t('community.feed.filters')} style={styles.options}>
-          {options.map((option) => (
-            <View
-              key={option}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setChipOffsets((offsets) => ({ ...offsets, [option]: layout.x }))
-              }
-            >
-              <Chip
-                role="radio"
-                label={
-                  isTopicGroup(option) ? t(`community.topics.${option}.name`) : t(`community.feed.${option}`)
-                }
-                isSelected={option === filter}
-                onPress={() => setFilter(option)}
-              />
-            </View>
-          ))}
-        </View>
-      </ScrollView>
-    </View>
+      }
+      chips={options.map((option) => ({
+        label: isTopicGroup(option) ? t(`community.topics.${option}.name`) : t(`community.feed.${option}`),
+        isSelected: option === filter,
+        onPress: () => setFilter(option),
+      }))}
+      style={styles.bar}
+    />
   );
 }
 
-const styles = StyleSheet.create(({ spacing }) => ({
-  bar: { paddingBottom: spacing.sm },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  options: { flexDirection: 'row', gap: spacing.sm },
-}));
+const styles = StyleSheet.create(({ spacing }) => ({ bar: { marginBottom: spacing.sm } }));

@@ -43,9 +43,7 @@ function AuthorName({
         <Avatar name={displayName} size={avatarSize} />
       )}
       <View style={styles.name}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {displayName ?? ' '}
-        </Text>
+        <Text variant="bodyStrong">{displayName ?? ' '}</Text>
         <Text variant="caption" tone="secondary">
           {joinDetails([groupName, formatRelativeTime(content.createdAt), editedLabel])}
         </Text>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '../../../components/Card';
 import { Tag, TagList } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { useScaledLineCount } from '../../../components/useIsLargeText';
 import { formatRelativeTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -19,6 +20,7 @@ const EXCERPT_LINE_COUNT = 3;
 export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const excerptLineCount = useScaledLineCount(EXCERPT_LINE_COUNT);
   const { target, author, snapshot, reporterCount, cursor } = entry;
   const isOwn = author?.id === useUserId();
   const hasExcerpt = target.type !== 'user' && target.type !== 'place' && snapshot.text !== '';
@@ -36,7 +38,7 @@ export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
       style={styles.card}
     >
       <Byline summary={entry} detail={detail} />
-      {hasExcerpt && <Text numberOfLines={EXCERPT_LINE_COUNT}>{snapshot.text}</Text>}
+      {hasExcerpt && <Text numberOfLines={excerptLineCount}>{snapshot.text}</Text>}
       <TagList>
         <ReasonTags {...entry} />
         <HidingTag {...entry} />

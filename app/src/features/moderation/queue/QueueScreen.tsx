@@ -2,12 +2,11 @@ import { MAX_QUEUE_COUNT, QUEUE_NAMES, type QueueName } from '@kinroam/domain/mo
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { LiveListView } from '../../../components/LiveListView';
 import { Screen } from '../../../components/Screen';
+import { ScrollingChips } from '../../../components/ScrollingChips';
 import { joinDetails } from '../../../format/lists';
 import { CardSeparator } from '../../reviews/ListLayout';
 import { useQueue, useQueueCounts, useRefreshModeration } from '../moderationQueries';
@@ -36,21 +35,16 @@ function QueueTabs({
   const { t } = useTranslation();
   const counts = useQueueCounts();
   return (
-    <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View role="tablist" style={styles.tabs}>
-          {QUEUE_NAMES.map((queue) => (
-            <Chip
-              key={queue}
-              role="tab"
-              label={joinDetails([t(`moderation.queues.${queue}.label`), formatQueueCount(counts[queue])])}
-              isSelected={queue === value}
-              onPress={() => onChange(queue)}
-            />
-          ))}
-        </View>
-      </ScrollView>
-    </View>
+    <ScrollingChips
+      role="tablist"
+      label={t('moderation.title')}
+      chips={QUEUE_NAMES.map((queue) => ({
+        label: joinDetails([t(`moderation.queues.${queue}.label`), formatQueueCount(counts[queue])]),
+        isSelected: queue === value,
+        onPress: () => onChange(queue),
+      }))}
+      style={styles.tabs}
+    />
   );
 }
 
@@ -91,5 +85,5 @@ export function QueueScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  tabs: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  tabs: { marginBottom: spacing.md },
 }));

@@ -12,6 +12,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Tag, TagList } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useScaledLineCount } from '../../../components/useIsLargeText';
 import { formatLocalTime } from '../../../format/dates';
 import { joinDetails } from '../../../format/lists';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -36,6 +37,7 @@ export function PlannedStopCard({
 }: PlannedStopCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const nameLineCount = useScaledLineCount(3);
   const { place, schedule, plannedTime } = stop;
   // Reasons do not depend on the distance.
   const { reasons } = evaluatePlace(place, {
@@ -58,7 +60,7 @@ export function PlannedStopCard({
           <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />
           <View style={styles.text}>
             <CategoryLabel category={place.category} />
-            <Text variant="bodyStrong" numberOfLines={3}>
+            <Text variant="bodyStrong" numberOfLines={nameLineCount}>
               {place.name}
             </Text>
           </View>

@@ -9,7 +9,7 @@ import { ScoreLabel } from '../../../components/ScoreLabel';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TagList } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
-import { useIsLargeText } from '../../../components/useIsLargeText';
+import { useIsLargeText, useScaledLineCount } from '../../../components/useIsLargeText';
 import { formatDistance } from '../../../format/numbers';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CategoryLabel } from '../../places/CategoryLabel';
@@ -23,7 +23,7 @@ import { ReasonTags } from './ReasonTags';
 const HIGHLIGHT_WIDTH = 264;
 /** Leaves the edge of the next card in view. */
 const LARGE_TEXT_WIDTH_RATIO = 0.85;
-const HIGHLIGHT_COVER_HEIGHT = 104;
+const HIGHLIGHT_COVER_ASPECT_RATIO = 2.4;
 
 interface CardContext {
   origin: Coordinates;
@@ -61,6 +61,7 @@ function HighlightCard(props: CardContext & { suggestion: Suggestion }): ReactEl
   const { place, reasons } = props.suggestion;
   const windowWidth = useWindowDimensions().width;
   const width = useIsLargeText() ? windowWidth * LARGE_TEXT_WIDTH_RATIO : HIGHLIGHT_WIDTH;
+  const nameLineCount = useScaledLineCount(2);
   const navigation = useAppNavigation();
   return (
     <Card
@@ -77,7 +78,7 @@ function HighlightCard(props: CardContext & { suggestion: Suggestion }): ReactEl
           />
           <ScoreLabel score={place.score} reviewCount={place.reviewCount} />
         </View>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={nameLineCount}>
           {place.name}
         </Text>
         {!props.isShowingSavedData && <OpenStateLabel openState={place.openState} />}
@@ -110,13 +111,15 @@ export function Highlights(props: CardContext & { highlights: Suggestion[] }): R
 const styles = StyleSheet.create(({ spacing }) => ({
   actions: { flexDirection: 'row', gap: spacing.sm },
   openState: { width: '100%', paddingBottom: 2 },
-  highlights: { gap: spacing.sm, paddingTop: spacing.md },
+  highlights: { gap: spacing.sm, paddingVertical: spacing.sm },
   carousel: { marginHorizontal: -spacing.lg },
   carouselContent: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
 
-  highlightCover: { height: HIGHLIGHT_COVER_HEIGHT },
+  highlightCover: { width: '100%', aspectRatio: HIGHLIGHT_COVER_ASPECT_RATIO },
   highlightText: { gap: spacing.xs, padding: spacing.md },
   highlightFacts: {
+    // The height of the "New" tag, so that the names of neighbouring cards align.
+    minHeight: spacing.xl,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -10,14 +10,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Chip } from '../../../components/Chip';
 import { InlineIcon } from '../../../components/InlineIcon';
+import { ScrollingChips } from '../../../components/ScrollingChips';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useScaledLineCount } from '../../../components/useIsLargeText';
 import { CATEGORY_ICONS } from '../../../components/vocabularyIcons';
 import { useNearestCity } from '../../search/useNearestCity';
-import { ScrollingRadioGroup } from '../ScrollingRadioGroup';
 import { useSuggestionSettings } from './useSuggestionSettings';
 
 interface SuggestionControlsProps {
@@ -40,6 +40,7 @@ export function SuggestionControls(props: SuggestionControlsProps): ReactElement
   const { t } = useTranslation();
   const { mode, updateSettings } = useSuggestionSettings();
   const originLabel = useOriginLabel(position);
+  const originLineCount = useScaledLineCount(1);
   const options = [
     ...(['outings', 'all'] as const).map((value) => ({ value, label: t(`suggestions.selections.${value}`) })),
     ...SUGGESTED_CATEGORIES.map((value) => ({
@@ -56,7 +57,7 @@ export function SuggestionControls(props: SuggestionControlsProps): ReactElement
         style={styles.origin}
       >
         <InlineIcon icon={MapPin} size={16} tone="secondary" />
-        <Text tone="secondary" numberOfLines={2} style={styles.originLabel}>
+        <Text tone="secondary" numberOfLines={originLineCount} style={styles.originLabel}>
           {originLabel}
         </Text>
         <InlineIcon icon={ChevronDown} size={16} tone="secondary" />
@@ -68,23 +69,27 @@ export function SuggestionControls(props: SuggestionControlsProps): ReactElement
         onChange={(nextMode) => updateSettings({ mode: nextMode })}
         getLabel={(option) => t(`suggestions.modes.${option}`)}
       />
-      <ScrollingRadioGroup label={t('suggestions.categoryLabel')}>
-        {options.map(({ value, ...chipProps }) => (
-          <Chip
-            key={value}
-            {...chipProps}
-            role="radio"
-            isSelected={value === selection}
-            onPress={() => onSelectionChange(value)}
-          />
-        ))}
-      </ScrollingRadioGroup>
+      <ScrollingChips
+        role="radiogroup"
+        label={t('suggestions.categoryLabel')}
+        chips={options.map(({ value, ...chipProps }) => ({
+          ...chipProps,
+          isSelected: value === selection,
+          onPress: () => onSelectionChange(value),
+        }))}
+        style={styles.chips}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create(({ spacing, touchTarget }) => ({
-  controls: { gap: spacing.xs, marginTop: -spacing.lg, paddingHorizontal: spacing.lg },
+  controls: {
+    gap: spacing.xs,
+    marginTop: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   origin: {
     minHeight: touchTarget,
     maxWidth: '100%',
@@ -92,6 +97,8 @@ const styles = StyleSheet.create(({ spacing, touchTarget }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    paddingVertical: spacing.sm,
   },
-  originLabel: { flexShrink: 1 },
+  originLabel: { flexShrink: 1, minWidth: 0 },
+  chips: { marginHorizontal: -spacing.lg },
 }));

@@ -12,6 +12,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useScaledLineCount } from '../../../components/useIsLargeText';
 import { useOpenUrl } from '../../../components/useOpenUrl';
 import { joinDetails } from '../../../format/lists';
 import { formatDistance, formatDuration } from '../../../format/numbers';
@@ -39,6 +40,7 @@ function formatEvidence({ evidence }: NearbyFacility, kind: FacilityKind): strin
 export function FacilityCard({ nearby, kind, origin, isNearest }: FacilityCardProps): ReactElement {
   const { facility, openState } = nearby;
   const navigation = useAppNavigation();
+  const nameLineCount = useScaledLineCount(3);
   const openUrl = useOpenUrl();
   const { distanceMeters, durationMinutes, mode } = estimateTravelLeg(origin, facility, 'walking');
   const journey = t(`suggestions.facilities.${mode}`, { duration: formatDuration(durationMinutes) });
@@ -55,7 +57,7 @@ export function FacilityCard({ nearby, kind, origin, isNearest }: FacilityCardPr
         {isNearest && <PlaceThumbnail place={facility} size={PICTURE_SIZE} />}
         <View style={styles.text}>
           <CategoryLabel category={facility.category} detail={formatDistance(distanceMeters)} />
-          <Text variant={isNearest ? 'heading' : 'bodyStrong'} numberOfLines={3}>
+          <Text variant={isNearest ? 'heading' : 'bodyStrong'} numberOfLines={nameLineCount}>
             {facility.name}
           </Text>
           <View style={styles.facts}>

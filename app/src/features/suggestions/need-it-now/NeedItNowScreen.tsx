@@ -10,13 +10,14 @@ import { Chip } from '../../../components/Chip';
 import type { IconComponent } from '../../../components/Icon';
 import { LocationPermissionSheet } from '../../../components/LocationPermissionSheet';
 import { Screen } from '../../../components/Screen';
+import { ScrollingChips } from '../../../components/ScrollingChips';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { AMENITY_ICONS, CATEGORY_ICONS } from '../../../components/vocabularyIcons';
 import { useRouteParams } from '../../../navigation/routes';
 import { useDebouncedValue } from '../../../services/useDebouncedValue';
 import { useDevicePosition } from '../../../services/useDevicePosition';
 import { PlaceListSkeleton } from '../../places/PlaceListSkeleton';
-import { ScrollingRadioGroup } from '../ScrollingRadioGroup';
 import { FacilityList } from './FacilityList';
 
 /** After this long without a fix, the search starts from the first of the route's locations. */
@@ -29,6 +30,34 @@ const KIND_ICONS: Record<FacilityKind, IconComponent> = {
   playground: CATEGORY_ICONS.playground,
   food: CATEGORY_ICONS.restaurant,
 };
+
+/** Every kind is in view, unless large text would push the nearest result off the screen. */
+function KindChips({
+  value,
+  onChange,
+}: {
+  value: FacilityKind;
+  onChange(kind: FacilityKind): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const label = t('suggestions.facilities.kindLabel');
+  const chips = FACILITY_KINDS.map((kind) => ({
+    icon: KIND_ICONS[kind],
+    label: t(`suggestions.facilities.kinds.${kind}`),
+    isSelected: kind === value,
+    onPress: () => onChange(kind),
+  }));
+
+  if (useIsLargeText())
+    return <ScrollingChips role="radiogroup" label={label} chips={chips} style={styles.fullWidth} />;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.kinds}>
+      {chips.map((chipProps) => (
+        <Chip key={chipProps.label} {...chipProps} role="radio" />
+      ))}
+    </View>
+  );
+}
 
 export function NeedItNowScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,43 +75,32 @@ export function NeedItNowScreen(): ReactElement {
     setIsPermissionSheetOpen(position === null);
   }
 
+  const positionChip = {
+    icon: LocateFixed,
+    label: t('suggestions.facilities.myLocation'),
+    isSelected: isWaiting || origin === position,
+    onPress: selectPosition,
+  };
+  const locationChips = locations.map((location, index) => ({
+    icon: MapPin,
+    label: location.name,
+    isSelected: !isWaiting && origin === location,
+    onPress: () => setLocationIndex(index),
+  }));
+
   return (
     <Screen title={t('suggestions.facilities.title')}>
-      <View role="radiogroup" aria-label={t('suggestions.facilities.kindLabel')} style={styles.kinds}>
-        {FACILITY_KINDS.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            icon={KIND_ICONS[option]}
-            label={t(`suggestions.facilities.kinds.${option}`)}
-            isSelected={option === kind}
-            onPress={() => setKind(option)}
-          />
-        ))}
-      </View>
+      <KindChips value={kind} onChange={setKind} />
       <View>
         <Text variant="captionStrong" tone="secondary">
           {t('suggestions.facilities.originLabel')}
         </Text>
-        <ScrollingRadioGroup label={t('suggestions.facilities.originLabel')}>
-          <Chip
-            role="radio"
-            icon={LocateFixed}
-            label={t('suggestions.facilities.myLocation')}
-            isSelected={isWaiting || origin === position}
-            onPress={selectPosition}
-          />
-          {locations.map((location, index) => (
-            <Chip
-              key={index}
-              role="radio"
-              icon={MapPin}
-              label={location.name}
-              isSelected={!isWaiting && origin === location}
-              onPress={() => setLocationIndex(index)}
-            />
-          ))}
-        </ScrollingRadioGroup>
+        <ScrollingChips
+          role="radiogroup"
+          label={t('suggestions.facilities.originLabel')}
+          chips={[positionChip, ...locationChips]}
+          style={styles.fullWidth}
+        />
       </View>
       {isWaiting ? (
         <PlaceListSkeleton hasHeading />
@@ -99,4 +117,5 @@ export function NeedItNowScreen(): ReactElement {
 
 const styles = StyleSheet.create(({ spacing }) => ({
   kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  fullWidth: { marginHorizontal: -spacing.lg },
 }));

@@ -8,17 +8,16 @@ import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { showErrorNotice } from '../../../components/Notice';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAccess } from '../../auth/useAccess';
 import { editTrip } from '../tripActions';
+import { DayActionButton } from './DayActionButton';
 import type { TripEditorSlots } from './editorSlots';
 import { StopList } from './StopList';
 import { StopSheet } from './StopSheet';
 import { buildTimeline } from './timeline';
-import { TimelineLine } from './TimelineParts';
 
 type MoveStop = (stopId: string, index: number) => Promise<boolean>;
 
@@ -54,10 +53,9 @@ function DayActions({ trip, dayIndex, slots }: DayActionsProps): ReactElement {
   const isEmpty = listDayStops(trip, dayIndex).length === 0;
   const routeParams = { tripId: trip.id, dayIndex };
   return (
-    <View style={[styles.actions, isEmpty && styles.centered]}>
+    <View style={styles.actions}>
       {canEdit && (
-        <Button
-          isPill
+        <DayActionButton
           variant={isEmpty ? 'primary' : 'secondary'}
           icon={Plus}
           label={t('trips.editor.addStop')}
@@ -65,9 +63,7 @@ function DayActions({ trip, dayIndex, slots }: DayActionsProps): ReactElement {
         />
       )}
       {!isEmpty && (
-        <Button
-          isPill
-          variant="secondary"
+        <DayActionButton
           icon={MapIcon}
           label={t('trips.editor.showMap')}
           onPress={() => navigation.navigate('DayMap', routeParams)}
@@ -115,7 +111,7 @@ export function DayPage({ trip, dayIndex, slots, scrollRef }: DayPageProps): Rea
         onPress={setOpenStopId}
         onMove={moveStop}
       />
-      <TimelineLine>{actions}</TimelineLine>
+      {actions}
       {openStop && (
         <StopSheet
           key={openStop.id}
@@ -131,6 +127,11 @@ export function DayPage({ trip, dayIndex, slots, scrollRef }: DayPageProps): Rea
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  centered: { justifyContent: 'center', marginTop: spacing.sm },
+  actions: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
 }));

@@ -14,6 +14,8 @@ import { formatDistance, formatDuration } from '../../../format/numbers';
 
 const GUTTER_WIDTH = 52;
 const MARKER_SIZE = 26;
+/** The height of a stop's card without warnings. Beside a taller card the marker stays at the top. */
+const MARKER_COLUMN_HEIGHT = 78;
 const DOT_KEYS = [0, 1, 2, 3];
 
 /** A line of the timeline: a narrow gutter, then its content. */
@@ -42,7 +44,7 @@ export function StopMarker({
   plannedTime: string | null;
 }): ReactElement {
   return (
-    <>
+    <View style={styles.markerColumn}>
       <View style={styles.marker}>
         <Text variant="captionStrong" tone="inverse" maxFontSizeMultiplier={1.3}>
           {index + 1}
@@ -53,7 +55,7 @@ export function StopMarker({
           {formatLocalTime(plannedTime).replace(/\s/g, ' ')}
         </Text>
       )}
-    </>
+    </View>
   );
 }
 
@@ -109,6 +111,13 @@ const styles = StyleSheet.create(({ colors, spacing, radii, touchTarget }) => ({
     gap: 3,
   },
   content: { flex: 1 },
+  markerColumn: {
+    minHeight: MARKER_COLUMN_HEIGHT,
+    marginBottom: 'auto',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
@@ -125,6 +134,7 @@ const styles = StyleSheet.create(({ colors, spacing, radii, touchTarget }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.card,
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -65,8 +65,8 @@ export function TripEditor({ trip, slots }: { trip: Trip; slots: TripEditorSlots
   );
 }
 
-const styles = StyleSheet.create(({ spacing }, runtime) => ({
+const styles = StyleSheet.create(({ spacing, touchTarget }, runtime) => ({
   cover: { minHeight: runtime.insets.top + COVER_HEIGHT },
-  topBarSpace: { height: runtime.insets.top + spacing.lg },
+  topBarSpace: { height: runtime.insets.top + touchTarget },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 }));
