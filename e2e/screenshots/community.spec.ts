@@ -136,3 +136,10 @@ test('long names and large counts in the community', async ({ page }) => {
   await expect(page.getByText(LONG_DISPLAY_NAME)).toBeVisible();
   await captureScreen(page, 'blocked-members-long');
 });
+
+test('a feed that is loading', async ({ page }) => {
+  await page.route('**/Listen/channel*', () => {});
+  await openAsMember(page, await createMember(), '/community');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'community-loading');
+});

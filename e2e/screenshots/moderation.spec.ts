@@ -62,6 +62,16 @@ test('a hidden photo, and the sanctioned member’s notices', async ({ page }) =
   await decideTarget({ type: 'user', id: author.id, parentId: null }, 'suspend', 'child_privacy');
   await expect(page.getByRole('dialog', { name: 'Your account is suspended' })).toBeVisible();
   await captureScreen(page, 'moderation-suspended');
+
+  await tapButton(page, 'Close');
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await captureScreen(page, 'trips-suspended');
+  await page.getByRole('tab', { name: 'Community' }).click();
+  await page
+    .getByRole('button', { name: /^\d+ comments?$/ })
+    .first()
+    .click();
+  await captureScreen(page, 'community-post-suspended');
 });
 
 test('a long name in a case, offline', async ({ page, context }) => {

@@ -126,3 +126,15 @@ test('long names in a trip', async ({ page }) => {
   await chooseTripOption(page, 'Edit name');
   await captureScreen(page, 'trip-edit-long');
 });
+
+test('trips that are loading, and that fail to load', async ({ page }) => {
+  const syncUrlPattern = /applyTripEdits|listTripUpdates/;
+  await page.route(syncUrlPattern, () => {});
+  await openTripsTab(page, await createMember());
+  await captureScreen(page, 'trips-loading');
+
+  await page.route(syncUrlPattern, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'trips-error');
+});

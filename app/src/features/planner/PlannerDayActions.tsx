@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { showErrorNotice } from '../../components/Notice';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAccess } from '../auth/useAccess';
-import { DayActionButton } from '../trips/editor/DayActionButton';
+import { EditorActionButton } from '../trips/editor/EditorActionButton';
 import { useToday } from '../trips/useTrips';
 import { RainPlanSheet } from './rain/RainPlanSheet';
 import { tidyRoute } from './tidyRoute';
@@ -26,21 +26,21 @@ export function PlannerDayActions({ trip, dayIndex }: { trip: Trip; dayIndex: nu
   return (
     <>
       {listPlannableDates(trip, today).includes(date) && (
-        <DayActionButton
+        <EditorActionButton
           icon={Sparkles}
           label={t('planner.plan.planDay')}
           onPress={() => navigation.navigate('PlanDays', { tripId: trip.id, dates: [date] })}
         />
       )}
       {canReorderStops(stops) && (
-        <DayActionButton
+        <EditorActionButton
           icon={Route}
           label={t('planner.route.action')}
           onPress={() => tidyRoute(trip, dayIndex).catch(showErrorNotice)}
         />
       )}
       {listOutdoorStops(stops).length > 0 && (
-        <DayActionButton
+        <EditorActionButton
           icon={CloudRain}
           label={t('planner.rain.title')}
           onPress={() => setIsRainPlanOpen(true)}

@@ -1,6 +1,8 @@
 import { listDayIndexes, listDayStops, MAX_STOPS_PER_DAY, type Trip } from '@kinroam/domain/trips';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/Icon';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { joinDetails } from '../../format/lists';
 import { formatDayTitle } from './formatTrip';
@@ -30,8 +32,9 @@ export function DayList({ trip, placeId, onSelect }: DayListProps): ReactElement
               isFull && t('trips.dayFull'),
               hasPlace && t('trips.add.alreadyAdded'),
             ])}
-            isDisabled={isFull || hasPlace}
-            onPress={() => onSelect(dayIndex)}
+            trailing={hasPlace ? <Icon icon={CircleCheck} tone="positive" /> : undefined}
+            // A disabled row would be too faint for its reason to be read.
+            onPress={isFull || hasPlace ? undefined : () => onSelect(dayIndex)}
           />
         );
       })}

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useAppNavigation } from '../../../navigation/routes';
-import { DayActionButton } from '../../trips/editor/DayActionButton';
+import { EditorActionButton } from '../../trips/editor/EditorActionButton';
 
 export function MapNeedItNowButton({ center }: { center: Coordinates }): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function TripNeedItNowButton({ trip, dayIndex }: { trip: Trip; dayIndex: 
     ({ place: { name, lat, lng } }) => ({ name, lat, lng }),
   );
   return (
-    <DayActionButton
+    <EditorActionButton
       icon={Baby}
       label={t('suggestions.facilities.title')}
       onPress={() => navigation.navigate('NeedItNow', { locations: [firstLocation, ...otherLocations] })}

@@ -10,10 +10,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { showErrorNotice } from '../../../components/Notice';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAccess } from '../../auth/useAccess';
 import { editTrip } from '../tripActions';
-import { DayActionButton } from './DayActionButton';
+import { EditorActionButton } from './EditorActionButton';
 import type { TripEditorSlots } from './editorSlots';
 import { StopList } from './StopList';
 import { StopSheet } from './StopSheet';
@@ -55,7 +56,7 @@ function DayActions({ trip, dayIndex, slots }: DayActionsProps): ReactElement {
   return (
     <View style={styles.actions}>
       {canEdit && (
-        <DayActionButton
+        <EditorActionButton
           variant={isEmpty ? 'primary' : 'secondary'}
           icon={Plus}
           label={t('trips.editor.addStop')}
@@ -63,7 +64,7 @@ function DayActions({ trip, dayIndex, slots }: DayActionsProps): ReactElement {
         />
       )}
       {!isEmpty && (
-        <DayActionButton
+        <EditorActionButton
           icon={MapIcon}
           label={t('trips.editor.showMap')}
           onPress={() => navigation.navigate('DayMap', routeParams)}
@@ -83,6 +84,7 @@ interface DayPageProps extends Omit<DayActionsProps, 'dayIndex'> {
 export function DayPage({ trip, dayIndex, slots, scrollRef }: DayPageProps): ReactElement {
   const { t } = useTranslation();
   const canEdit = useAccess('writer').isAllowed;
+  const isNarrowScreen = useIsNarrowScreen();
   const moveStop = useMoveStop(trip.id, dayIndex);
   const [openStopId, setOpenStopId] = useState<string | null>(null);
   const warningsByStopId = dayIndex === null ? {} : (slots.getStopWarnings?.(trip, dayIndex) ?? {});
@@ -94,6 +96,8 @@ export function DayPage({ trip, dayIndex, slots, scrollRef }: DayPageProps): Rea
     return (
       <EmptyState
         scene="playground"
+        // Below the cover, a small screen has room for the picture or for the actions.
+        isCompact={isNarrowScreen}
         title={t('trips.editor.nothingPlanned')}
         message={t('trips.editor.emptyDayMessage')}
       >

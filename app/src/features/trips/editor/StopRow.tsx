@@ -32,6 +32,7 @@ interface StopRowProps {
 function StopCard({ item: { stop, index, warnings }, canEdit, onPress, onMove }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const thumbnailSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 44 : 56;
+  const noteLineCount = useScaledLineCount(2);
   const nameLineCount = useScaledLineCount(3);
   const { id, place, plannedTime, note } = stop;
   const details = joinDetails([place.name, plannedTime && formatLocalTime(plannedTime), note, ...warnings]);
@@ -55,7 +56,7 @@ function StopCard({ item: { stop, index, warnings }, canEdit, onPress, onMove }:
           <Text variant="bodyStrong" numberOfLines={nameLineCount}>
             {place.name}
           </Text>
-          <Text variant="label" tone="secondary" numberOfLines={2}>
+          <Text variant="label" tone="secondary" numberOfLines={noteLineCount}>
             {note || t(`vocabulary.categories.${place.category}`)}
           </Text>
           {warnings.length > 0 && (

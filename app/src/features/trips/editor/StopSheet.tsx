@@ -22,6 +22,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { useAccess } from '../../auth/useAccess';
 import { DayList } from '../DayList';
 import { TimeField } from '../form/TimeField';
+import { EditorActionButton } from './EditorActionButton';
 import { moveStopToDay, removeStop, saveStopFields, type StopFields } from './stopActions';
 
 /** The inputs admit only valid values, so the sheet can save whenever it closes. */
@@ -120,16 +121,12 @@ export function StopSheet({ trip, stop, extraActions, onMove, onClose }: StopShe
       footer={canEdit && <Button label={t('common.save')} onPress={() => saveAndClose()} />}
     >
       <View style={styles.links}>
-        <Button
-          isPill
-          variant="secondary"
+        <EditorActionButton
           icon={Navigation}
           label={t('trips.stop.navigate')}
           onPress={() => saveAndClose(() => openUrl(createDirectionsUrl([stop.place], null)))}
         />
-        <Button
-          isPill
-          variant="secondary"
+        <EditorActionButton
           icon={Info}
           label={t('trips.stop.viewPlace')}
           onPress={() => saveAndClose(() => navigation.navigate('PlaceDetail', { placeId: stop.placeId }))}

@@ -5,6 +5,7 @@ import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { HeroScreen } from '../../../components/HeroScreen';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { TripCover } from '../TripCover';
 import { TripSyncBanners } from '../TripSyncBanners';
 import { useToday } from '../useTrips';
@@ -30,7 +31,8 @@ export function TripEditor({ trip, slots }: { trip: Trip; slots: TripEditorSlots
   const [selectedPage, setSelectedPage] = useState<EditorPage>(getTodayIndex(trip, today) ?? 'overview');
   const pages = listPages(trip);
   const page = pages.includes(selectedPage) ? selectedPage : 'overview';
-  const titleVariant = trip.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
+  const titleVariant =
+    useIsNarrowScreen() || trip.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
 
   function openDay(dayIndex: number | null): void {
     setSelectedPage(dayIndex);

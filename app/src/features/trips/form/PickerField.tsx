@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, type IconComponent } from '../../../components/Icon';
+import type { IconComponent } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/InlineIcon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 
@@ -33,7 +34,7 @@ export function PickerField(props: PickerFieldProps): ReactElement {
         onPress={() => onPress()}
         style={[styles.frame, isExpanded && styles.expanded, isInvalid && styles.invalid]}
       >
-        <Icon icon={icon} size={18} tone="secondary" />
+        <InlineIcon icon={icon} size={18} tone="secondary" />
         <Text tone={value === null ? 'secondary' : 'foreground'} style={styles.value}>
           {value ?? placeholder}
         </Text>
@@ -59,7 +60,7 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
@@ -67,5 +68,5 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
   },
   expanded: { borderColor: colors.foreground },
   invalid: { borderColor: colors.danger },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 }));

@@ -2,10 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../components/Button';
 
-type DayActionButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'variant' | 'onPress'>;
+type EditorActionButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'variant' | 'onPress'>;
 
-/** One of the actions below a day's stops. Two share a row where their labels fit. */
-export function DayActionButton(props: DayActionButtonProps): ReactElement {
+/** An action on a day or a stop, for a wrapping row. Two share a line where their labels fit. */
+export function EditorActionButton(props: EditorActionButtonProps): ReactElement {
   return <Button isPill variant="secondary" {...props} style={styles.button} />;
 }
 
