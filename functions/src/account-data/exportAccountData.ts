@@ -5,7 +5,8 @@ import {
 } from '@kinroam/domain/account-data';
 import { DAY_MS } from '@kinroam/domain/time';
 import { defineMemberOperation } from '../core/operation';
-import { checkRateLimit, type RateLimit } from '../core/rateLimits';
+import type { RateLimit } from '../core/rateLimits';
+import { countExportRequest } from './countExportRequest';
 import { createSectionReaders } from './exportSections';
 
 /** Most exports are one page. */
@@ -15,11 +16,7 @@ const EXPORT_PAGE_LIMIT: RateLimit = { name: 'exportPages', maxCount: 300, windo
 export const exportAccountData = defineMemberOperation(
   exportAccountDataContract,
   async (context, { cursor }) => {
-    const { firestore, user } = context;
-    await firestore.runTransaction(async (transaction) => {
-      const recordPage = await checkRateLimit(context, transaction, EXPORT_PAGE_LIMIT, user.id);
-      recordPage();
-    });
+    await countExportRequest(context, EXPORT_PAGE_LIMIT);
 
     const readers = createSectionReaders(context);
     const firstIndex = cursor === null ? 0 : EXPORT_SECTION_NAMES.indexOf(cursor.sectionName);

@@ -3,9 +3,10 @@ import { DAY_MS } from '@kinroam/domain/time';
 import { zipSync, type Zippable } from 'fflate';
 import type { Firestore } from 'firebase-admin/firestore';
 import { defineMemberOperation } from '../core/operation';
-import { checkRateLimit, type RateLimit } from '../core/rateLimits';
+import type { RateLimit } from '../core/rateLimits';
 import type { Photo } from '../photos/photoDocuments';
 import { createPhotoStore } from '../photos/photoStore';
+import { countExportRequest } from './countExportRequest';
 import { createMemberQueries } from './memberQueries';
 
 const EXPORT_PART_LIMIT: RateLimit = { name: 'exportPhotoParts', maxCount: 100, windowMs: DAY_MS };
@@ -34,10 +35,7 @@ export const exportPhotos = defineMemberOperation(
   exportPhotosContract,
   async (context, { partIndex }) => {
     const { firestore, user } = context;
-    await firestore.runTransaction(async (transaction) => {
-      const recordPart = await checkRateLimit(context, transaction, EXPORT_PART_LIMIT, user.id);
-      recordPart();
-    });
+    await countExportRequest(context, EXPORT_PART_LIMIT);
 
     const photos = await listExportedPhotos(firestore, user.id);
     const partCount = Math.ceil(photos.length / PHOTO_ARCHIVE_PART_SIZE);

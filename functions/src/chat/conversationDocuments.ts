@@ -6,8 +6,8 @@ import type {
   Firestore,
   Transaction,
 } from 'firebase-admin/firestore';
-import { createHash } from 'node:crypto';
 import { getCollection } from '../core/collections';
+import { computeHash } from '../core/computeHash';
 import type { MemberContext } from '../core/operation';
 import { getUserReference } from '../core/users';
 
@@ -19,9 +19,7 @@ export function getConversationsCollection(
 
 /** The same for either order of `memberIds`. */
 export function getDirectConversationId(memberIds: string[]): string {
-  return createHash('sha256')
-    .update([...memberIds].sort().join('/'))
-    .digest('hex');
+  return computeHash([...memberIds].sort().join('/'));
 }
 
 export function getMessagesCollection(

@@ -9,8 +9,8 @@ import type {
 } from '@kinroam/domain/moderation';
 import type { ReportReason, ReportTarget, ReportTargetType } from '@kinroam/domain/safety';
 import type { CollectionReference, DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
-import { createHash } from 'node:crypto';
 import { getCollection } from '../core/collections';
+import { computeHash } from '../core/computeHash';
 import { getUserReference } from '../core/users';
 
 /** The document `moderationCases/{id}`: the latest round of reports on one target. */
@@ -54,7 +54,7 @@ export interface StoredStanding extends Standing {
 }
 
 export function hashValues(values: unknown[]): string {
-  return createHash('sha256').update(JSON.stringify(values)).digest('hex');
+  return computeHash(JSON.stringify(values));
 }
 
 export function getCaseId({ type, parentId, id }: ReportTarget): string {

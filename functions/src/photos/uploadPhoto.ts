@@ -3,9 +3,9 @@ import { ORIGINAL_RETENTION_MS, uploadPhotoContract, type BlurBox } from '@kinro
 import { DAY_MS } from '@kinroam/domain/time';
 import type { Firestore } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
+import { computeHash } from '../core/computeHash';
 import { defineMemberOperation, type MemberContext } from '../core/operation';
 import { checkRateLimit, type RateLimit } from '../core/rateLimits';
-import { computeHash } from '../safety/fingerprints';
 import { getPhotosCollection } from './photoDocuments';
 import { createPhotoStore } from './photoStore';
 import type { RedactedImage } from './redactImage';

@@ -1,5 +1,5 @@
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
-import { createHash } from 'node:crypto';
+import { computeHash } from '../core/computeHash';
 import { getUserReference } from '../core/users';
 import type { Photo } from '../photos/photoDocuments';
 import { normalizeText } from './textRules';
@@ -12,10 +12,6 @@ interface FingerprintSources {
   /** Of a review. Every later review of that place replaces it. */
   placeId?: string;
   photos?: Photo[];
-}
-
-export function computeHash(data: string | Buffer): string {
-  return createHash('sha256').update(data).digest('hex');
 }
 
 function listFingerprints({ text = '', placeId, photos = [] }: FingerprintSources): string[] {
