@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
 import { onSnapshot } from 'firebase/firestore';
 import {
   applyTestChanges,
@@ -11,9 +12,11 @@ import {
 } from '../../../../packages/domain/test/tripFixtures';
 import { renderWithServices } from '../../../test/renderWithServices';
 import { signInTestUser } from '../../../test/signInTestUser';
+import { ConfirmDialogHost } from '../../components/ConfirmDialog';
 import { showErrorNotice } from '../../components/Notice';
 import { useCurrentUserStore } from '../../services/currentUser';
 import { useSessionStore } from '../auth/sessionStore';
+import { SignOutRow } from '../auth/SignOutRow';
 import { PlaceCover } from '../places/PlaceCover';
 import { TripEditor } from './editor/TripEditor';
 import { createTripKmlFile, formatTripText } from './sharing/tripExports';
@@ -28,6 +31,10 @@ jest.mock('firebase/firestore', () =>
     ['collection', 'limit', 'onSnapshot', 'orderBy', 'query'].map((name) => [name, jest.fn()]),
   ),
 );
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}));
 jest.mock('../../components/Notice', () => ({ showNotice: jest.fn(), showErrorNotice: jest.fn() }));
 jest.mock('../places/PlaceCover', () => ({ PlaceCover: jest.fn(() => null) }));
 
@@ -48,10 +55,14 @@ async function renderWithTrips(Content, functions = {}) {
   return services;
 }
 
-async function openOfflineDay(stopCount) {
+async function renderOfflineTrip(Content, stopCount) {
   onlineManager.setOnline(false);
-  await renderWithTrips(FirstTripEditor);
-  const tripId = await act(() => createTrip(buildTestTripChanges([stopCount])));
+  const services = await renderWithTrips(Content);
+  return { ...services, tripId: await act(() => createTrip(buildTestTripChanges([stopCount]))) };
+}
+
+async function openOfflineDay(stopCount) {
+  const { tripId } = await renderOfflineTrip(FirstTripEditor, stopCount);
   fireEvent.press(screen.getByRole('tab', { name: /^Day 1 / }));
   return tripId;
 }
@@ -80,6 +91,35 @@ test('a screen reader moves a stop up', async () => {
   await openOfflineDay(2);
   await moveUp(2);
   expect(getStop(1)).toHaveAccessibleName(/Place 2/);
+});
+
+test('the start of a drag gives haptic feedback', async () => {
+  await openOfflineDay(2);
+  screen.UNSAFE_getByProps({ overDrag: 'vertical' }).props.onDragStart();
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test('Navigate opens directions to one stop', async () => {
+  const { platform } = await renderOfflineTrip(FirstTripEditor, 1);
+  fireEvent.press(screen.getByRole('tab', { name: /^Day 1 / }));
+  fireEvent.press(getStop(1));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Navigate' })));
+  expect(platform.links.openUrl).toHaveBeenCalledWith(
+    'https://www.google.com/maps/dir/?api=1&destination=37.752%2C-122.475',
+  );
+});
+
+test('a queued move carries its stop, so that it can outrank an earlier removal', async () => {
+  await openOfflineDay(2);
+  await moveUp(2);
+  const { changes } = useTripStore.getState().engine.replica.listPendingEdits().at(-1);
+  expect(changes).toMatchObject([{ type: 'moveStop', baseStop: { place: { name: 'Place 2' } } }]);
+});
+
+test('signing out warns of an unsynced edit', async () => {
+  await renderOfflineTrip(() => [<SignOutRow key="row" />, <ConfirmDialogHost key="dialog" />], 1);
+  fireEvent.press(screen.getByRole('button', { name: /^Sign out/ }));
+  expect(await screen.findByText(/^1 change is only on this phone/)).toBeOnTheScreen();
 });
 
 test('a full disk is reported and the order stays', async () => {
