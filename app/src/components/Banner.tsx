@@ -88,6 +88,7 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    rowGap: spacing.sm,
     paddingVertical: BODY_PADDING,
   },
   // With large text the action wraps below a text that needs the whole line.
@@ -97,5 +98,5 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
     flexBasis: isLargeText ? 'auto' : '55%',
   }),
   // The touch target extends into the padding.
-  action: { maxWidth: '100%', marginVertical: -BODY_PADDING },
+  action: { marginVertical: -BODY_PADDING },
 }));

@@ -6,6 +6,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 type ButtonVariant = 'primary' | 'secondary' | 'quiet' | 'danger';
 
@@ -21,6 +22,7 @@ interface ButtonProps {
   onPress(): void;
   /** `quiet` is an underlined text link. */
   variant?: ButtonVariant;
+  /** Decorative, so omitted with large text. */
   icon?: IconComponent;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -33,6 +35,7 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, isLoading, isDisabled, isPill, isFloating } = props;
+  const isLargeText = useIsLargeText();
   const isQuiet = variant === 'quiet';
   const tone = isDisabled ? 'secondary' : LABEL_TONES[variant];
   return (
@@ -51,7 +54,7 @@ export function Button(props: ButtonProps): ReactElement {
       ]}
     >
       {isLoading && <Spinner tone={tone} />}
-      {!isLoading && icon && <Icon icon={icon} size={18} tone={tone} />}
+      {!isLoading && !isLargeText && icon && <Icon icon={icon} size={18} tone={tone} />}
       <Text
         variant={isPill || isQuiet ? 'labelStrong' : 'bodyStrong'}
         tone={tone}
@@ -68,6 +71,7 @@ const styles = StyleSheet.create(({ colors, spacing, radii, touchTarget, floatin
   button: {
     minHeight: 50,
     minWidth: touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

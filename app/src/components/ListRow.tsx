@@ -43,18 +43,19 @@ export function ListRow(props: ListRowProps): ReactElement {
     <>
       {leading}
       {icon && !isLargeText && <Icon icon={icon} size={22} tone={tone} />}
-      <View style={styles.text}>
-        <Text tone={tone} style={styles.title}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="label" tone="secondary">
-            {subtitle}
+      <View style={[styles.body, !isLargeText && styles.inlineBody]}>
+        <View style={!isLargeText && styles.inlineText}>
+          <Text tone={tone} style={styles.title}>
+            {title}
           </Text>
-        ) : null}
-        {isLargeText && action ? <View style={styles.stackedAction}>{action}</View> : null}
+          {subtitle ? (
+            <Text variant="label" tone="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {action ? <View style={styles.action}>{action}</View> : null}
       </View>
-      {!isLargeText && action ? <View>{action}</View> : null}
       {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={18} tone="secondary" /> : trailing}
     </>
   );
@@ -100,8 +101,10 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.spacing.md,
     paddingVertical: theme.spacing.sm,
   },
-  text: { flex: 1 },
-  stackedAction: { alignItems: 'flex-start', marginTop: theme.spacing.xs },
+  body: { flex: 1, rowGap: theme.spacing.xs, columnGap: theme.spacing.md },
+  inlineBody: { flexDirection: 'row', alignItems: 'center' },
+  inlineText: { flex: 1 },
+  action: { alignItems: 'flex-start' },
   title: { fontWeight: '500', textAlign: 'left' },
   disabled: { opacity: 0.4 },
   divider: { height: 1, backgroundColor: theme.colors.divider },

@@ -24,7 +24,6 @@ interface LiveListViewProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   emptyState: ReactElement;
   /** One row's placeholder, repeated while the list loads. By default a `CardSkeleton`. */
   skeleton?: ReactElement;
-  skeletonHeight?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -19,8 +19,6 @@ interface ScreenBodyProps {
   children: ReactNode;
   /** Stays above the keyboard. */
   footer?: ReactNode;
-  onRefresh?(): void;
-  isRefreshing?: boolean;
 }
 
 interface ScreenProps extends ScreenHeaderProps, ScreenBodyProps {
@@ -28,13 +26,8 @@ interface ScreenProps extends ScreenHeaderProps, ScreenBodyProps {
   isScrollable?: boolean;
 }
 
-function ScrollableBody({
-  children,
-  footer,
-  onRefresh,
-  isRefreshing = false,
-}: ScreenBodyProps): ReactElement {
-  const { theme, rt: runtime } = useUnistyles();
+function ScrollableBody({ children, footer }: ScreenBodyProps): ReactElement {
+  const { rt: runtime } = useUnistyles();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
@@ -43,15 +36,6 @@ function ScrollableBody({
         contentContainerStyle={GROW_STYLE}
         bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={onRefresh}
-              tintColor={theme.colors.secondary}
-            />
-          )
-        }
       >
         <View style={styles.content}>{children}</View>
       </KeyboardAwareScrollView>
@@ -67,7 +51,7 @@ function ScrollableBody({
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { children, footer, onRefresh, isRefreshing, isScrollable = true, ...headerProps } = props;
+  const { children, footer, isScrollable = true, ...headerProps } = props;
   // The keyboard covers the home indicator, whose inset the footer already has.
   const insets = useSafeAreaInsets();
   return (
@@ -80,9 +64,7 @@ export function Screen(props: ScreenProps): ReactElement {
       <View style={styles.screen}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
-          <ScrollableBody footer={footer} onRefresh={onRefresh} isRefreshing={isRefreshing}>
-            {children}
-          </ScrollableBody>
+          <ScrollableBody footer={footer}>{children}</ScrollableBody>
         ) : (
           <>
             <View style={[styles.fixedContent, !footer && !headerProps.isTab && styles.bottomInset]}>

@@ -67,7 +67,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         </Text>
       )}
       <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
-        {icon && <Icon icon={icon} tone="secondary" />}
+        {icon && !isLargeText && <Icon icon={icon} tone="secondary" />}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}

@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { LocationPermissionSheet } from '../../components/LocationPermissionSheet';
 import { showErrorNotice, showNotice } from '../../components/Notice';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { formatNumber } from '../../format/numbers';
 import { useDevicePosition } from '../../services/useDevicePosition';
@@ -44,6 +45,34 @@ function DestinationPrompt({ onLocate }: { onLocate(): void }): ReactElement {
   );
 }
 
+function ListButton({
+  placeCount,
+  onPress,
+}: {
+  placeCount: number | undefined;
+  onPress(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const places = placeCount === undefined ? null : formatPlaceCount(placeCount);
+  const countLabel = useIsNarrowScreen() && placeCount !== undefined ? formatNumber(placeCount) : places;
+  const accessibleLabel = places ? t('map.showListLabel', { places }) : t('map.showList');
+
+  if (isLargeText)
+    return <IconButton variant="floating" icon={List} label={accessibleLabel} onPress={onPress} />;
+  return (
+    <Button
+      variant="secondary"
+      isPill
+      isFloating
+      icon={List}
+      label={countLabel ?? t('map.showList')}
+      aria-label={accessibleLabel}
+      onPress={onPress}
+    />
+  );
+}
+
 /** The buttons and the card at the bottom of the map, above the Mapbox logo and attribution. */
 export function MapControls(props: MapControlsProps): ReactElement {
   const { placeCount, needsDestination, primaryAction, card, onShowList, onPosition, onLayout } = props;
@@ -58,8 +87,6 @@ export function MapControls(props: MapControlsProps): ReactElement {
     },
     onError: showErrorNotice,
   });
-  const places = placeCount === undefined ? null : formatPlaceCount(placeCount);
-  const listLabel = useIsNarrowScreen() && placeCount !== undefined ? formatNumber(placeCount) : places;
 
   function locateDevice(): void {
     if (permission === 'granted') locateMutation.mutate();
@@ -73,15 +100,7 @@ export function MapControls(props: MapControlsProps): ReactElement {
           {primaryAction}
         </View>
         <View style={styles.mapButtons}>
-          <Button
-            variant="secondary"
-            isPill
-            isFloating
-            icon={List}
-            label={listLabel ?? t('map.showList')}
-            aria-label={places ? t('map.showListLabel', { places }) : undefined}
-            onPress={onShowList}
-          />
+          <ListButton placeCount={placeCount} onPress={onShowList} />
           <IconButton
             variant="floating"
             icon={LocateFixed}

@@ -3,7 +3,7 @@ import type { PlaceCluster, PlaceFilters, PlacePin } from '@kinroam/domain/place
 import type { SearchResult } from '@kinroam/domain/search';
 import { useState } from 'react';
 import { playHaptic } from '../../components/haptics';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { usePlaceFilters, type PlaceFiltersState } from './filters/usePlaceFilters';
 import { getClusterId } from './mapMarkers';
 import type { MapCamera } from './MapView';
@@ -58,7 +58,7 @@ function createAreaQuery(camera: MapCamera, size: Size, filters: PlaceFilters): 
 export function useMapExplorer(size: Size | null, isMapAvailable: boolean): MapExplorer {
   const { camera, needsDestination, moveCamera } = useMapCamera();
   const filtersState = usePlaceFilters();
-  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const [selection, setSelection] = useState<MapSelection>({ kind: 'none' });
 
   const area =
@@ -74,8 +74,8 @@ export function useMapExplorer(size: Size | null, isMapAvailable: boolean): MapE
     const cluster = results.map.response?.clusters.find((other) => getClusterId(other) === markerId);
     if (pin) {
       setSelection({ kind: 'place', pin });
-      // With large text the buttons and the card cover most of the lower half.
-      const padding = isLargeText ? { ...MARKER_PADDING, bottom: size.height / 2 } : MARKER_PADDING;
+      // On a narrow screen the card's text wraps, and the controls cover most of the lower half.
+      const padding = isNarrowScreen ? { ...MARKER_PADDING, bottom: size.height / 2 } : MARKER_PADDING;
       if (!isInsidePadding(pin, camera, size, padding)) moveCamera(getCameraAt(pin, camera.zoom));
     } else if (cluster) {
       const clusterCamera = getClusterCamera(cluster, camera.zoom, size, CLUSTER_PADDING);

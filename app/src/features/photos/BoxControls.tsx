@@ -7,7 +7,7 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -77,10 +77,21 @@ function BoxAdjustments({
 export function BoxControls({ selection, onChange }: BoxControlsProps): ReactElement {
   const { t } = useTranslation();
   const { blurBoxes, selectedIndex } = selection;
+  const chipsRef = useRef<ScrollView>(null);
+
+  function scrollToNewBox(): void {
+    if (selectedIndex === blurBoxes.length - 1) chipsRef.current?.scrollToEnd();
+  }
+
   return (
     <>
       <View style={styles.row}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ScrollView
+          ref={chipsRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          onContentSizeChange={scrollToNewBox}
+        >
           <View style={styles.chips}>
             <Chip
               icon={Plus}

@@ -94,6 +94,7 @@ export function PrivacyEditorScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  panel: { flexGrow: 0 },
+  // With large text the panel scrolls, and the photo keeps its size while a box is drawn.
+  panel: { flexGrow: 0, maxHeight: '50%' },
   panelContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

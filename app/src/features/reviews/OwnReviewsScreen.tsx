@@ -18,7 +18,8 @@ import { PlaceRow, PlaceRowSkeleton } from '../places/PlaceRow';
 import { PlaceThumbnail } from '../places/PlaceThumbnail';
 import { CardSeparator, ListToolbar } from './ListLayout';
 import { ReviewCard } from './ReviewCard';
-import { useOwnReviews, useProposedPlaces } from './reviewQueries';
+import { OWN_REVIEWS_KEY, PROPOSED_PLACES_KEY, useOwnReviews, useProposedPlaces } from './reviewQueries';
+import { usePullToRefresh } from './usePullToRefresh';
 
 const TABS = ['reviews', 'places'] as const;
 type Tab = (typeof TABS)[number];
@@ -81,6 +82,7 @@ function ReviewList(): ReactElement {
   const { t } = useTranslation();
   return (
     <LiveListView
+      {...usePullToRefresh(OWN_REVIEWS_KEY)}
       list={useOwnReviews()}
       keyExtractor={({ review }) => review.id}
       renderItem={({ item }) => <OwnReviewCard {...item} />}
@@ -94,6 +96,7 @@ function ProposedPlaceList(): ReactElement {
   const { t } = useTranslation();
   return (
     <LiveListView
+      {...usePullToRefresh(PROPOSED_PLACES_KEY)}
       list={useProposedPlaces()}
       keyExtractor={({ place }) => place.id}
       renderItem={({ item }) => <ProposedPlaceRow {...item} />}

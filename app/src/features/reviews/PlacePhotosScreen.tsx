@@ -9,7 +9,9 @@ import { Skeleton } from '../../components/Skeleton';
 import { useRouteParams } from '../../navigation/routes';
 import { RADII } from '../../theme/tokens';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { getPlaceQueryKey } from '../places/usePlaceDetail';
 import { usePlacePhotos } from './reviewQueries';
+import { usePullToRefresh } from './usePullToRefresh';
 
 function PhotoRowSkeleton(): ReactElement {
   const tile = <Skeleton width="48.5%" height={170} radius={RADII.thumbnail} />;
@@ -23,10 +25,13 @@ function PhotoRowSkeleton(): ReactElement {
 
 export function PlacePhotosScreen(): ReactElement {
   const { t } = useTranslation();
-  const list = usePlacePhotos(useRouteParams<'PlacePhotos'>().placeId);
+  const { placeId } = useRouteParams<'PlacePhotos'>();
+  const list = usePlacePhotos(placeId);
+  const refreshProps = usePullToRefresh(getPlaceQueryKey(placeId));
   return (
     <Screen title={t('reviews.gallery.title')} isScrollable={false}>
       <LiveListView
+        {...refreshProps}
         list={list}
         numColumns={2}
         keyExtractor={({ id }) => id}

@@ -5,11 +5,12 @@ import { LiveListView } from '../../components/LiveListView';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
-import { usePlaceDetail } from '../places/usePlaceDetail';
+import { getPlaceQueryKey, usePlaceDetail } from '../places/usePlaceDetail';
 import { CardSeparator, ListToolbar } from './ListLayout';
 import { ReviewCard } from './ReviewCard';
 import { usePlaceReviews } from './reviewQueries';
 import { useFamilyAgeBands } from './useFamilyAgeBands';
+import { usePullToRefresh } from './usePullToRefresh';
 
 export function PlaceReviewsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function PlaceReviewsScreen(): ReactElement {
   const place = usePlaceDetail(placeId).data;
   const familyAgeBands = useFamilyAgeBands();
   const list = usePlaceReviews(placeId, isNarrowed ? familyAgeBands : []);
+  const refreshProps = usePullToRefresh(getPlaceQueryKey(placeId));
 
   const emptyState = isNarrowed ? (
     <EmptyState
@@ -48,6 +50,7 @@ export function PlaceReviewsScreen(): ReactElement {
       )}
       <LiveListView
         key={String(isNarrowed)}
+        {...refreshProps}
         list={list}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ReviewCard review={item} />}

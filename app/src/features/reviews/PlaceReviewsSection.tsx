@@ -103,5 +103,5 @@ export function PlaceReviewsSection({ place }: { place: PlaceDetail }): ReactNod
 
 const styles = StyleSheet.create(({ spacing }) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 }));

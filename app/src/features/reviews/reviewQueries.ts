@@ -21,7 +21,7 @@ import { useHiddenUserIds } from '../safety/useHiddenUserIds';
 import { omitBlockedContent, omitBlockedPhotos, omitBlockedReviews } from './blockFilters';
 import { useCachedPages } from './useCachedPages';
 
-const OWN_REVIEWS_KEY = ['ownReviews'];
+export const OWN_REVIEWS_KEY = ['ownReviews'];
 export const PROPOSED_PLACES_KEY = ['proposedPlaces'];
 
 /** Under the place's own key, so that whatever refreshes the place refreshes its reviews. */

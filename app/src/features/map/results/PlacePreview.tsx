@@ -1,6 +1,7 @@
 import type { Coordinates } from '@kinroam/domain/geo';
 import type { PlaceFilters, PlacePin } from '@kinroam/domain/places';
 import { useState, type ReactElement } from 'react';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { usePlaceDetail } from '../../places/usePlaceDetail';
 import { MapCard } from '../MapCard';
 import { PlaceResultRow } from './PlaceResultRow';
@@ -21,9 +22,16 @@ export function PlacePreview({ pin, ...rowProps }: PlacePreviewProps): ReactElem
     .find(({ id }) => id === pin.id);
   // A saved detail has the open state of an unknown time.
   const currentDetail = isShowingSavedData ? undefined : data;
+  // A second line of tags would push the buttons over the selected pin.
+  const maxTagCount = useIsNarrowScreen() ? 1 : undefined;
   return (
     <MapCard>
-      <PlaceResultRow {...rowProps} place={currentDetail ?? cachedPlace ?? pin} isBorderless />
+      <PlaceResultRow
+        {...rowProps}
+        place={currentDetail ?? cachedPlace ?? pin}
+        maxTagCount={maxTagCount}
+        isBorderless
+      />
     </MapCard>
   );
 }

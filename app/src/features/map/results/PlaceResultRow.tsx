@@ -12,7 +12,6 @@ import { PlaceRow } from '../../places/PlaceRow';
 const MAX_WALKING_MINUTES = 25;
 /** Further away, the locality says more than the distance. */
 const MAX_DISPLAYED_DISTANCE_METERS = 100_000;
-const MAX_TAG_COUNT = 2;
 
 type ResultPlace = PlacePin & Partial<PlaceSummary>;
 
@@ -20,6 +19,7 @@ interface PlaceResultRowProps {
   place: ResultPlace;
   filters: PlaceFilters;
   position: Coordinates | null;
+  maxTagCount?: number;
   isBorderless?: boolean;
 }
 
@@ -35,13 +35,19 @@ function formatJourney(position: Coordinates, place: Coordinates): string | unde
 function listTagLabels({ ageBands = [], amenities = [] }: ResultPlace, filters: PlaceFilters): string[] {
   const needs = [...new Set([...filters.needs, ...NEEDS])].filter((need) => amenities.includes(need));
   const labels = [formatAgeBands(ageBands), ...needs.map((need) => t(`vocabulary.amenities.${need}`))];
-  return labels.filter(Boolean).slice(0, MAX_TAG_COUNT);
+  return labels.filter(Boolean);
 }
 
 /** A row of the list, or the preview card. It opens Place detail. */
-export function PlaceResultRow({ place, filters, position, ...rowProps }: PlaceResultRowProps): ReactElement {
+export function PlaceResultRow({
+  place,
+  filters,
+  position,
+  maxTagCount = 2,
+  ...rowProps
+}: PlaceResultRowProps): ReactElement {
   const navigation = useAppNavigation();
-  const tagLabels = listTagLabels(place, filters);
+  const tagLabels = listTagLabels(place, filters).slice(0, maxTagCount);
   return (
     <PlaceRow
       {...rowProps}

@@ -2,7 +2,7 @@ import { REVIEW_SCORES, SUB_SCORE_NAMES } from '@kinroam/domain/reviews';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ListGroup } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
@@ -51,11 +51,12 @@ function SubScoreField({
 }): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const { fontScale } = useWindowDimensions();
   const label = t(`places.score.${name}`);
   return (
     <View style={styles.subScore}>
       <View style={styles.row}>
-        <Text variant="labelStrong" style={styles.label}>
+        <Text variant="labelStrong" style={styles.label(fontScale)}>
           {label}
         </Text>
         <StarInput label={label} score={field.value} starSize={26} onChange={field.onChange} />
@@ -81,5 +82,5 @@ const styles = StyleSheet.create(({ spacing }) => ({
   subScore: { paddingVertical: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginEnd: -spacing.sm },
   // One width for all three labels, so that their rows wrap together.
-  label: { flexGrow: 1, minWidth: 90 },
+  label: (fontScale: number) => ({ flexGrow: 1, minWidth: 90 * fontScale }),
 }));
