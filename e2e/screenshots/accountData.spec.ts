@@ -12,7 +12,10 @@ test('account deletion', async ({ page, context }) => {
   await captureScreen(page, 'delete-account');
   await tapButton(page, 'Delete my account');
   await captureScreen(page, 'delete-account-confirmation');
-  const error = { status: 'FAILED_PRECONDITION', details: { reason: 'recent_sign_in_required' } };
+  const error = {
+    status: 'FAILED_PRECONDITION',
+    details: { reason: 'recent_sign_in_required', retryAt: null },
+  };
   await page.route('**/deleteAccount', (route) => route.fulfill({ status: 400, json: { error } }));
   await tapButton(page, 'Delete for good');
   await expect(page.getByRole('dialog', { name: 'Confirm that it’s you' })).toBeVisible();

@@ -1,7 +1,6 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { formatNumber } from '../format/numbers';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -17,6 +16,3 @@ void i18next.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show entities.
   interpolation: { escapeValue: false },
 });
-
-// The built-in `number` format follows the app's language, not the phone's region.
-i18next.services.formatter?.add('number', (value: number) => formatNumber(value));
