@@ -177,6 +177,14 @@ describe('comments', () => {
   });
 });
 
+test('a blocked member cannot react', async () => {
+  const postId = await writePost(author);
+  await callOperation(author, setBlock, { userId: reader.id, isBlocked: true });
+  await expect(callOperation(reader, setReaction, { postId, hasReacted: true })).rejects.toMatchObject({
+    reason: 'not_found',
+  });
+});
+
 test('a member reacts once however often the request repeats', async () => {
   const postId = await writePost(author);
   for (const user of [reader, reader, author])
