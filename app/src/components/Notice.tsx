@@ -17,6 +17,7 @@ import { playHaptic } from './haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const SHORT_DURATION_MS = 3 * SECOND_MS;
 const LONG_DURATION_MS = 7 * SECOND_MS;
@@ -54,9 +55,10 @@ export function showErrorNotice(error: unknown): void {
 
 function NoticeView({ message: { message, notice } }: MessageComponentProps): ReactElement {
   const { type = 'success', action } = notice ?? {};
+  const isLargeText = useIsLargeText();
   return (
     <View role="alert" style={styles.notice(type === 'error')}>
-      <Icon icon={NOTICE_ICONS[type]} tone="inverse" />
+      {!isLargeText && <Icon icon={NOTICE_ICONS[type]} tone="inverse" />}
       <Text variant="labelStrong" tone="inverse" style={styles.message}>
         {message}
       </Text>
@@ -102,7 +104,7 @@ const styles = StyleSheet.create(({ colors, spacing, radii, touchTarget, floatin
     backgroundColor: isError ? colors.danger : colors.foreground,
     boxShadow: floatingShadow,
   }),
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
   action: { minHeight: touchTarget, minWidth: touchTarget, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 }));
