@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccessSheet } from '../features/auth/AccessSheet';
 import { useEntryRedirect } from '../features/auth/useEntryRedirect';
+import { useImplicitGuestChoice } from '../features/auth/useImplicitGuestChoice';
 import { useUnreadConversationCount } from '../features/chat/useUnreadConversationCount';
 import { CommunityScreen } from '../features/community/CommunityScreen';
 import { useOpenCaseCount } from '../features/moderation/useOpenCaseCount';
@@ -13,6 +14,7 @@ import { Tab } from './TabNavigator';
 
 export function Tabs(): ReactElement {
   useEntryRedirect();
+  useImplicitGuestChoice();
   const unreadNotificationCount = useInbox().unreadCount;
   const unreadConversationCount = useUnreadConversationCount();
   // A message is counted in both, so a sum would double it.
