@@ -3,8 +3,8 @@ import 'react-native-unistyles/mocks';
 import '../src/theme/configureTheme';
 import '../src/i18n';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { useCurrentUserStore } from '../src/services/currentUser';
@@ -36,6 +36,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 setUpTests();
 // The default of one second is shorter than a first render on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
+// TanStack Query and FlashList update state from timers, which can fire between a test's `act` calls.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+const scheduleFrame = global.requestAnimationFrame;
+global.requestAnimationFrame = (callback) => scheduleFrame((time) => act(() => void callback(time)));
 
 beforeEach(async () => {
   // The preset's window has a font scale of 2.

@@ -5,10 +5,10 @@ import { getUserStorageKey, writeStoredValue } from '../src/services/storage';
 
 afterEach(() => useSessionStore.setState({ storedSession: null, user: null }));
 
-/** Signs in an active member of 30 days, with `overrides` applied to the user. Await it before rendering. */
-export async function signInTestUser({ family = {}, ...overrides } = {}) {
+/** An active member of 30 days, with `overrides` applied. */
+export function createTestUser(overrides = {}) {
   const createdAt = Date.now() - 30 * DAY_MS;
-  const user = {
+  return {
     id: 'test-user',
     email: 'parent@kinroam.test',
     displayName: 'Fog and Oatcakes',
@@ -19,6 +19,11 @@ export async function signInTestUser({ family = {}, ...overrides } = {}) {
     sessionsValidAfter: 0,
     ...overrides,
   };
+}
+
+/** Signs in a test user, with `overrides` applied. Await it before rendering. */
+export async function signInTestUser({ family = {}, ...overrides } = {}) {
+  const user = createTestUser(overrides);
   const children = [{ ageBand: '3-5', interests: [], needs: [] }];
   await writeStoredValue(
     getUserStorageKey(user.id, 'family'),

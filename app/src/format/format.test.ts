@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kinroam/domain/time';
-import { getCalendars, getLocales } from 'expo-localization';
+import * as Localization from 'expo-localization';
 import { formatAgeBands } from './ageBands';
 import {
   formatLocalDate,
@@ -12,13 +12,11 @@ import {
 import { formatList } from './lists';
 import { formatDistance, formatDuration } from './numbers';
 
-jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
-
 const NOW = new Date(2027, 5, 14, 12, 0).getTime();
 
 function setLocale({ languageTag = 'en-GB', measurementSystem = 'metric', uses24hourClock = true } = {}) {
-  getLocales.mockReturnValue([{ languageTag, measurementSystem }]);
-  getCalendars.mockReturnValue([{ uses24hourClock }]);
+  jest.spyOn(Localization, 'getLocales').mockReturnValue([{ languageTag, measurementSystem }]);
+  jest.spyOn(Localization, 'getCalendars').mockReturnValue([{ uses24hourClock }]);
 }
 
 beforeEach(() => setLocale());
