@@ -1,5 +1,5 @@
-# A first launch reaches Welcome, and a guest finds a city on the map.
-appId: app.kinroam
+# A first launch reaches Welcome, and a guest finds a city on the map. San Francisco's places must be imported.
+appId: ${APP_ID}
 ---
 - launchApp:
     clearState: true
@@ -9,5 +9,7 @@ appId: app.kinroam
 - tapOn: Search a place or city
 - inputText: San Francisco
 - tapOn: .*California, United States.*
-- tapOn: '[0-9,]+ places'
+# A cluster is drawn by the page, so this shows that the WebView and its bridge work.
+- assertVisible: Group of .* places
+- tapOn: .* places, show as a list
 - assertVisible: .* places in this area

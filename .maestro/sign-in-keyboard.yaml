@@ -1,5 +1,5 @@
 # The sign-in form stays usable with the keyboard open, and keeps its input after a refusal.
-appId: app.kinroam
+appId: ${APP_ID}
 ---
 - launchApp:
     clearState: true
