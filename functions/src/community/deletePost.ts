@@ -20,6 +20,8 @@ export async function deletePostOfAuthor(
     deletePhotos(firestore, transaction, post.photoIds);
   });
   await firestore.recursiveDelete(reference);
+  // A comment or reaction that was already under way can be committed until the post itself is deleted.
+  await firestore.recursiveDelete(reference);
 }
 
 export const deletePost = defineMemberOperation(

@@ -1,5 +1,6 @@
 import { OperationError, type Contract, type RequestOf, type ResponseOf } from '@kinroam/domain/callable';
 import type { MemberAccessLevel, User } from '@kinroam/domain/membership';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import type { CallableOptions } from 'firebase-functions/https';
 import { z } from 'zod';
 import type { Dependencies } from './dependencies';
@@ -46,6 +47,14 @@ function parseRequest<C extends Contract>(contract: C, data: unknown): RequestOf
   throw new OperationError('invalid_request', `Invalid ${contract.name} request at ${detail}`);
 }
 
+/** Counters are updated without a read, so the commit fails when their document has been deleted meanwhile. */
+function rethrowMissingDocument(error: unknown): never {
+  const isMissing = error instanceof Error && 'code' in error && error.code === GrpcStatus.NOT_FOUND;
+  throw isMissing
+    ? new OperationError('not_found', 'A document that the request updates has been deleted.')
+    : error;
+}
+
 export function definePublicOperation<C extends Contract<'public'>>(
   contract: C,
   handleRequest: Handler<C, PublicContext>,
@@ -84,7 +93,9 @@ export function defineMemberOperation<C extends Contract<MemberAccessLevel>>(
     async execute(dependencies, nullableIdentity, data) {
       const identity = requireIdentity(nullableIdentity);
       const user = await authorizeUser(dependencies.firestore, identity, contract.access);
-      return handleRequest({ ...dependencies, identity, user }, parseRequest(contract, data));
+      return handleRequest({ ...dependencies, identity, user }, parseRequest(contract, data)).catch(
+        rethrowMissingDocument,
+      );
     },
   };
 }
