@@ -3,6 +3,7 @@ import { addDays, MINUTES_PER_DAY } from '@kinroam/domain/time';
 import { LRUCache } from 'lru-cache';
 import { createRequire } from 'node:module';
 import type OpeningHours from 'opening_hours';
+import { expandWeeklyHours } from './expandWeeklyHours';
 
 const MAX_CACHED_PARSER_COUNT = 200;
 const MAX_CACHED_DAY_COUNT = 50_000;
@@ -66,7 +67,7 @@ function computeIntervals(parser: OpeningHours, localDate: string): OpenInterval
     if (previous?.end === toMinute(from)) previous.end = toMinute(to);
     else if (from < to) intervals.push({ start: toMinute(from), end: toMinute(to) });
   }
-  return intervals.length <= MAX_INTERVALS_PER_DAY ? intervals : null;
+  return intervals;
 }
 
 /** The open intervals of `localDate`, or null when `openingHours` is unparsable or uncertain on that date. */
@@ -82,11 +83,16 @@ export function expandOpeningHours(
 
   let intervals: OpenInterval[] | null;
   try {
-    const parser = getParser(removeUnsupportedHolidays(openingHours, countryCode), countryCode);
-    intervals = computeIntervals(parser, localDate);
+    intervals =
+      expandWeeklyHours(openingHours, localDate) ??
+      computeIntervals(
+        getParser(removeUnsupportedHolidays(openingHours, countryCode), countryCode),
+        localDate,
+      );
   } catch {
     intervals = null;
   }
+  if (intervals !== null && intervals.length > MAX_INTERVALS_PER_DAY) intervals = null;
   expandedDays.set(key, { intervals });
   return intervals;
 }
