@@ -4,6 +4,7 @@ import { createReportContract, REPORT_REASONS, type ReportTarget } from '@kinroa
 import { DAY_MS } from '@kinroam/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
+import { createKeyedQueue } from '../core/keyedQueue';
 import { defineMemberOperation, type MemberContext } from '../core/operation';
 import { checkRateLimit } from '../core/rateLimits';
 import { setPhotoHidden } from '../photos/attachments';
@@ -159,10 +160,13 @@ async function fileReport(
   return hiding;
 }
 
+/** Transactions that all read and then write one case abort each other, so an instance runs them in sequence. */
+const enqueueForCase = createKeyedQueue();
+
 export const createReport = defineMemberOperation(createReportContract, async (context, request) => {
   const { target, reason } = request;
-  const hiding = await context.firestore.runTransaction((transaction) =>
-    fileReport(context, transaction, request),
+  const hiding = await enqueueForCase(getCaseId(target), () =>
+    context.firestore.runTransaction((transaction) => fileReport(context, transaction, request)),
   );
   if (hiding !== null) {
     const targetType = hiding.isTargetHidden ? target.type : 'photo';

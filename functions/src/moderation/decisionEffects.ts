@@ -123,7 +123,8 @@ const prepareCaseClosure: EffectPreparer = async ({ firestore }, transaction, { 
   // Reinstating a member does not answer reports that were filed since the suspension.
   if (openCase === null || action === 'reinstate') return null;
   const state = isSanction(action) ? 'actioned' : 'dismissed';
-  const reports = await transaction.get(createOpenReportsQuery(firestore, openCase.id));
+  // Outside the transaction, so that it waits for no lock. Each report also writes the case, which is locked.
+  const reports = await createOpenReportsQuery(firestore, openCase.id).get();
   return {
     writeChanges() {
       transaction.update(getCasesCollection(firestore).doc(openCase.id), { state });

@@ -37,6 +37,13 @@ async function isPhotoServed(photo, user = null) {
   return (await readServedPhoto(dependencies, identity, photo.id, 'full')) !== null;
 }
 
+test('twenty members can report one post at the same time', async () => {
+  const post = await writePost(await createUser());
+  await Promise.all(Array.from({ length: 20 }, () => fileReport(post)));
+
+  expect(await readCase(post)).toMatchObject({ reporterCount: 20 });
+});
+
 describe('automatic hiding', () => {
   test('three concurrent reports hide a review once', async () => {
     const [author, place] = [await createUser(), await storePlace(firestore)];
