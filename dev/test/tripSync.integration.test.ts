@@ -124,6 +124,13 @@ test.each([
   expect(device.state.trips).toEqual(expectedTrips);
 });
 
+test("a stored trip that lacks a stop's place opens offline with its other stops", async () => {
+  const [, ...otherPlaces] = Object.entries(JSON.parse(device.entries.get('trips:places:trip')));
+  device.entries.set('trips:places:trip', JSON.stringify(Object.fromEntries(otherPlaces)));
+  await device.restartApp();
+  expect(Object.keys(device.state.trips.trip.stops)).toHaveLength(1);
+});
+
 test('an unreadable queued edit is reported and does not block the queue', async () => {
   device.entries.set('trips:edit:damaged', '{}');
   await setNote(device, 'Bring hats');

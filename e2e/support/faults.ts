@@ -3,7 +3,6 @@ import { LOOPBACK_HOST, PORTS } from '../../dev/emulatorSettings';
 import { backend, expect } from './test';
 
 export const UNREACHABLE_TEXT = 'We can’t reach Kinroam';
-export const TIMEOUT_TEXT = 'taking too long';
 export const SAVED_DATA_TEXT = 'Showing saved data, which may be out of date';
 
 export function getVisibleText(page, text) {

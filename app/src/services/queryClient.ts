@@ -1,4 +1,4 @@
-import { isTransientError, OperationError } from '@kinroam/domain/callable';
+import { getErrorReason } from '@kinroam/domain/callable';
 import { MINUTE_MS, SECOND_MS } from '@kinroam/domain/time';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 
@@ -6,7 +6,7 @@ export const RECOVERY_INTERVAL_MS = 30 * SECOND_MS;
 
 /** A server's recovery raises no event, so a mounted query that could not reach it polls until it does. */
 export function getRecoveryInterval({ state: { error } }: { state: { error: unknown } }): number | false {
-  const hasServerFailed = error instanceof OperationError && isTransientError(error);
+  const hasServerFailed = ['unreachable', 'timeout'].includes(getErrorReason(error));
   return hasServerFailed && onlineManager.isOnline() && RECOVERY_INTERVAL_MS;
 }
 

@@ -9,10 +9,12 @@ const listSchema = z.array(z.object({ text: z.string(), boxes: z.array(z.number(
 const FIRST = { text: 'first', boxes: [1] };
 const SECOND = { text: 'second', boxes: [] };
 
-async function loadState(schema = listSchema) {
-  const { result, unmount } = renderHook(() =>
-    useStoredState({ name: 'queue', schema, defaultValue: [], scope: 'user' }),
-  );
+function renderState(schema = listSchema) {
+  return renderHook(() => useStoredState({ name: 'queue', schema, defaultValue: [], scope: 'user' }));
+}
+
+async function loadState(schema) {
+  const { result, unmount } = renderState(schema);
   await waitFor(() => expect(result.current.isLoaded).toBe(true));
   unmount();
   return result.current;
@@ -54,10 +56,28 @@ test('a corrupt value is not reported again after a restart', async () => {
   expect(useCorruptValueCount.getState()).toBe(1);
 });
 
-test('a failed read gives the default and leaves the entry', async () => {
-  await AsyncStorage.setItem(KEY, JSON.stringify([FIRST]));
-  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
-  expect((await loadState()).value).toEqual([]);
-  unloadStoredState();
-  expect((await loadState()).value).toEqual([FIRST]);
+describe('after a failed read', () => {
+  const READ_ERROR = new Error('database is locked');
+
+  async function renderAfterFailedRead() {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await AsyncStorage.setItem(KEY, JSON.stringify([FIRST]));
+    AsyncStorage.getItem.mockRejectedValueOnce(READ_ERROR);
+    const { result } = renderState();
+    await waitFor(() => expect(warn).toHaveBeenCalledWith(READ_ERROR));
+    warn.mockRestore();
+    return () => result.current.updateValue((items) => [...items, SECOND]);
+  }
+
+  test('an update reads the entry again', async () => {
+    await act(await renderAfterFailedRead());
+    expect(JSON.parse(await AsyncStorage.getItem(KEY))).toEqual([FIRST, SECOND]);
+  });
+
+  test('an update that cannot read the entry either rejects and leaves it', async () => {
+    const appendItem = await renderAfterFailedRead();
+    AsyncStorage.getItem.mockRejectedValueOnce(READ_ERROR);
+    await expect(appendItem()).rejects.toBe(READ_ERROR);
+    expect(JSON.parse(await AsyncStorage.getItem(KEY))).toEqual([FIRST]);
+  });
 });

@@ -37,18 +37,18 @@ const useLoadedValues = create<Record<string, unknown>>(() => ({}));
 /** How many values have been found corrupt since launch. */
 export const useCorruptValueCount = create<number>(() => 0);
 
+/** A failed read rejects and leaves the value unloaded, so that no update starts from the default. */
 async function loadValue(key: string, schema: z.ZodType): Promise<void> {
-  const json = await readStoredJson(key).catch(() => undefined);
+  const json = await readStoredJson(key);
   // A value that was set or loaded during the read is newer.
   if (key in useLoadedValues.getState()) return;
 
-  const { value, wasCorrupt } =
-    json === undefined ? { value: null, wasCorrupt: true } : repairJson(json ?? 'null', schema);
+  const { value, wasCorrupt } = repairJson(json ?? 'null', schema);
   useLoadedValues.setState({ [key]: value });
   if (!wasCorrupt) return;
   useCorruptValueCount.setState((count) => count + 1);
-  // Storing the repaired value reports it only once. After a failed read, the entry may be intact and stays.
-  if (json !== undefined) await writeStoredValue(key, value).catch(console.warn);
+  // Storing the repaired value reports it only once.
+  await writeStoredValue(key, value).catch(console.warn);
 }
 
 /** State that survives a restart and is shared by every component that uses `definition`. */
@@ -60,7 +60,7 @@ export function useStoredState<Value>(definition: StoredStateDefinition<Value>):
   const isLoaded = loadedValue !== undefined;
 
   useEffect(() => {
-    if (!isLoaded) void loadValue(key, schema);
+    if (!isLoaded) loadValue(key, schema).catch(console.warn);
   }, [isLoaded, key, schema]);
 
   const setValue = useCallback(

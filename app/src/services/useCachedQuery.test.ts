@@ -48,6 +48,7 @@ describe('a mounted query that failed', () => {
     ['unreachable', 2],
     ['timeout', 2],
     ['not_found', 1],
+    ['unexpected', 1],
   ])('with %s makes %i requests in all', async (reason, expectedCount) => {
     const fetchData = jest.fn(async () => 'hello').mockImplementationOnce(failWith(reason));
     renderHookWithServices(() => useCachedQuery({ queryKey: ['greeting'], schema: z.string(), fetchData }));

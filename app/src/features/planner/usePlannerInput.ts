@@ -6,7 +6,7 @@ import { useFamily } from '../family/useFamily';
 import { useRecentTripPlaceIds } from '../trips/useTrips';
 
 /** A plan is not a cache of server state: it must not change while the parent reads it. */
-export const PLANNER_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0 };
+export const PLANNER_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0, refetchInterval: false } as const;
 
 export function useChildren(): Child[] {
   return useFamily().family?.children ?? [];

@@ -16,7 +16,7 @@ import { syncPositionArea, syncStopAreas, type AreaFetcher } from './need-it-now
 import { useAnchoredPosition } from './useAnchoredPosition';
 
 // Each sync is a query for its triggers: a new key, a reconnection and a resumed app.
-const SYNC_OPTIONS = { gcTime: 0, retry: 2 };
+const SYNC_OPTIONS = { gcTime: 0, retry: 2, refetchInterval: false } as const;
 
 /** Without a position, the map starts at the home area, so that is stored instead. */
 function usePositionAreaSync(fetchArea: AreaFetcher): void {

@@ -55,7 +55,9 @@ export function useFacilityAreas(origin: Coordinates): FacilityAreas {
   const offsetMeters = Math.min(...areas.map(getOffsetMeters));
   // Unlike `isError`, this holds during a retry, so that the stored facilities stay.
   const isUnreachable = !isOnline || serverQuery.errorUpdatedAt > serverQuery.dataUpdatedAt;
-  const isReady = offsetMeters <= FACILITY_AREA_RADIUS_METERS || (isUnreachable && !storedQuery.isPending);
+  const isFallbackReady =
+    isUnreachable && !storedQuery.isPending && (areas.length > 0 || !serverQuery.isFetching);
+  const isReady = offsetMeters <= FACILITY_AREA_RADIUS_METERS || isFallbackReady;
   return {
     areas: isReady ? areas : undefined,
     offsetMeters,

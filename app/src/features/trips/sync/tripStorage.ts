@@ -53,6 +53,9 @@ const PLACES_PREFIX = 'trips:places:';
 const EDIT_PREFIX = 'trips:edit:';
 const REVISION_NAME = 'trips:revision';
 
+/** Marks a trip that lacks a stop's place. It opens without that stop, and the server sends all its places again. */
+const INCOMPLETE_REVISION = 0;
+
 const recordEntrySchema = z.object({ revision: revisionSchema, record: tripRecordSchema });
 const placesEntrySchema = z.record(z.string(), tripPlaceSchema);
 
@@ -61,7 +64,7 @@ async function readSyncedTrip(storage: KeyValueStorage, recordName: string): Pro
   const places = entry && (await storage.readValue(PLACES_PREFIX + entry.record.id, placesEntrySchema));
   if (entry === null || places === null) return null;
   const hasEveryPlace = [...getTripPlaceIds(entry.record)].every((placeId) => placeId in places);
-  return hasEveryPlace ? { ...entry, places } : null;
+  return { ...entry, places, revision: hasEveryPlace ? entry.revision : INCOMPLETE_REVISION };
 }
 
 async function readQueue(
@@ -81,9 +84,9 @@ export async function readStoredTrips(storage: KeyValueStorage): Promise<StoredT
   const recordNames = await storage.listNames(RECORD_PREFIX);
   const entries = await Promise.all(recordNames.map((name) => readSyncedTrip(storage, name)));
   const trips = entries.filter((trip) => trip !== null);
-  // Without a revision, the next sync downloads an unreadable trip again.
-  const revision =
-    trips.length === entries.length ? await storage.readValue(REVISION_NAME, revisionSchema) : null;
+  // Without a revision, the next sync downloads an unreadable or incomplete trip again.
+  const isComplete = entries.every((trip) => trip !== null && trip.revision !== INCOMPLETE_REVISION);
+  const revision = isComplete ? await storage.readValue(REVISION_NAME, revisionSchema) : null;
   const syncedTrips = new Map(trips.map((trip) => [trip.record.id, trip]));
   return { revision, syncedTrips, ...(await readQueue(storage)) };
 }
