@@ -3,6 +3,8 @@ import { correctCategory } from './correctCategory';
 test.each([
   ['aquarium', 'Zoo Aquarium de Madrid', 'zoo'],
   ['aquarium', 'Anglesey Sea Zoo', 'aquarium'],
+  ['aquarium', 'Stazione Zoologica Anton Dohrn', 'aquarium'],
+  ['aquarium', 'Aquarium Zoo Leipzig', 'aquarium'],
   ['zoo', 'Sea Life Porto', 'aquarium'],
   ['zoo', 'Columbus Zoo and Aquarium', 'zoo'],
   ['theme_park', 'Jungle Soft Play', 'indoor_play'],

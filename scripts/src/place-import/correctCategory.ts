@@ -12,7 +12,12 @@ interface CategoryCorrection {
 }
 
 const CORRECTIONS: CategoryCorrection[] = [
-  { from: 'aquarium', to: 'zoo', terms: ZOO_TERMS, exceptions: ['sea zoo', 'underwater zoo', 'aqua zoo'] },
+  {
+    from: 'aquarium',
+    to: 'zoo',
+    terms: ZOO_TERMS,
+    exceptions: ['sea zoo', 'underwater zoo', 'aqua zoo', 'aquarium zoo', 'stazione zoologica'],
+  },
   { from: 'zoo', to: 'aquarium', terms: AQUARIUM_TERMS, exceptions: ZOO_TERMS },
   {
     from: 'theme_park',

@@ -2,6 +2,9 @@ import { getTextSkipReason } from './screenText';
 
 test.each([
   ['Casino Luxembourg', '', null],
+  ['Parco giochi al chiuso', '', null],
+  ['Museo Archeologico Nazionale di Cassino', '', null],
+  ['Tabakalera', '', null],
   ['Casino de Monte Carlo', '', 'adult'],
   ['Museu de l’Eròtica', '', 'adult'],
   ['Saffron Walden Museum', 'Museum in Essex', null],
