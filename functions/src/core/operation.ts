@@ -2,6 +2,7 @@ import { OperationError, type Contract, type RequestOf, type ResponseOf } from '
 import type { MemberAccessLevel, User } from '@kinroam/domain/membership';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import type { CallableOptions } from 'firebase-functions/https';
+import { warn as logWarning } from 'firebase-functions/logger';
 import { z } from 'zod';
 import type { Dependencies } from './dependencies';
 import { authorizeUser, requireIdentity, type Identity } from './guard';
@@ -50,9 +51,9 @@ function parseRequest<C extends Contract>(contract: C, data: unknown): RequestOf
 /** Counters are updated without a read, so the commit fails when their document has been deleted meanwhile. */
 function rethrowMissingDocument(error: unknown): never {
   const isMissing = error instanceof Error && 'code' in error && error.code === GrpcStatus.NOT_FOUND;
-  throw isMissing
-    ? new OperationError('not_found', 'A document that the request updates has been deleted.')
-    : error;
+  if (!isMissing) throw error;
+  logWarning('An operation updated a missing document.', error);
+  throw new OperationError('not_found', 'A document that the request updates has been deleted.');
 }
 
 export function definePublicOperation<C extends Contract<'public'>>(

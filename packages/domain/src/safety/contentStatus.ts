@@ -18,6 +18,9 @@ export function getScreenedStatus(
   previousStatus: ContentStatus | undefined,
   holdReason: HoldReason | null,
 ): ScreenedStatus {
-  if (previousStatus === 'hidden') return { status: 'hidden', holdReason };
+  if (previousStatus === 'hidden') {
+    // Hidden content matches its own fingerprint, although it replaces nothing.
+    return { status: 'hidden', holdReason: holdReason === 'previously_hidden' ? null : holdReason };
+  }
   return { status: holdReason === null ? 'visible' : 'pending_review', holdReason };
 }
