@@ -1,4 +1,5 @@
 import { OperationError } from '@kinroam/domain/callable';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateDoc } from 'firebase/firestore';
 import { renderWithServices } from '../../../../test/renderWithServices';
@@ -82,7 +83,9 @@ test('the unread count is reset on opening and on leaving, not for a new message
 test('messages queued before a restart are sent in order, with their stored ids', async () => {
   await storeOutboxEntries({ id: 'first' }, { id: 'second' });
   const sendMessage = jest.fn(() => ({}));
+  onlineManager.setOnline(false);
   await renderThread({ sendMessage });
+  act(() => onlineManager.setOnline(true));
   await waitFor(() =>
     expect(sendMessage.mock.calls.map(([{ messageId }]) => messageId)).toEqual(['first', 'second']),
   );
