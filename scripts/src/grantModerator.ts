@@ -2,7 +2,7 @@ import { emailSchema } from '@kinroam/domain/accounts';
 import { OperationError } from '@kinroam/domain/callable';
 import { grantModeratorRole } from '@kinroam/functions/accounts/grantModeratorRole';
 import { program } from 'commander';
-import { CommandError, runCommand } from './support/runCommand';
+import { CommandError, runOperatorCommand } from './support/operatorCommand';
 import { connectToProject, createProjectOption } from './support/targetProject';
 
 async function grantModerator(address: string, options: { project?: string }): Promise<void> {
@@ -23,4 +23,4 @@ program
   .addOption(createProjectOption())
   .action(grantModerator);
 
-runCommand(() => program.parseAsync());
+runOperatorCommand(() => program.parseAsync());

@@ -4,7 +4,7 @@ import { printListings } from './place-import/printListings';
 import { readListings } from './place-import/readListings';
 import { writeListings } from './place-import/writeListings';
 import { formatCount } from './support/progress';
-import { runCommand } from './support/runCommand';
+import { runOperatorCommand } from './support/operatorCommand';
 import { connectToProject, createProjectOption } from './support/targetProject';
 
 interface ImportOptions {
@@ -38,4 +38,4 @@ const program = new Command('import:places')
   .option('--encoding <name>', 'the text encoding of the CSV files', DEFAULT_CSV_ENCODING)
   .action(importPlaces);
 
-runCommand(() => program.parseAsync());
+runOperatorCommand(() => program.parseAsync());

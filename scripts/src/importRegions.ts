@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { writeRegions } from './regions/writeRegions';
-import { runCommand } from './support/runCommand';
+import { runOperatorCommand } from './support/operatorCommand';
 import { connectToProject, createProjectOption } from './support/targetProject';
 
 const program = new Command('import:regions')
@@ -11,4 +11,4 @@ const program = new Command('import:regions')
     await writeRegions(firestore, 0, console.error);
   });
 
-runCommand(() => program.parseAsync());
+runOperatorCommand(() => program.parseAsync());

@@ -6,7 +6,7 @@ import { setUpTestBackend } from '../../test/testBackend';
 import { findAuthAccount } from '../accounts/authAccounts';
 import { ensureUser } from '../accounts/ensureUser';
 import { RECENT_SIGN_IN_MS } from '../accounts/recentSignIn';
-import { hashText } from '../accounts/signInLinks';
+import { computeHash } from '../core/computeHash';
 import { purgeEvidence } from '../moderation/retention';
 import { listReviews } from '../reviews/listReviews';
 import { deleteAccount } from './deleteAccount';
@@ -87,7 +87,7 @@ describe('a completed deletion', () => {
   });
 
   test('leaves the address, its hash and the display name nowhere outside report evidence', async () => {
-    for (const text of [member.email, hashText(member.email), member.displayName]) {
+    for (const text of [member.email, computeHash(member.email), member.displayName]) {
       expect(await listTraces(text)).toEqual([]);
     }
   });

@@ -4,6 +4,7 @@ import {
   type SignInLinkPurpose,
 } from '@kinroam/domain/accounts';
 import { HOUR_MS } from '@kinroam/domain/time';
+import { computeHash } from '../core/computeHash';
 import { SMTP_URL_SECRET } from '../core/dependencies';
 import { definePublicOperation } from '../core/operation';
 import { refundRateLimit } from '../core/rateLimits';
@@ -11,7 +12,7 @@ import type { RequestLimit } from '../core/requestThrottle';
 import type { LinkMail } from '../mail/linkMail';
 import { sendMail } from '../mail/sendMail';
 import { SIGN_IN_LINK_PAGE_NAME } from './signInLinkPage';
-import { createSignInLink, hashText, SIGN_IN_LINK_LIMIT } from './signInLinks';
+import { createSignInLink, SIGN_IN_LINK_LIMIT } from './signInLinks';
 
 /** Stops one caller from mailing many recipients. Parents behind one carrier address share it. */
 const CLIENT_ADDRESS_LIMIT: RequestLimit = { maxCount: 100, windowMs: HOUR_MS };
@@ -54,7 +55,7 @@ export const requestSignInLink = definePublicOperation(
       await sendMail(settings, email, { ...MAIL_TEXT[purpose], url, footnote: FOOTNOTE });
     } catch (error) {
       // Otherwise the attempts during an SMTP outage would lock the address out for an hour after it.
-      await refundRateLimit(context.firestore, SIGN_IN_LINK_LIMIT, hashText(email));
+      await refundRateLimit(context.firestore, SIGN_IN_LINK_LIMIT, computeHash(email));
       throw error;
     }
     return {};

@@ -2,8 +2,9 @@ import { SIGN_IN_LINK_LIFETIME_MINUTES, type SignInLinkPurpose } from '@kinroam/
 import { OperationError } from '@kinroam/domain/callable';
 import { HOUR_MS, MINUTE_MS } from '@kinroam/domain/time';
 import { Timestamp, type CollectionReference, type Firestore } from 'firebase-admin/firestore';
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { getCollection } from '../core/collections';
+import { computeHash } from '../core/computeHash';
 import type { Dependencies } from '../core/dependencies';
 import { checkRateLimit, type RateLimit } from '../core/rateLimits';
 
@@ -23,10 +24,6 @@ export function getSignInLinksCollection(firestore: Firestore): CollectionRefere
   return getCollection<SignInLink>(firestore, 'signInLinks');
 }
 
-export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
-}
-
 export function generateSecret(): string {
   return randomBytes(32).toString('base64url');
 }
@@ -39,13 +36,13 @@ export async function createSignInLink(
 ): Promise<string> {
   const { firestore, clock } = dependencies;
   const token = generateSecret();
-  const emailHash = hashText(email);
+  const emailHash = computeHash(email);
   const expiresAt = Timestamp.fromMillis(clock.now() + SIGN_IN_LINK_LIFETIME_MINUTES * MINUTE_MS);
 
   await firestore.runTransaction(async (transaction) => {
     const recordRequest = await checkRateLimit(dependencies, transaction, SIGN_IN_LINK_LIMIT, emailHash);
     recordRequest();
-    const reference = getSignInLinksCollection(firestore).doc(hashText(token));
+    const reference = getSignInLinksCollection(firestore).doc(computeHash(token));
     transaction.create(reference, { emailHash, purpose, isUsed: false, expiresAt });
   });
   return token;
@@ -57,14 +54,14 @@ export function consumeSignInLink(
   token: string,
   email: string,
 ): Promise<SignInLinkPurpose> {
-  const reference = getSignInLinksCollection(firestore).doc(hashText(token));
+  const reference = getSignInLinksCollection(firestore).doc(computeHash(token));
   return firestore.runTransaction(async (transaction) => {
     const link = (await transaction.get(reference)).data();
     if (link?.isUsed) throw new OperationError('sign_in_link_used', 'The token has been redeemed.');
     if (link === undefined || link.expiresAt.toMillis() <= clock.now()) {
       throw new OperationError('sign_in_link_expired', 'The token is unknown or has expired.');
     }
-    if (link.emailHash !== hashText(email)) {
+    if (link.emailHash !== computeHash(email)) {
       throw new OperationError('sign_in_link_address_mismatch', 'The token was issued for another email.');
     }
     transaction.update(reference, { isUsed: true });

@@ -14,7 +14,7 @@ const TOKYO = { lat: 35.72, lng: 139.77, locality: 'Tokyo', countryCode: 'JP' };
 const MADRID = { lat: 40.41, lng: -3.69, locality: 'Madrid', countryCode: 'ES' };
 const NOTABLE = { sourceId: 'Q9000000', description: 'A well-known place' };
 
-function createNamesakes(getFields) {
+function createSameNamePlaces(getFields) {
   return Array.from({ length: 40 }, (_, index) => ({ lat: -30 + index, lng: 20, ...getFields(index) }));
 }
 
@@ -60,8 +60,8 @@ const PLACES = {
 beforeAll(async () => {
   const overrides = [
     ...Object.entries(PLACES).map(([id, fields]) => ({ ...fields, id })),
-    ...createNamesakes((index) => ({ id: `park-${index}`, name: 'Central Park', category: 'park' })),
-    ...createNamesakes((index) => ({
+    ...createSameNamePlaces((index) => ({ id: `park-${index}`, name: 'Central Park', category: 'park' })),
+    ...createSameNamePlaces((index) => ({
       ...NOTABLE,
       id: `museum-${index}`,
       name: 'Natural History Museum',
@@ -91,15 +91,15 @@ test('a distant place carries its locality and country', async () => {
   expect(results).toMatchObject([{ place: { id: 'prado', locality: 'Madrid' }, countryName: 'Spain' }]);
 });
 
-test('the best-known place is first among more namesakes than one query reads', async () => {
+test('the best-known place is first among more places of its name than one query reads', async () => {
   expect((await searchPlaceIds('central park'))[0]).toBe('central-park');
 });
 
-test('a city in the query selects one of many namesakes', async () => {
+test('a city in the query selects one of many places with one name', async () => {
   expect(await searchPlaceIds('natural history museum london')).toEqual(['london-museum']);
 });
 
-test('a namesake near the origin is first, although the limited query omits it', async () => {
+test('a place of that name near the origin is first, although the limited query omits it', async () => {
   expect((await searchPlaceIds('natural history museum', LONDON))[0]).toBe('london-museum');
 });
 

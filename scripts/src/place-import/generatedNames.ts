@@ -75,20 +75,20 @@ function getCompassPoint(origin: Coordinates, { lat, lng }: Coordinates): string
   return COMPASS_POINTS.at(Math.round((radians / (2 * Math.PI)) * COMPASS_POINTS.length)) ?? '';
 }
 
-/** Adds the direction from the centre of `namesakes`, and a number from west to east where that repeats. */
-function qualifyNamesakes(namesakes: GeneratedName[]): [PlaceCandidate, string][] {
+/** Adds the direction from the centre of `duplicateNames`, and a number from west to east where that repeats. */
+function qualifyDuplicateNames(duplicateNames: GeneratedName[]): [PlaceCandidate, string][] {
   const center = {
-    lat: namesakes.reduce((sum, { candidate }) => sum + candidate.lat, 0) / namesakes.length,
-    lng: namesakes.reduce((sum, { candidate }) => sum + candidate.lng, 0) / namesakes.length,
+    lat: duplicateNames.reduce((sum, { candidate }) => sum + candidate.lat, 0) / duplicateNames.length,
+    lng: duplicateNames.reduce((sum, { candidate }) => sum + candidate.lng, 0) / duplicateNames.length,
   };
   const sectors = groupItems(
-    namesakes.toSorted((first, second) => first.candidate.lng - second.candidate.lng),
+    duplicateNames.toSorted((first, second) => first.candidate.lng - second.candidate.lng),
     ({ candidate }) => getCompassPoint(center, candidate),
   );
   return [...sectors].flatMap(([direction, sector]) =>
     sector.map(({ candidate, name }, index): [PlaceCandidate, string] => {
       const qualifier = sector.length === 1 ? ` (${direction})` : ` (${direction} ${index + 1})`;
-      const suffix = namesakes.length === 1 ? '' : qualifier;
+      const suffix = duplicateNames.length === 1 ? '' : qualifier;
       return [candidate, truncateText(name, MAX_PLACE_NAME_LENGTH - suffix.length) + suffix];
     }),
   );
@@ -108,5 +108,5 @@ export function generateNames(
       return { candidate, locality, name: generateName(candidate, locality) };
     });
   const groups = groupItems(generatedNames, ({ name, locality }) => `${name}|${locality}`);
-  return new Map([...groups.values()].flatMap(qualifyNamesakes));
+  return new Map([...groups.values()].flatMap(qualifyDuplicateNames));
 }

@@ -3,7 +3,7 @@ import { getTimeZone } from '@kinroam/functions/places/timeZone';
 import { v5 as createUuidV5 } from 'uuid';
 import { loadCityLocator } from '../regions/cityLocator';
 import { createProgressReporter } from '../support/progress';
-import { CommandError } from '../support/runCommand';
+import { CommandError } from '../support/operatorCommand';
 import { readCsvFile } from './csv/readCsvFile';
 import { addDefaultAmenities } from './defaultAmenities';
 import { generateNames } from './generatedNames';

@@ -50,7 +50,7 @@ test.each([
   expect((await searchRegions(query))[0]).toMatchObject(expectedRegion);
 });
 
-test('a smaller city near the origin outranks its larger namesake', async () => {
+test('a smaller city near the origin outranks a larger one of the same name', async () => {
   const [region] = await searchRegions('london', { origin: { lat: 43, lng: -81.2 } });
   expect(region).toMatchObject({ name: 'London', countryCode: 'CA' });
 });

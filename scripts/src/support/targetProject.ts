@@ -1,6 +1,6 @@
 import type { Dependencies } from '@kinroam/functions/core/dependencies';
 import { Option } from 'commander';
-import { CommandError } from './runCommand';
+import { CommandError } from './operatorCommand';
 
 export type TargetProject = Pick<Dependencies, 'firestore' | 'auth' | 'clock'>;
 

@@ -1,7 +1,8 @@
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { findAuthAccount } from '../../accounts/authAccounts';
 import { getPublicProfileReference } from '../../accounts/profiles';
-import { getSignInLinksCollection, hashText } from '../../accounts/signInLinks';
+import { getSignInLinksCollection } from '../../accounts/signInLinks';
+import { computeHash } from '../../core/computeHash';
 import { deleteMatches } from '../../core/drainQuery';
 import { getRateCountersCollection } from '../../core/rateLimits';
 import { getUserReference } from '../../core/users';
@@ -17,7 +18,7 @@ export async function deleteAuthAccount({ auth, firestore, userId }: DeletionCon
   if (account === null) return;
   // An unverified address can be another person's, whose limit on e-mails must stay. Those documents expire by TTL.
   if (account.emailVerified && account.email !== undefined) {
-    const emailHash = hashText(account.email);
+    const emailHash = computeHash(account.email);
     await deleteMatches(getSignInLinksCollection(firestore).where('emailHash', '==', emailHash));
     await deleteRateCounters(firestore, emailHash);
   }

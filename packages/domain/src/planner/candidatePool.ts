@@ -71,8 +71,11 @@ export class CandidatePool {
 
   /** Removes `place` and whatever would repeat it. */
   removePlace(place: PlaceSnapshot): void {
-    const namesakes = this.candidatesByName.get(place.name) ?? [];
-    for (const candidate of [...namesakes, ...this.findWithinRadius(place, MAX_DUPLICATE_RADIUS_METERS)]) {
+    const sameNameCandidates = this.candidatesByName.get(place.name) ?? [];
+    for (const candidate of [
+      ...sameNameCandidates,
+      ...this.findWithinRadius(place, MAX_DUPLICATE_RADIUS_METERS),
+    ]) {
       if (this.usedCandidates.has(candidate) || !isRepeat(place, candidate.place)) continue;
       this.usedCandidates.add(candidate);
       if (!isMeal(candidate.place)) this.activityCount -= 1;

@@ -1,4 +1,4 @@
-import { CommandError } from '../../support/runCommand';
+import { CommandError } from '../../support/operatorCommand';
 
 export const REQUIRED_COLUMNS = ['id', 'name', 'category', 'latitude', 'longitude'];
 const DELIMITERS = [',', ';', '\t', '|'];

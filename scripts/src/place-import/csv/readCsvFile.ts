@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
 import { createProgressReporter } from '../../support/progress';
-import { CommandError } from '../../support/runCommand';
+import { CommandError } from '../../support/operatorCommand';
 import type { ImportContext } from '../importContext';
 import type { PlaceCandidate, SourceData } from '../placeCandidate';
 import { findCsvHeader } from './csvHeader';

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import type { TransformCallback } from 'node:stream';
 import { OSMTransform, parse } from 'osm-pbf-parser-node';
 import { inflateSync } from 'node:zlib';
-import { CommandError } from '../../support/runCommand';
+import { CommandError } from '../../support/operatorCommand';
 
 export type OsmTags = Partial<Record<string, string>>;
 

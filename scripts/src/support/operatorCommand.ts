@@ -2,7 +2,7 @@
 export class CommandError extends Error {}
 
 /** Runs the body of an operator command. A failure is printed to stderr and sets exit code 1. */
-export function runCommand(executeCommand: () => Promise<unknown>): void {
+export function runOperatorCommand(executeCommand: () => Promise<unknown>): void {
   executeCommand().catch((error: unknown) => {
     console.error(error instanceof CommandError ? `Error: ${error.message}` : error);
     process.exitCode = 1;
