@@ -81,6 +81,15 @@ test("the photo of a held review loads with its author's token only", async ({ p
   expect(await requestAsGuest(page, photoId)).toBe(404);
 });
 
+test('a public photo is refused to a request with an invalid token', async ({ request }) => {
+  const { photoId } = await postPhotoReview(await createMember());
+  const url = getPhotoUrl(backend.getSettings().functionsBaseUrl, photoId, 'full');
+
+  const response = await request.get(url, { headers: { Authorization: 'Bearer expired' } });
+
+  expect(response.status()).toBe(404);
+});
+
 test('signing out deletes the photos of a draft', async ({ page }) => {
   const member = await createMember();
   const hasDraftFiles = () => page.evaluate(() => caches.has('draft-photos'));

@@ -51,10 +51,13 @@ export async function readServedPhoto(
   return createPhotoStore(dependencies.firestore).readBytes(photoId, variant);
 }
 
-/** An invalid or expired token counts as none, so that public photos still load. */
+/** An invalid or expired token is refused: as a guest, its member would be served the photos that a block hides. */
 async function readIdentity({ auth }: Dependencies, request: Request): Promise<Identity | null> {
   const token = request.headers.authorization?.match(/^Bearer (.+)$/)?.[1];
-  return token === undefined ? null : auth.verifyIdToken(token).then(toIdentity, () => null);
+  if (token === undefined) return null;
+  return auth.verifyIdToken(token).then(toIdentity, () => {
+    throw new OperationError('session_expired', 'The Bearer token is invalid or has expired.');
+  });
 }
 
 /** `GET …/servePhoto/{photoId}/{thumbnail|full}`. A refusal looks the same as a photo that does not exist. */
