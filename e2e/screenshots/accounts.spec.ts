@@ -38,7 +38,13 @@ test('sign-in by link', async ({ page }) => {
   await captureScreen(page, 'sign-in-link-page');
   await page.setContent(html);
   await captureScreen(page, 'sign-in-mail');
+  const pendingRoute = new Promise(
+    (resolve) => void page.route('**/redeemSignInLink', resolve, { times: 1 }),
+  );
   await page.goto(appPath);
+  await expect(page.getByText('Signing you in…')).toBeVisible();
+  await captureScreen(page, 'sign-in-link-redeeming');
+  await (await pendingRoute).continue();
   await expectHeading(page, 'We’ve secured your account');
   await captureScreen(page, 'account-recovered');
   await tapButton(page, 'Choose a new password');
@@ -114,6 +120,9 @@ test('profile and saved places', async ({ page }) => {
   await captureScreen(page, 'edit-family');
   await tapButton(page, 'Back');
   await captureScreen(page, 'profile');
+  await tapButton(page, `Sign out ${member.email}`);
+  await captureScreen(page, 'sign-out-confirmation');
+  await tapButton(page.getByRole('alertdialog'), 'Cancel');
 
   await backend.firestore.doc(`users/${member.id}`).update({ memberStatus: 'suspended' });
   await expect(page.getByText('Account suspended')).toBeVisible();

@@ -92,6 +92,24 @@ test('writing a review', async ({ page, context }) => {
   await captureScreen(page, 'review-form-offline');
 });
 
+test('uploading a photo', async ({ page }) => {
+  await openAsMember(page, await createMember(), `/places/${(await createReviewablePlace()).id}`);
+  await page.getByRole('button', { name: 'Write review' }).click();
+  await fillReviewForm(page, 4);
+  await providePhotos(page, 'Choose photos', await loadPhoto('seesaw'));
+  await confirmPhoto(page);
+
+  const pendingRoute = new Promise((resolve) => void page.route('**/uploadPhoto', resolve, { times: 1 }));
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await scrollToTop(page.getByRole('heading', { name: 'Photos' }));
+  await captureScreen(page, 'review-form-uploading');
+
+  await page.route('**/uploadPhoto', (route) => route.abort());
+  await (await pendingRoute).abort();
+  await expect(page.getByText('Not uploaded')).toBeVisible();
+  await captureScreen(page, 'review-form-upload-failed');
+});
+
 test('reading reviews', async ({ page }) => {
   const place = await createReviewablePlace();
   await Promise.all([1, 2].map(() => postReviewAsNewMember(place.id, { content: { text: REVIEW_TEXT } })));

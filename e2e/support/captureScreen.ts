@@ -41,7 +41,8 @@ export async function captureScreen(page, name) {
     await setRootFontScale(page, fontScale);
     await page.setViewportSize(viewport);
     await waitUntilSettled(page);
-    if (fontScale !== 1) {
+    // The second pass scales the text that the first one causes to mount, such as rows of a list.
+    for (let pass = 0; fontScale !== 1 && pass < 2; pass++) {
       await scaleText(page, fontScale);
       await waitUntilSettled(page);
     }

@@ -13,6 +13,7 @@ function applyTextScale(fontScale) {
     return fontScale;
   }
 
+  document.querySelector('#font-scale')?.remove();
   const rules = [...document.querySelectorAll('[dir], input, textarea')].map((element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scale = getElementScale(element);
