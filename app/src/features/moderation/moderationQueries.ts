@@ -19,7 +19,7 @@ import { useAccess } from '../auth/useAccess';
 
 // Nothing here uses the offline cache: evidence must not be stored on a volunteer's phone.
 
-const MODERATION_KEY = 'moderation';
+export const MODERATION_KEY = 'moderation';
 const COUNT_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
 const FIRST_CURSOR = null as QueueCursor | null;
 

@@ -75,10 +75,13 @@ export function MessageList({ conversation, title, list }: MessageListProps): Re
         data={rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <MessageRow {...item} isGroup={conversation.kind === 'group'} onOpenMenu={setMenuMessageId} />
+          <>
+            <MessageRow {...item} isGroup={conversation.kind === 'group'} onOpenMenu={setMenuMessageId} />
+            {/* Not in the list's footer, whose height FlashList ignores when it aligns few rows to the bottom. */}
+            {item.id === lastRow?.id && explanation}
+          </>
         )}
         ListHeaderComponent={list.hasMore ? loadEarlierButton : introduction}
-        ListFooterComponent={<View style={styles.footer}>{explanation}</View>}
         maintainVisibleContentPosition={SCROLL_POSITION}
         onStartReached={list.loadMore}
         onScroll={({ nativeEvent }) => setShowsLatestButton(isScrolledUp(nativeEvent))}
@@ -102,7 +105,6 @@ export function MessageList({ conversation, title, list }: MessageListProps): Re
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  container: { flex: 1 },
-  footer: { paddingBottom: spacing.md },
+  container: { flex: 1, paddingBottom: spacing.sm },
   latestButton: { position: 'absolute', end: spacing.lg, bottom: spacing.lg },
 }));

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListRow';
 import { LIST_CONTENT_STYLE, LiveListView } from '../../../components/LiveListView';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { EmailVerificationBanner } from '../../auth/EmailVerificationBanner';
 import { useIsEmailUnverified } from '../../auth/useIsEmailUnverified';
 import { TopicGroupRow } from '../groups/TopicGroupRow';
@@ -44,6 +45,8 @@ export function Feed({ filter, groupIds }: { filter: FeedFilter; groupIds: Topic
   const feed = useFeed(groupIds);
   const openPost = useOpenPost();
   const groupId = isTopicGroup(filter) ? filter : null;
+  // Below a group's card, the picture would push the message under the floating button.
+  const isCompact = useIsNarrowScreen() && groupId !== null;
 
   return (
     <View style={styles.feed}>
@@ -58,7 +61,11 @@ export function Feed({ filter, groupIds }: { filter: FeedFilter; groupIds: Topic
         header={<FeedHeader groupId={groupId} />}
         emptyState={
           <View style={styles.empty}>
-            <EmptyState title={t('community.feed.emptyTitle')} message={t('community.feed.emptyMessage')} />
+            <EmptyState
+              isCompact={isCompact}
+              title={t('community.feed.emptyTitle')}
+              message={t('community.feed.emptyMessage')}
+            />
           </View>
         }
       />

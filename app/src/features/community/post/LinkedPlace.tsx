@@ -45,6 +45,5 @@ const styles = StyleSheet.create(({ colors, spacing, radii }) => ({
     borderColor: colors.divider,
     borderRadius: radii.control,
   },
-
   text: { flex: 1, alignItems: 'flex-start', gap: 2 },
 }));

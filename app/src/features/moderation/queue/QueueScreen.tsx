@@ -1,5 +1,4 @@
 import { MAX_QUEUE_COUNT, QUEUE_NAMES, type QueueName } from '@kinroam/domain/moderation';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
@@ -9,7 +8,8 @@ import { Screen } from '../../../components/Screen';
 import { ScrollingChips } from '../../../components/ScrollingChips';
 import { joinDetails } from '../../../format/lists';
 import { CardSeparator } from '../../reviews/ListLayout';
-import { useQueue, useQueueCounts, useRefreshModeration } from '../moderationQueries';
+import { usePullToRefresh } from '../../reviews/usePullToRefresh';
+import { MODERATION_KEY, useQueue, useQueueCounts } from '../moderationQueries';
 import { QueueCard } from './QueueCard';
 
 const EMPTY_SCENES = {
@@ -50,7 +50,7 @@ function QueueTabs({
 
 function QueueList({ queue }: { queue: QueueName }): ReactElement {
   const { t } = useTranslation();
-  const refresh = useMutation({ mutationFn: useRefreshModeration() });
+  const refreshProps = usePullToRefresh([MODERATION_KEY]);
   return (
     <LiveListView
       list={useQueue(queue)}
@@ -59,14 +59,13 @@ function QueueList({ queue }: { queue: QueueName }): ReactElement {
       ItemSeparatorComponent={CardSeparator}
       // A new urgent case enters at the top, and must not be left above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      onRefresh={() => refresh.mutate()}
-      refreshing={refresh.isPending}
+      {...refreshProps}
       emptyState={
         <EmptyState
           scene={EMPTY_SCENES[queue]}
           title={t(`moderation.queues.${queue}.emptyTitle`)}
           message={t(`moderation.queues.${queue}.emptyMessage`)}
-          action={{ label: t('moderation.refresh'), onPress: () => refresh.mutate() }}
+          action={{ label: t('moderation.refresh'), onPress: refreshProps.onRefresh }}
         />
       }
     />

@@ -87,6 +87,5 @@ const styles = StyleSheet.create(({ spacing }) => ({
   card: { gap: spacing.sm, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.sm },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-
   text: { flex: 1, gap: 2 },
 }));

@@ -77,6 +77,5 @@ export function ReplacementOptions({
 const styles = StyleSheet.create(({ spacing }) => ({
   section: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-
   title: { flex: 1 },
 }));

@@ -114,7 +114,6 @@ const styles = StyleSheet.create(({ spacing }) => ({
   highlights: { gap: spacing.sm, paddingVertical: spacing.sm },
   carousel: { marginHorizontal: -spacing.lg },
   carouselContent: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-
   highlightCover: { width: '100%', aspectRatio: HIGHLIGHT_COVER_ASPECT_RATIO },
   highlightText: { gap: spacing.xs, padding: spacing.md },
   highlightFacts: {

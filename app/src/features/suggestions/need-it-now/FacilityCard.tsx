@@ -101,7 +101,6 @@ const styles = StyleSheet.create(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-
   text: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   button: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },

@@ -104,6 +104,5 @@ const styles = StyleSheet.create(({ spacing }) => ({
   card: { flexDirection: 'row' },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
   buttonBesideHandle: { paddingEnd: 0 },
-
   text: { flex: 1, gap: 2 },
 }));
