@@ -10,5 +10,5 @@ export function EditorActionButton(props: EditorActionButtonProps): ReactElement
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', paddingHorizontal: spacing.sm },
 }));
