@@ -4,6 +4,7 @@ import { PlaceDetailView, type PlaceDetailSlots } from '../../features/places/de
 import { AmenityVoteButton } from '../../features/reviews/AmenityVoteButton';
 import { PlaceGallery } from '../../features/reviews/PlaceGallery';
 import { PlaceReviewsSection } from '../../features/reviews/PlaceReviewsSection';
+import { useReviewOverview } from '../../features/reviews/reviewQueries';
 import { SavePlaceButton } from '../../features/saved-places/SavePlaceButton';
 import { useSavedPlaces } from '../../features/saved-places/useSavedPlaces';
 import { AddToTripButton } from '../../features/trips/AddToTripButton';
@@ -25,6 +26,8 @@ const SLOTS: PlaceDetailSlots = {
 
 export function PlaceDetailScreen(): ReactElement {
   const { placeId } = useRouteParams<'PlaceDetail'>();
+  // Starts beside the place's own request. The sections that show the reviews mount only after that one.
+  useReviewOverview(placeId);
   const savedPlace = useSavedPlaces().savedPlaces.find(({ place }) => place.id === placeId);
   return <PlaceDetailView key={placeId} placeId={placeId} snapshot={savedPlace?.place} slots={SLOTS} />;
 }
