@@ -17,6 +17,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest leaves one core idle by default, which doubles the time on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,

@@ -5,7 +5,7 @@ import { registerCleanup, runCommand, runProgram } from '../backend/commandLifec
 import { ROOT_DIRECTORY } from '../backend/paths';
 import { PROJECT_ID } from '../emulatorSettings';
 import { checkNativeProjects } from './checkNativeProjects';
-import { runExpo } from './runExpo';
+import { EXPORT_ARGUMENTS, runExpo } from './runExpo';
 
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'app');
 const MAX_HERMES_BUNDLE_BYTES = 8_500_000;
@@ -52,7 +52,7 @@ async function checkAppBundles(outputDirectory: string): Promise<void> {
   await runProgram('npm', ['run', 'build:map-page', '--workspace', 'app'], { env });
   await runExpo(
     APP_DIRECTORY,
-    ['export', '--source-maps', '--output-dir', outputDirectory],
+    [...EXPORT_ARGUMENTS, '--source-maps', '--output-dir', outputDirectory],
     PLACEHOLDER_SETTINGS,
   );
 

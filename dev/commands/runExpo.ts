@@ -1,4 +1,8 @@
+import { availableParallelism } from 'node:os';
 import { runProgram } from '../backend/commandLifecycle';
+
+/** Arguments of a one-off export. Metro leaves one core idle by default, which doubles the time on two cores. */
+export const EXPORT_ARGUMENTS = ['export', '--max-workers', String(availableParallelism())];
 
 /** Runs the Expo CLI in `projectDirectory`, without contacting any Expo service. */
 export function runExpo(

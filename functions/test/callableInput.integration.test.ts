@@ -8,6 +8,9 @@ import { listFields, sampleRequests, STORED_ID } from './requestSamples';
 import { storePlace } from './reviewFixtures';
 import { setUpTestBackend } from './testBackend';
 
+// No SMTP server runs here, so each accepted request for a link logs a delivery error.
+jest.mock('firebase-functions/logger');
+
 const { firestore, clock, callOperation, createUser } = setUpTestBackend();
 
 const EXTREME_REQUEST_COUNT = 12;

@@ -5,6 +5,8 @@ import { getCommentsCollection, getReactionsCollection } from './postDocuments';
 import { saveComment } from './saveComment';
 import { setReaction } from './setReaction';
 
+jest.mock('firebase-functions/logger');
+
 const backend = setUpTestBackend();
 const { firestore, createUser, callOperation } = backend;
 const { writePost } = createModerationFixtures(backend);
