@@ -46,11 +46,16 @@ export async function revokeSessions({ id }) {
 export async function restartWithCorruptValues(page, keyPattern, json, path) {
   await page.route('/empty', (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
   await page.goto('/empty');
-  const keys = (await page.evaluate(() => Object.keys(localStorage))).filter((key) => keyPattern.test(key));
-  expect(keys).not.toEqual([]);
-  await page.evaluate(({ keys, json }) => keys.forEach((key) => localStorage.setItem(key, json)), {
-    keys,
-    json,
-  });
+  const matchingKeys = (await page.evaluate(() => Object.keys(localStorage))).filter((key) =>
+    keyPattern.test(key),
+  );
+  expect(matchingKeys).not.toEqual([]);
+  await page.evaluate(
+    ({ matchingKeys, json }) => matchingKeys.forEach((key) => localStorage.setItem(key, json)),
+    {
+      matchingKeys,
+      json,
+    },
+  );
   await page.goto(path);
 }
