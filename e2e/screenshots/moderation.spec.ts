@@ -26,12 +26,18 @@ test('reports', async ({ page }) => {
   await captureScreen(page, 'moderation-suspend');
 });
 
-test('members and places', async ({ page }) => {
+test('an empty queue', async ({ page }) => {
+  // Other tests leave suspended and declined members in the shared backend.
+  const result = { entries: [], nextCursor: null };
+  await page.route('**/listModerationQueue', (route) => route.fulfill({ json: { result } }));
   await openAsMember(page, MODERATOR, '/moderation');
   await selectQueue(page, 'Suspended');
   await expectHeading(page, 'Nobody is suspended');
   await captureScreen(page, 'moderation-queue-empty');
+});
 
+test('members and places', async ({ page }) => {
+  await openAsMember(page, MODERATOR, '/moderation');
   await selectQueue(page, 'New members');
   await captureCase(page, PENDING_MEMBER.displayName, 'moderation-member');
   await tapButton(page, 'Back');

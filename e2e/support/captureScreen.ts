@@ -14,7 +14,9 @@ const VARIANTS = [
 
 async function waitUntilSettled(page) {
   await page.waitForTimeout(SETTLE_MS);
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5_000 })));
+  // Chromium can start no idle period until it draws a frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1_000 })));
 }
 
 async function listSeriousViolations(page) {
